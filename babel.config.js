@@ -1,0 +1,5 @@
+module.exports = (api) => ({
+  presets: ["babel-preset-expo"],
+  // Metro handles import() itself; Jest needs it as require().
+  plugins: api.env("test") ? ["@babel/plugin-transform-dynamic-import"] : [],
+});

@@ -1,0 +1,72 @@
+const { readdirSync } = require("node:fs");
+const expo = require("eslint-config-expo/flat");
+const { defineConfig, globalIgnores } = require("eslint/config");
+const globals = require("globals");
+
+// A folder imports only from those after it, and no tool from another.
+const LAYERS = [
+  "app",
+  "home",
+  "settings",
+  "tools",
+  "ui",
+  "state",
+  "time",
+  "numbers",
+  "text",
+];
+
+const zones = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: `src/${layer}`,
+    from: LAYERS.slice(0, index + 1).map((above) => `src/${above}`),
+  })),
+  ...readdirSync(`${__dirname}/src/tools`).map((tool) => ({
+    target: `src/tools/${tool}`,
+    from: "src/tools",
+    except: [`./${tool}`],
+  })),
+];
+
+module.exports = defineConfig([
+  globalIgnores(["dist", "build", ".expo", "android", "ios"]),
+  expo,
+  {
+    rules: {
+      "import/no-restricted-paths": ["error", { basePath: __dirname, zones }],
+      "no-eval": "error",
+      "no-new-func": "error",
+      "no-restricted-imports": [
+        "error",
+        {
+          name: "lucide-react-native",
+          message: "Import one icon: the root adds megabytes.",
+        },
+        {
+          name: "date-fns",
+          message: "Import one function: the root adds them all.",
+        },
+      ],
+    },
+  },
+  {
+    files: [
+      "*.js",
+      "scripts/**",
+      "bench/**",
+      "e2e/**",
+      "test/**",
+      "**/*.test.js",
+    ],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ["test/**", "**/*.test.js"],
+    languageOptions: { globals: globals.jest },
+  },
+  {
+    // These import from scripts/package.json, which the ordinary install leaves out.
+    files: ["scripts/make-*.mjs"],
+    rules: { "import/no-unresolved": "off" },
+  },
+]);

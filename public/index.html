@@ -1,0 +1,66 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#7746e8" />
+    <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link
+      rel="preload"
+      href="/fonts/Inter-Regular.woff2"
+      as="font"
+      crossorigin
+    />
+    <link rel="preload" href="/fonts/Inter-Bold.woff2" as="font" crossorigin />
+    <style>
+      @font-face {
+        font-family: Inter-Regular;
+        src: url(/fonts/Inter-Regular.woff2);
+      }
+      @font-face {
+        font-family: Inter-Bold;
+        font-weight: 700;
+        src: url(/fonts/Inter-Bold.woff2);
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      html {
+        color-scheme: light dark;
+        background: light-dark(#fff, #141218);
+        -webkit-tap-highlight-color: transparent;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        overscroll-behavior: none;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid light-dark(#7746e8, #b69cff) !important;
+        outline-offset: -2px;
+      }
+    </style>
+    <script>
+      // The page is painted before the app has read its settings.
+      try {
+        const { theme } = JSON.parse(localStorage["calculators/settings"]).data;
+        if (theme !== "system")
+          document.documentElement.style.colorScheme = theme;
+      } catch {}
+    </script>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
