@@ -1,0 +1,142 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+import { NOTICES, notify, setUnsaved, UNSAVED } from "./storageHealth";
+
+const PREFIX = "calculators/";
+const FORMAT_VERSION = 1;
+const RETRY_DELAY = 3000;
+
+const opened = new Map();
+
+const parseEnvelope = (text) => {
+  try {
+    return JSON.parse(text) ?? {};
+  } catch {
+    return {};
+  }
+};
+
+const decode = (text, shape, initial) => {
+  if (text === null) return { value: initial };
+  const { version, data } = parseEnvelope(text);
+  if (version > FORMAT_VERSION) return { isNewer: true };
+  let isDamaged = false;
+  const value =
+    version === FORMAT_VERSION
+      ? shape(data, () => (isDamaged = true))
+      : undefined;
+  return value === undefined
+    ? { value: initial, isDamaged: true }
+    : { value, isDamaged };
+};
+
+/**
+ * One stored entity, in memory and under its own AsyncStorage key.
+ *
+ * `update` takes a pure function of the value. It shows at once, and is kept
+ * until it is on disk: a read that lands meanwhile has it applied again, so
+ * neither what was stored nor what the user did is lost.
+ */
+export const createStored = ({ name, initial, shape }) => {
+  const key = PREFIX + name;
+  const useMemory = create(() => ({ value: initial, isLoading: true }));
+  let unsavedChanges = [];
+  let isWritable = false;
+  let retryTimer;
+
+  // Reads and writes of a key take turns. No job rejects.
+  let queue = Promise.resolve();
+  const inTurn = (job) => (queue = queue.then(job));
+
+  const settle = (reasonUnsaved, state) => {
+    isWritable = !reasonUnsaved;
+    setUnsaved(key, reasonUnsaved);
+    useMemory.setState({ isLoading: false, ...state });
+  };
+
+  const write = async () => {
+    const count = unsavedChanges.length;
+    if (!isWritable || count === 0) return;
+    try {
+      const data = useMemory.getState().value;
+      await AsyncStorage.setItem(
+        key,
+        JSON.stringify({ version: FORMAT_VERSION, data }),
+      );
+      unsavedChanges = unsavedChanges.slice(count);
+    } catch {
+      notify(NOTICES.writeFailed);
+    }
+  };
+
+  const read = async () => {
+    clearTimeout(retryTimer);
+    try {
+      const text = await AsyncStorage.getItem(key);
+      const { value, isNewer, isDamaged } = decode(text, shape, initial);
+      if (isNewer) return settle(UNSAVED.newerFormat);
+      if (isDamaged) {
+        await AsyncStorage.setItem(`${key}/set-aside/${Date.now()}`, text);
+        notify(NOTICES.setAside);
+        // Writing the good part back means that the user is told only once.
+        unsavedChanges.push((same) => same);
+      }
+      settle(undefined, {
+        value: unsavedChanges.reduce((last, change) => change(last), value),
+      });
+    } catch {
+      settle(UNSAVED.readFailed);
+      retryTimer = setTimeout(() => inTurn(read), RETRY_DELAY);
+    }
+    return write();
+  };
+
+  const forget = () => {
+    clearTimeout(retryTimer);
+    unsavedChanges = [];
+    settle(undefined, { value: initial });
+  };
+
+  opened.set(key, {
+    readAgain: () => inTurn(read),
+    settled: () => queue,
+    forget,
+  });
+  inTurn(read);
+
+  return {
+    useValue: (select = (value) => value) =>
+      useMemory((state) => select(state.value)),
+    useIsLoading: () => useMemory((state) => state.isLoading),
+    get: () => useMemory.getState().value,
+    /** Resolves when the reads and writes asked for so far are done. */
+    settled: () => queue,
+    update: (change) => {
+      const { value } = useMemory.getState();
+      const next = change(value);
+      if (next === value && isWritable) return;
+      unsavedChanges.push(change);
+      useMemory.setState({ value: next });
+      inTurn(write);
+    },
+  };
+};
+
+/** Reads a key again, or all of them, after something else has written there. */
+export const readAgain = (changedKey) =>
+  Promise.all(
+    [...opened]
+      .filter(([key]) => !changedKey || key === changedKey)
+      .map(([, store]) => store.readAgain()),
+  );
+
+/** Empties disk and memory, with set-aside copies and stores that were never opened. */
+export const clearAllData = async () => {
+  const stores = [...opened.values()];
+  await Promise.all(stores.map((store) => store.settled()));
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
+    key.startsWith(PREFIX),
+  );
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  stores.forEach((store) => store.forget());
+};

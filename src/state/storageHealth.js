@@ -1,0 +1,27 @@
+import { create } from "zustand";
+
+/**
+ * What the user must be told about storage. `notice` is the latest event, and
+ * `unsaved` says for each key that cannot be written why that is.
+ */
+export const useStorageHealth = create(() => ({ notice: null, unsaved: {} }));
+
+export const NOTICES = {
+  writeFailed: "Couldn't save changes.",
+  setAside:
+    "Some saved data couldn't be read. It was set aside, and the rest was kept.",
+};
+
+export const UNSAVED = {
+  readFailed: "Saved data couldn't be read, so changes are not being saved.",
+  newerFormat:
+    "Your data is from a newer version of this app, so changes are not being saved.",
+};
+
+export const notify = (message) =>
+  useStorageHealth.setState({ notice: { message } });
+
+export const setUnsaved = (key, reason) =>
+  useStorageHealth.setState(({ unsaved }) => ({
+    unsaved: { ...unsaved, [key]: reason },
+  }));
