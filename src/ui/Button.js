@@ -1,0 +1,90 @@
+import { Pressable } from "react-native";
+import { Text } from "./Text";
+import { GAP, RADIUS, themed, TOUCH, useColors } from "./theme";
+
+const useStyle = themed((colors) => ({
+  pressed: { backgroundColor: colors.pressed },
+  disabled: { opacity: 0.4 },
+  button: {
+    minHeight: TOUCH,
+    minWidth: TOUCH,
+    borderRadius: RADIUS,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  plain: { paddingHorizontal: 10 },
+  outlined: {
+    minHeight: 48,
+    paddingHorizontal: GAP,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
+  filled: {
+    minHeight: 48,
+    paddingHorizontal: GAP,
+    backgroundColor: colors.accent,
+  },
+  filledPressed: { backgroundColor: colors.accentPressed },
+  label: { textAlign: "center" },
+  filledLabel: { color: colors.onAccent },
+}));
+
+/** Anything that can be tapped: it has a role and shows that it is pressed. */
+export const Touchable = ({ style: own, pressedStyle, ...props }) => {
+  const style = useStyle();
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({ pressed }) => [
+        own,
+        pressed && (pressedStyle ?? style.pressed),
+        props.disabled && style.disabled,
+      ]}
+    />
+  );
+};
+
+/** `look` is "plain", "outlined" or "filled". */
+export const Button = ({
+  label,
+  look = "plain",
+  tone = "accent",
+  style: own,
+  ...props
+}) => {
+  const style = useStyle();
+  const isFilled = look === "filled";
+  return (
+    <Touchable
+      {...props}
+      style={[style.button, style[look], own]}
+      pressedStyle={isFilled ? style.filledPressed : undefined}
+    >
+      <Text
+        bold
+        tone={tone}
+        style={[style.label, isFilled && style.filledLabel]}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
+
+export const IconButton = ({
+  icon: Icon,
+  label,
+  tone = "accent",
+  size = 24,
+  style: own,
+  ...props
+}) => {
+  const style = useStyle();
+  const colors = useColors();
+  return (
+    <Touchable aria-label={label} {...props} style={[style.button, own]}>
+      <Icon color={colors[tone]} size={size} />
+    </Touchable>
+  );
+};

@@ -1,0 +1,77 @@
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from "@react-native-community/datetimepicker";
+import { useState } from "react";
+import { Platform } from "react-native";
+import { deviceClock } from "../time/deviceClock";
+import { isDay, toDate, toDay } from "../time/days";
+import { dayOf } from "../time/wallTime";
+import { Button } from "./Button";
+import { Dialog } from "./Dialog";
+import { Opener } from "./Field";
+import { useStyle } from "./Field.style";
+import { useColors } from "./theme";
+
+export const DateInput = ({
+  label,
+  field: { name, text, error, onChange },
+  compact,
+}) => {
+  const style = useStyle();
+  const colors = useColors();
+  // The date under the iOS wheels, which counts only once it is confirmed.
+  const [turnedTo, setTurnedTo] = useState(null);
+  const close = () => setTurnedTo(null);
+
+  const open = () => {
+    const value = toDate(
+      isDay(text) ? text : dayOf(deviceClock().timeline.wallAt(Date.now())),
+    );
+    if (Platform.OS === "ios") setTurnedTo(value);
+    else
+      DateTimePickerAndroid.open({
+        mode: "date",
+        value,
+        onValueChange: (event, date) => onChange(toDay(date)),
+      });
+  };
+
+  const confirm = () => {
+    onChange(toDay(turnedTo));
+    close();
+  };
+
+  return (
+    <>
+      <Opener
+        testID={`field-${name}`}
+        label={label}
+        text={text || "Choose"}
+        style={[compact && style.compact, error && style.invalid]}
+        onPress={open}
+      />
+      {turnedTo && (
+        <Dialog
+          title={label}
+          onClose={close}
+          buttons={
+            <>
+              <Button testID="cancel" label="Cancel" onPress={close} />
+              <Button testID="confirm" label="Done" onPress={confirm} />
+            </>
+          }
+        >
+          <DateTimePicker
+            testID="date-wheels"
+            mode="date"
+            display="spinner"
+            value={turnedTo}
+            themeVariant={colors.scheme}
+            style={style.wheels}
+            onValueChange={(event, date) => setTurnedTo(date)}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+};

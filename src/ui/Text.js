@@ -1,0 +1,49 @@
+import { Text as NativeText } from "react-native";
+import { BOLD, REGULAR } from "./fonts";
+import { RADIUS, themed } from "./theme";
+
+const useStyle = themed((colors) => ({
+  base: { ...REGULAR, fontSize: 16, color: colors.text },
+  bold: BOLD,
+  small: { fontSize: 14 },
+  figures: { fontVariant: ["tabular-nums"] },
+  quiet: { color: colors.quiet },
+  accent: { color: colors.accent },
+  danger: { color: colors.danger },
+  banner: {
+    padding: 12,
+    borderRadius: RADIUS,
+    overflow: "hidden",
+    backgroundColor: colors.tint,
+  },
+}));
+
+/** All text. `tone` is "quiet", "accent" or "danger"; `figures` makes digits equally wide. */
+export const Text = ({ bold, small, figures, tone, style: own, ...props }) => {
+  const style = useStyle();
+  return (
+    <NativeText
+      {...props}
+      style={[
+        style.base,
+        bold && style.bold,
+        small && style.small,
+        figures && style.figures,
+        style[tone],
+        own,
+      ]}
+    />
+  );
+};
+
+/** A quiet line of explanation. */
+export const Note = (props) => <Text small tone="quiet" {...props} />;
+
+export const Heading = (props) => (
+  <Text role="heading" aria-level={2} bold small tone="accent" {...props} />
+);
+
+/** A state of affairs that the user should not miss. */
+export const Banner = (props) => (
+  <Text role="alert" style={useStyle().banner} {...props} />
+);

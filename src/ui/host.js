@@ -1,0 +1,23 @@
+// What the app asks of the system around it. host.web.js does the same in a browser.
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { Appearance, BackHandler } from "react-native";
+
+/** Themes what the system draws: pickers, the keyboard, the ground behind a rotation. */
+export const applyTheme = (setting, colors) => {
+  Appearance.setColorScheme(setting === "system" ? "unspecified" : setting);
+  setBackgroundColorAsync(colors.page);
+};
+
+/** Takes over Android's back button until the returned function is called. */
+export const interceptBack = (handle) => {
+  const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+    handle();
+    return true;
+  });
+  return () => subscription.remove();
+};
+
+// A phone app has no window title, no second tab, and is updated by its store.
+export const setWindowTitle = () => {};
+export const onStorageChangedElsewhere = () => undefined;
+export const onNewVersion = () => undefined;
