@@ -1,0 +1,53 @@
+import { router } from "expo-router";
+import History from "lucide-react-native/icons/history";
+import { View } from "react-native";
+import { IconButton } from "../../ui/Button";
+import { Screen, useColumn } from "../../ui/Screen";
+import { style } from "./CalculatorScreen.style";
+import { Display } from "./Display";
+import { MAX_TEXT_SCALE } from "./Display.style";
+import { Keypad } from "./Keypad";
+import { TALL_PAD, WIDE_PAD } from "./keys";
+import { Tape } from "./Tape";
+import { useHardwareKeys } from "./useHardwareKeys";
+
+// On its side, a phone has the display and the pad next to each other.
+const WIDE_COLUMN = 900;
+const WIDE_DISPLAY_SHARE = 0.39;
+
+export const CalculatorScreen = () => {
+  const { isLow } = useColumn();
+  const maxWidth = isLow ? WIDE_COLUMN : undefined;
+  const column = useColumn(maxWidth);
+  const width = isLow
+    ? Math.floor(column.width * WIDE_DISPLAY_SHARE)
+    : column.width;
+  const scale = Math.min(Math.max(column.fontScale, 1), MAX_TEXT_SCALE);
+
+  useHardwareKeys();
+
+  return (
+    <Screen
+      title="Calculator"
+      bare
+      maxWidth={maxWidth}
+      actions={
+        <IconButton
+          icon={History}
+          label="History"
+          onPress={() => router.navigate("/history")}
+        />
+      }
+    >
+      <View style={[isLow ? style.wide : style.tall, column.padding]}>
+        <View style={isLow ? { width } : style.tallDisplay}>
+          <Tape width={width} scale={scale} />
+          <Display width={width} scale={scale} />
+        </View>
+        <View style={isLow ? style.widePad : style.tallPad}>
+          <Keypad rows={isLow ? WIDE_PAD : TALL_PAD} />
+        </View>
+      </View>
+    </Screen>
+  );
+};

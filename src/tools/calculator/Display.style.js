@@ -1,0 +1,46 @@
+import { RADIUS, themed, TOUCH } from "../../ui/theme";
+
+export const CARET_WIDTH = 2;
+export const EXPRESSION_SIZES = [32, 20];
+export const RESULT_SIZES = [48, 24];
+export const MAX_TEXT_SCALE = 1.3;
+
+export const useStyle = themed((colors) => ({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  scrollerContent: { flexGrow: 1 },
+  line: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
+  expression: { height: 52 },
+  typed: { userSelect: "none", pointerEvents: "none" },
+  caret: {
+    width: CARET_WIDTH,
+    height: 36,
+    backgroundColor: colors.accent,
+    pointerEvents: "none",
+  },
+  noCaret: { backgroundColor: "transparent" },
+  result: { height: 68, borderRadius: RADIUS },
+  error: { flexShrink: 1, fontSize: 22, textAlign: "right" },
+  menu: {
+    position: "absolute",
+    zIndex: 1,
+    right: 0,
+    top: 56,
+    flexDirection: "row",
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    backgroundColor: colors.page,
+  },
+  tape: { flex: 1, justifyContent: "flex-end", overflow: "hidden" },
+  tapeRow: {
+    height: TOUCH,
+    justifyContent: "center",
+    alignItems: "flex-end",
+    borderRadius: RADIUS,
+  },
+}));

@@ -1,0 +1,65 @@
+// An expression is an array of cells, the units that the caret steps over. A
+// cell is one character, or a carried result written exactly, such as "(1÷3)".
+import { Fraction } from "fraction.js";
+
+export const MAX_LENGTH = 500;
+
+export const isCarried = (cell) => cell?.length > 1;
+export const isFigure = (cell) =>
+  cell?.length === 1 && "0123456789.".includes(cell);
+export const isOperator = (cell) =>
+  cell === "+" || cell === "−" || cell === "×" || cell === "÷";
+export const endsOperand = (cell) =>
+  isFigure(cell) || isCarried(cell) || cell === ")" || cell === "%";
+export const startsOperand = (cell) =>
+  isFigure(cell) || isCarried(cell) || cell === "(";
+
+/** Whether the cell at an index is a minus that negates, not one that subtracts. */
+export const isSign = (cells, index) =>
+  cells[index] === "−" && !endsOperand(cells[index - 1]);
+
+/** The index at which the run of cells that pass `test` and end before `index` starts. */
+export const runStart = (cells, index, test) => {
+  let start = index;
+  while (start > 0 && test(cells[start - 1])) start--;
+  return start;
+};
+
+export const runEnd = (cells, index, test) => {
+  let end = index;
+  while (end < cells.length && test(cells[end])) end++;
+  return end;
+};
+
+export const bracketsOpen = (cells) =>
+  cells.reduce((open, cell) => open + (cell === "(") - (cell === ")"), 0);
+
+export const lengthOf = (cells) =>
+  cells.reduce((length, cell) => length + cell.length, 0);
+
+export const carriedValue = (cell) =>
+  new Fraction(cell.slice(1, -1).replace("÷", "/"));
+
+/** The stored form: the exact text, and the offsets in it at which carried results start. */
+export const toStored = (cells) => {
+  const offsets = [];
+  let expression = "";
+  for (const cell of cells) {
+    if (isCarried(cell)) offsets.push(expression.length);
+    expression += cell;
+  }
+  return { expression, carried: offsets.join(",") };
+};
+
+export const isExpression = (text) =>
+  typeof text === "string" &&
+  text.length <= MAX_LENGTH &&
+  /^[\d.+−×÷%()]*$/.test(text);
+
+export const fromStored = ({ expression, carried }) => {
+  if (!carried) return [...expression];
+  const offsets = carried.split(",").map(Number);
+  return [...expression.matchAll(/\(\d+÷[1-9]\d*\)|./g)].flatMap((match) =>
+    offsets.includes(match.index) ? [match[0]] : [...match[0]],
+  );
+};
