@@ -1,0 +1,126 @@
+import { router, useFocusEffect } from "expo-router";
+import Globe from "lucide-react-native/icons/globe";
+import { memo, useCallback, useMemo, useRef, useState } from "react";
+import { View } from "react-native";
+import { Button } from "../../ui/Button";
+import { EmptyState } from "../../ui/EmptyState";
+import { Screen, useColumn } from "../../ui/Screen";
+import { SortableList } from "../../ui/SortableList";
+import { Note, Text } from "../../ui/Text";
+import { useClock } from "../../ui/useClock";
+import { clockFace } from "./clockFace";
+import { ComparePanel } from "./ComparePanel";
+import { moveZone, savedZones, spotlight, useSpotlight } from "./savedZones";
+import { useStyle } from "./WorldTimeScreen.style";
+import { cityIn, currentName } from "./zoneNames";
+import { MomentContext, ZoneRow } from "./ZoneRow";
+
+const SETTLING_TIME = 250;
+const SPOTLIGHT_TIME = 2500;
+
+const openPicker = () => router.navigate("/world-time/add");
+
+const renderZone = ({ item }) => <ZoneRow zone={item} />;
+
+const ZoneList = memo(function ZoneList({ zones }) {
+  const list = useRef(null);
+  const lit = useSpotlight();
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!lit) return undefined;
+      const timers = [
+        setTimeout(() => list.current.reveal(lit.id), SETTLING_TIME),
+        setTimeout(() => spotlight(null), SPOTLIGHT_TIME),
+      ];
+      return () => timers.forEach(clearTimeout);
+    }, [lit]),
+  );
+
+  return (
+    <SortableList
+      ref={list}
+      data={zones}
+      renderItem={renderZone}
+      customHandle
+      dragActivationDelay={0}
+      dragActivationFailOffset={200}
+      overDrag="vertical"
+      activeItemScale={1.02}
+      onMove={moveZone}
+    />
+  );
+});
+
+const DeviceTime = ({ moment: { instant, device, isNow } }) => {
+  const style = useStyle();
+  const { date, time, utcOffset } = clockFace({
+    timeline: device.timeline,
+    instant,
+    device,
+  });
+  // Such a name says nothing, or has its sign reversed.
+  const hasCity = /^(?!Etc\/).+\//.test(currentName(device.zone));
+  const place = hasCity ? ` (${cityIn(currentName(device.zone))})` : "";
+  return (
+    <View style={style.here}>
+      {!isNow && (
+        <Text bold small style={style.badge}>
+          Not now
+        </Text>
+      )}
+      <Note testID="device-time" style={style.hereText}>
+        {`Here${place}: `}
+        <Text bold small>{`${date}, ${time}`}</Text>
+        {` · ${utcOffset}`}
+      </Note>
+    </View>
+  );
+};
+
+const Clocks = () => {
+  const { padding } = useColumn();
+  const zones = savedZones.useValue();
+  const isLoading = savedZones.useIsLoading();
+  const { now, device } = useClock();
+  const [compared, setCompared] = useState(null);
+  const moment = useMemo(
+    () => ({ instant: compared ?? now, device, isNow: compared === null }),
+    [compared, now, device],
+  );
+
+  return (
+    <MomentContext value={moment}>
+      <View style={padding}>
+        <DeviceTime moment={moment} />
+        {zones.length === 0 && !isLoading && (
+          <EmptyState icon={Globe} message="Add a city to compare times.">
+            <Button
+              look="outlined"
+              label="Choose a city"
+              onPress={openPicker}
+            />
+          </EmptyState>
+        )}
+      </View>
+      {zones.length > 0 && (
+        <>
+          <ZoneList zones={zones} />
+          <View style={padding}>
+            <ComparePanel moment={moment} onChange={setCompared} />
+          </View>
+        </>
+      )}
+    </MomentContext>
+  );
+};
+
+export const WorldTimeScreen = () => (
+  <Screen
+    title="World time"
+    bare
+    actions={<Button testID="zone-add" label="Add" onPress={openPicker} />}
+  >
+    <Clocks />
+  </Screen>
+);

@@ -1,0 +1,133 @@
+import { router } from "expo-router";
+import GripVertical from "lucide-react-native/icons/grip-vertical";
+import Moon from "lucide-react-native/icons/moon";
+import Sun from "lucide-react-native/icons/sun";
+import { createContext, memo, use } from "react";
+import { View } from "react-native";
+import { DragHandle } from "../../ui/SortableList";
+import { SwipeRow } from "../../ui/SwipeRow";
+import { Note, Text } from "../../ui/Text";
+import { useColors } from "../../ui/theme";
+import { clockFace } from "./clockFace";
+import { deleteZone, useSpotlight } from "./savedZones";
+import { useStyle } from "./ZoneRow.style";
+import { timelineOf } from "./zoneRules";
+
+export const UNKNOWN_ZONE = "This device does not know this time zone.";
+
+/**
+ * `{ instant, device, isNow }`. It reaches the rows past the sortable list, so
+ * that a tick renders only their text and cannot disturb a drag.
+ */
+export const MomentContext = createContext(null);
+
+const Details = memo(function Details({
+  difference,
+  utcOffset,
+  isDaylightTime,
+  isDay,
+  date,
+  notice,
+}) {
+  const style = useStyle();
+  const colors = useColors();
+  const Sky = isDay ? Sun : Moon;
+  return (
+    <>
+      <View style={style.line}>
+        <Note>
+          <Note testID="zone-offset">{difference}</Note>
+          {` · ${utcOffset}`}
+          {isDaylightTime && (
+            <Note bold tone="accent">
+              {" "}
+              · DST
+            </Note>
+          )}
+        </Note>
+        <View style={style.date}>
+          <View role="img" aria-label={isDay ? "Day" : "Night"}>
+            <Sky size={14} color={colors.quiet} />
+          </View>
+          <Note testID="zone-date">{date}</Note>
+        </View>
+      </View>
+      {notice && <Note tone="accent">{notice}</Note>}
+    </>
+  );
+});
+
+const Clock = ({ timeline, label }) => {
+  const style = useStyle();
+  const { instant, device, isNow } = use(MomentContext);
+  const { time, ...details } = clockFace({ timeline, instant, device });
+  const [figures, period] = time.split(" ");
+  const tone = isNow ? undefined : "accent";
+  return (
+    <>
+      <View style={style.line}>
+        {label}
+        <Text testID="zone-time" bold figures tone={tone} style={style.time}>
+          {figures}
+          {period && (
+            <Text bold tone={tone} style={style.period}>{` ${period}`}</Text>
+          )}
+        </Text>
+      </View>
+      <Details {...details} />
+    </>
+  );
+};
+
+export const ZoneRow = memo(function ZoneRow({ zone }) {
+  const style = useStyle();
+  const colors = useColors();
+  const isLit = useSpotlight((lit) => lit?.id === zone.id);
+  const timeline = timelineOf(zone.ianaZone);
+  const label = (
+    <Text
+      testID="zone-label"
+      bold
+      style={timeline ? style.label : style.soleLabel}
+    >
+      {zone.label}
+    </Text>
+  );
+
+  const open = ({ nativeEvent } = {}) => {
+    // In a browser, the second half of a double tap in the picker lands here.
+    if (nativeEvent?.detail > 1) return;
+    router.navigate({ pathname: "/world-time/zone", params: { id: zone.id } });
+  };
+
+  return (
+    <View testID="zone-row" style={[style.row, isLit && style.lit]}>
+      <DragHandle style={style.handle}>
+        <View
+          testID="zone-handle"
+          accessible
+          role="img"
+          aria-label={`Drag to move ${zone.label}`}
+          style={style.grip}
+        >
+          <GripVertical size={20} color={colors.quiet} />
+        </View>
+      </DragHandle>
+      <SwipeRow
+        style={[style.face, isLit && style.lit]}
+        onPress={open}
+        onDelete={() => deleteZone(zone)}
+      >
+        {timeline ? (
+          <Clock timeline={timeline} label={label} />
+        ) : (
+          <>
+            {label}
+            <Note tone="danger">{UNKNOWN_ZONE}</Note>
+          </>
+        )}
+      </SwipeRow>
+      <View style={style.rule} />
+    </View>
+  );
+});

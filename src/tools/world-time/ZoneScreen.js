@@ -1,0 +1,107 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { showLongDate } from "../../time/wallTime";
+import { Button } from "../../ui/Button";
+import { Row } from "../../ui/Field";
+import { Fact } from "../../ui/Result";
+import { Screen } from "../../ui/Screen";
+import { Text } from "../../ui/Text";
+import { TextField } from "../../ui/TextField";
+import { useClock } from "../../ui/useClock";
+import { clockFace, showNextChange } from "./clockFace";
+import {
+  deleteZone,
+  moveZone,
+  renameZone,
+  savedZones,
+  toZoneList,
+} from "./savedZones";
+import { MAX_LABEL_LENGTH } from "./zoneList";
+import { UNKNOWN_ZONE } from "./ZoneRow";
+import { timelineOf } from "./zoneRules";
+
+const ZoneFacts = ({ timeline }) => {
+  const { now, device } = useClock();
+  const moment = { timeline, instant: now, device };
+  const { time, utcOffset, isDaylightTime } = clockFace(moment);
+  return (
+    <>
+      <Fact label="Now">{`${time} on ${showLongDate(timeline.wallAt(now))}`}</Fact>
+      <Fact label="Offset">{`${utcOffset}, ${isDaylightTime ? "daylight" : "standard"} time`}</Fact>
+      <Fact label="Next clock change">{showNextChange(moment)}</Fact>
+    </>
+  );
+};
+
+const ZoneDetails = ({ zone, count }) => {
+  const { id, ianaZone, position } = zone;
+  const timeline = timelineOf(ianaZone);
+  const [name, setName] = useState(zone.label);
+
+  const rename = (text) => {
+    setName(text);
+    if (text.trim()) renameZone(id, text.trim());
+  };
+  const remove = () => {
+    toZoneList();
+    deleteZone(zone);
+  };
+
+  return (
+    <>
+      <TextField
+        label="Name"
+        limit={MAX_LABEL_LENGTH}
+        field={{
+          name: "label",
+          text: name,
+          onChange: rename,
+          error: name.trim() ? undefined : "Enter a name.",
+        }}
+      />
+      <Fact label="Time zone">{ianaZone}</Fact>
+      {timeline ? (
+        <ZoneFacts timeline={timeline} />
+      ) : (
+        <Text tone="danger">{UNKNOWN_ZONE}</Text>
+      )}
+      <Fact
+        label="Place in the list"
+        aria-live="polite"
+      >{`${position + 1} of ${count}`}</Fact>
+      <Row>
+        <Button
+          look="outlined"
+          label="Move up"
+          disabled={position === 0}
+          onPress={() => moveZone(id, position - 1)}
+        />
+        <Button
+          look="outlined"
+          label="Move down"
+          disabled={position === count - 1}
+          onPress={() => moveZone(id, position + 1)}
+        />
+      </Row>
+      <Button look="outlined" tone="danger" label="Delete" onPress={remove} />
+    </>
+  );
+};
+
+export const ZoneScreen = () => {
+  const { id } = useLocalSearchParams();
+  const zones = savedZones.useValue();
+  const isLoading = savedZones.useIsLoading();
+  const zone = zones.find((saved) => saved.id === id);
+
+  return (
+    <Screen
+      title="Clock"
+      parent="/world-time"
+      actions={<Button label="Done" onPress={toZoneList} />}
+    >
+      {zone && <ZoneDetails key={id} zone={zone} count={zones.length} />}
+      {!zone && !isLoading && <Text>This clock is not in your list.</Text>}
+    </Screen>
+  );
+};

@@ -1,0 +1,88 @@
+import { remembered } from "../../time/remembered";
+import {
+  DAY,
+  dayNumber,
+  MINUTE,
+  minuteOfDay,
+  showLongDate,
+  showShortDate,
+  showTime,
+} from "../../time/wallTime";
+
+const NOTICE_DAYS = 14;
+const [DAWN, DUSK] = [6 * 60, 18 * 60];
+
+const RELATIVE_DAYS = {
+  "-2": "2 days behind",
+  "-1": "Yesterday",
+  1: "Tomorrow",
+  2: "2 days ahead",
+};
+
+const signOf = (minutes) => (minutes < 0 ? "−" : "+");
+
+const split = (minutes) => [
+  Math.floor(Math.abs(minutes) / 60),
+  Math.abs(minutes) % 60,
+];
+
+const showLength = (minutes) => {
+  const [hours, rest] = split(minutes);
+  return [hours && `${hours}h`, rest && `${rest}m`].filter(Boolean).join(" ");
+};
+
+const showDifference = remembered((minutes) =>
+  minutes === 0 ? "Same time" : signOf(minutes) + showLength(minutes),
+);
+
+export const showUtcOffset = remembered((minutes) => {
+  const [hours, rest] = split(minutes);
+  const size = rest ? `${hours}:${String(rest).padStart(2, "0")}` : hours;
+  return minutes === 0 ? "UTC" : `UTC${signOf(minutes)}${size}`;
+});
+
+const showDay = remembered((day) => showShortDate(day * DAY));
+
+const describeChange = ({ at, before, after }) => {
+  const wall = at + before * MINUTE;
+  const direction = after > before ? "forward" : "back";
+  return {
+    wall,
+    text: `Clocks go ${direction} ${showLength(after - before)} on ${showLongDate(wall)}`,
+  };
+};
+
+const showNotice = remembered(
+  (change) => change && describeChange(change).text.replace(/ \d+$/, ""),
+);
+
+/** The next clock change within a year, in full. */
+export const showNextChange = ({ timeline, instant, device }) => {
+  const change = timeline.nextChange(instant, 366);
+  if (!change) return "None in the next 12 months";
+  const { wall, text } = describeChange(change);
+  return `${text} at ${showTime(wall, device.uses24Hours)}`;
+};
+
+/** All that a row says about a zone at an instant. */
+export const clockFace = ({ timeline, instant, device }) => {
+  const offset = timeline.offsetAt(instant);
+  const deviceOffset = device.timeline.offsetAt(instant);
+  const wall = instant + offset * MINUTE;
+  const day = dayNumber(wall);
+  const daysAhead = day - dayNumber(instant + deviceOffset * MINUTE);
+  const minute = minuteOfDay(wall);
+
+  return {
+    time: showTime(wall, device.uses24Hours),
+    date:
+      daysAhead === 0
+        ? showDay(day)
+        : `${RELATIVE_DAYS[daysAhead]}, ${showDay(day)}`,
+    isDay: minute >= DAWN && minute < DUSK,
+    utcOffset: showUtcOffset(offset),
+    difference: showDifference(offset - deviceOffset),
+    isDaylightTime: timeline.isDaylightAt(instant),
+    notice: showNotice(timeline.nextChange(instant, NOTICE_DAYS)),
+  };
+};
