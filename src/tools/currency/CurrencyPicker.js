@@ -1,0 +1,48 @@
+import { useLocalSearchParams, router } from "expo-router";
+import { Screen } from "../../ui/Screen";
+import { Option, SearchList } from "../../ui/SearchList";
+import { searchCurrencies } from "./currencies";
+import { setPair, usePair } from "./pair";
+
+/** A screen that finds a currency, hands its code to `onChoose`, and returns to `parent`. */
+export const CurrencyPicker = ({ title, parent, chosen, onChoose }) => {
+  const choose = ({ code }) => {
+    onChoose(code);
+    router.dismissTo(parent);
+  };
+
+  return (
+    <Screen title={title} parent={parent} bare>
+      <SearchList
+        testID="currency-search"
+        label="Currency, code or country"
+        search={searchCurrencies}
+        onChoose={choose}
+        emptyMessage="No currency matches. Try its code or its country."
+        renderOption={(currency) => (
+          <Option
+            testID="currency-option"
+            item={currency}
+            title={currency.code}
+            detail={currency.name}
+            mark={currency.code === chosen ? "Chosen" : undefined}
+            onChoose={choose}
+          />
+        )}
+      />
+    </Screen>
+  );
+};
+
+export const PickCurrencyScreen = () => {
+  const side = useLocalSearchParams().side === "to" ? "to" : "from";
+  const pair = usePair();
+  return (
+    <CurrencyPicker
+      title={`Convert ${side}`}
+      parent="/currency"
+      chosen={pair[side]}
+      onChoose={(code) => setPair({ ...pair, [side]: code })}
+    />
+  );
+};

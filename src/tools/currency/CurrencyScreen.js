@@ -1,0 +1,126 @@
+import { router } from "expo-router";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import { useEffect } from "react";
+import { ActivityIndicator, AppState } from "react-native";
+import { KINDS, showNumber } from "../../numbers/showNumber";
+import { useNumberFormat } from "../../state/settings";
+import { daysBetween } from "../../time/days";
+import { IconButton } from "../../ui/Button";
+import { Field, Opener, Row } from "../../ui/Field";
+import { useForm } from "../../ui/form";
+import { Result } from "../../ui/Result";
+import { Screen } from "../../ui/Screen";
+import { Banner, Note } from "../../ui/Text";
+import { NumberField } from "../../ui/TextField";
+import { showToast } from "../../ui/toast";
+import { useClock } from "../../ui/useClock";
+import { useIsOffline } from "./connection";
+import { currencyOf } from "./currencies";
+import { exchange } from "./exchange";
+import { setPair, usePair } from "./pair";
+import { rateCache, refreshRates, useIsRefreshing } from "./rateCache";
+
+const WEEK = 7;
+
+const update = async (isManual) => {
+  if (!(await refreshRates({ isManual }))) showToast("Couldn't update rates.");
+  else if (isManual)
+    showToast(`The newest rates available are from ${rateCache.get().date}.`);
+};
+
+const Spinner = ({ color }) => (
+  <ActivityIndicator testID="rates-spinner" aria-hidden color={color} />
+);
+
+const CurrencyField = ({ side, label, code, rates }) => (
+  <Field
+    label={label}
+    error={rates && !rates[code] && `There is no rate for ${code}.`}
+  >
+    <Opener
+      testID={`field-${side}`}
+      label={label}
+      text={code}
+      detail={currencyOf(code).name}
+      onPress={() =>
+        router.navigate({ pathname: "/currency/pick", params: { side } })
+      }
+    />
+  </Field>
+);
+
+const RateDate = ({ date }) => {
+  const age = daysBetween(date, useClock().today);
+  return (
+    <Note testID="rate-date">{`Rates from ${date}${age > WEEK ? `, ${age} days old` : ""}. They are not live quotes.`}</Note>
+  );
+};
+
+export const CurrencyScreen = () => {
+  const format = useNumberFormat();
+  const amount = useForm("currency").number("amount");
+  const { from, to } = usePair();
+  const cache = rateCache.useValue();
+  const isOffline = useIsOffline();
+  const isRefreshing = useIsRefreshing();
+
+  useEffect(() => {
+    update(false);
+    const subscription = AppState.addEventListener(
+      "change",
+      (state) => state === "active" && update(false),
+    );
+    return () => subscription.remove();
+  }, [isOffline]);
+
+  const { rate, value } = exchange({
+    amount: amount.value,
+    from,
+    to,
+    rates: cache?.rates ?? {},
+  });
+  const { minorUnit } = currencyOf(to);
+
+  return (
+    <Screen
+      title="Currency"
+      actions={
+        <IconButton
+          icon={isRefreshing ? Spinner : RefreshCw}
+          label="Refresh rates"
+          aria-busy={isRefreshing}
+          onPress={() => update(true)}
+        />
+      }
+    >
+      {isOffline && (
+        <Banner>
+          {cache
+            ? `Offline – rates from ${cache.date}`
+            : "Connect once to load rates."}
+        </Banner>
+      )}
+      <NumberField label="Amount" field={amount} />
+      <Row onSwap={() => setPair({ from: to, to: from })}>
+        <CurrencyField
+          side="from"
+          label="From"
+          code={from}
+          rates={cache?.rates}
+        />
+        <CurrencyField side="to" label="To" code={to} rates={cache?.rates} />
+      </Row>
+      <Result
+        name="value"
+        label={to}
+        value={value}
+        kind={{ places: minorUnit, cents: minorUnit, neverZero: true }}
+        main
+      />
+      {rate && (
+        <Note>{`1 ${from} = ${showNumber(rate, KINDS.measure, { separator: format.separator })} ${to}`}</Note>
+      )}
+      {cache && <RateDate date={cache.date} />}
+    </Screen>
+  );
+};

@@ -1,0 +1,85 @@
+import { router } from "expo-router";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Trash from "lucide-react-native/icons/trash";
+import { memo } from "react";
+import { View } from "react-native";
+import { Button, IconButton, Touchable } from "../../ui/Button";
+import { EmptyState } from "../../ui/EmptyState";
+import { List } from "../../ui/List";
+import { Screen } from "../../ui/Screen";
+import { Note, Text } from "../../ui/Text";
+import { useClock } from "../../ui/useClock";
+import { dayCount, nearestFirst } from "./dayCount";
+import { useStyle } from "./DDayScreen.style";
+import { deleteEvent, events } from "./events";
+
+const openForm = (params) =>
+  router.navigate({ pathname: "/d-day/event", params });
+
+const EventRow = memo(function EventRow({ event, today }) {
+  const style = useStyle();
+  return (
+    <View style={style.row}>
+      <Touchable
+        testID="event-row"
+        style={style.event}
+        onPress={() => openForm({ id: event.id })}
+      >
+        <View style={style.words}>
+          <Text bold style={style.title}>
+            {event.title}
+          </Text>
+          <Note>{event.targetDate}</Note>
+        </View>
+        <Text
+          testID="result-count"
+          bold
+          tone={event.targetDate < today ? "quiet" : "accent"}
+          style={style.count}
+        >
+          {dayCount({ ...event, today }).count}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon={Trash}
+        size={20}
+        tone="quiet"
+        label={`Delete ${event.title}`}
+        onPress={() => deleteEvent(event)}
+      />
+    </View>
+  );
+});
+
+export const DDayScreen = () => {
+  const { today } = useClock();
+  const saved = events.useValue();
+  const isLoading = events.useIsLoading();
+
+  return (
+    <Screen
+      title="D-Day"
+      bare
+      actions={<Button label="Add" onPress={() => openForm()} />}
+    >
+      <List
+        data={nearestFirst({ events: saved, today })}
+        renderItem={({ item }) => <EventRow event={item} today={today} />}
+        ListEmptyComponent={
+          isLoading ? null : (
+            <EmptyState
+              icon={CalendarDays}
+              message="Count the days to a date, or since one."
+            >
+              <Button
+                look="outlined"
+                label="New event"
+                onPress={() => openForm()}
+              />
+            </EmptyState>
+          )
+        }
+      />
+    </Screen>
+  );
+};

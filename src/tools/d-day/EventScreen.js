@@ -1,0 +1,101 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { discardDraft } from "../../state/drafts";
+import { newId } from "../../state/records";
+import { Button } from "../../ui/Button";
+import { DateField } from "../../ui/DateField";
+import { resultsOf, useForm } from "../../ui/form";
+import { Result } from "../../ui/Result";
+import { Screen } from "../../ui/Screen";
+import { SwitchField } from "../../ui/SwitchField";
+import { Text } from "../../ui/Text";
+import { TextField } from "../../ui/TextField";
+import { useClock } from "../../ui/useClock";
+import { dayCount } from "./dayCount";
+import { deleteEvent, events, MAX_TITLE_LENGTH, saveEvent } from "./events";
+
+/** Edits `event`, or a new one. What is typed is a draft until it is saved, so going back loses nothing. */
+const EventForm = ({ event }) => {
+  const { today } = useClock();
+  const draftId = event ? `d-day/${event.id}` : "d-day";
+  const form = useForm(draftId);
+  const [identity] = useState(
+    () => event ?? { id: newId(), createdAt: new Date().toISOString() },
+  );
+  const [wasRefused, setWasRefused] = useState(false);
+
+  const title = form.text("title", event?.title);
+  const date = form.date("date", event?.targetDate ?? today);
+  const countStart = form.text("count-start", String(event?.countStartAsOne));
+  const countStartAsOne = countStart.text === "true";
+  const { count } = resultsOf(
+    dayCount,
+    { targetDate: date },
+    { countStartAsOne, today },
+  );
+
+  const titleError = title.text.trim() ? undefined : "Enter a title.";
+  const dateError = date.value ? undefined : (date.error ?? "Choose a date.");
+
+  const finish = () => {
+    setWasRefused(false);
+    router.dismissTo("/d-day");
+    discardDraft(draftId);
+  };
+  const save = () => {
+    if (titleError || dateError) return setWasRefused(true);
+    saveEvent({
+      ...identity,
+      title: title.text.trim(),
+      targetDate: date.value,
+      countStartAsOne,
+    });
+    return finish();
+  };
+  const remove = () => {
+    finish();
+    deleteEvent(event);
+  };
+
+  return (
+    <>
+      <TextField
+        label="Title"
+        field={{ ...title, error: wasRefused && titleError }}
+        limit={MAX_TITLE_LENGTH}
+        autoFocus={!event}
+      />
+      <DateField
+        label="Date"
+        field={{ ...date, error: wasRefused ? dateError : date.error }}
+      />
+      <SwitchField
+        name="count-start"
+        label="Count start day as day 1"
+        value={countStartAsOne}
+        onChange={(isOn) => countStart.onChange(String(isOn))}
+      />
+      <Result name="preview" label="Today is" text={count} main />
+      <Button look="filled" label="Save" onPress={save} />
+      {event && (
+        <Button look="outlined" tone="danger" label="Delete" onPress={remove} />
+      )}
+    </>
+  );
+};
+
+export const EventScreen = () => {
+  const { id } = useLocalSearchParams();
+  const event = events.useValue((all) => all.find((saved) => saved.id === id));
+  const isLoading = events.useIsLoading();
+
+  return (
+    <Screen title={id ? "Edit event" : "New event"} parent="/d-day">
+      {!id || event ? (
+        <EventForm key={id} event={event} />
+      ) : (
+        !isLoading && <Text>This event is not in your list.</Text>
+      )}
+    </Screen>
+  );
+};

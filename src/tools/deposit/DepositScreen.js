@@ -1,0 +1,49 @@
+import { MONTHS, PERCENTAGE } from "../../numbers/readField";
+import { ChoiceField } from "../../ui/ChoiceField";
+import { Row } from "../../ui/Field";
+import { optionsOf, resultsOf, useForm, useMoneyPlaces } from "../../ui/form";
+import { Result, Results } from "../../ui/Result";
+import { Screen } from "../../ui/Screen";
+import { NumberField } from "../../ui/TextField";
+import { depositPayout } from "./depositPayout";
+
+const TYPES = optionsOf({ lump: "Lump deposit", monthly: "Monthly savings" });
+const KINDS = optionsOf({ simple: "Simple", compound: "Compound" });
+
+export const DepositScreen = () => {
+  const form = useForm("deposit");
+  const fields = {
+    type: form.choice("type", TYPES),
+    kind: form.choice("kind", KINDS),
+    amount: form.number("amount"),
+    rate: form.number("rate", PERCENTAGE),
+    months: form.number("months", MONTHS),
+    tax: form.number("tax", { ...PERCENTAGE, initial: "0" }),
+  };
+  const { interest, taxDue, payout } = resultsOf(depositPayout, fields, {
+    places: useMoneyPlaces(),
+  });
+
+  return (
+    <Screen title="Deposit">
+      <ChoiceField label="Type" field={fields.type} />
+      <Row>
+        <NumberField
+          label={fields.type.value === "lump" ? "Amount" : "Amount a month"}
+          field={fields.amount}
+        />
+        <NumberField label="Annual rate (%)" field={fields.rate} />
+      </Row>
+      <Row>
+        <NumberField label="Months" field={fields.months} />
+        <NumberField label="Tax rate (%)" field={fields.tax} />
+      </Row>
+      <ChoiceField label="Interest" field={fields.kind} />
+      <Results>
+        <Result name="payout" label="Payout" value={payout} main />
+        <Result name="interest" label="Interest before tax" value={interest} />
+        <Result name="tax" label="Tax" value={taxDue} />
+      </Results>
+    </Screen>
+  );
+};

@@ -1,0 +1,34 @@
+import { PERCENTAGE } from "../../numbers/readField";
+import { Row } from "../../ui/Field";
+import { resultsOf, useForm, useMoneyPlaces } from "../../ui/form";
+import { Result, Results } from "../../ui/Result";
+import { Screen } from "../../ui/Screen";
+import { NumberField } from "../../ui/TextField";
+import { discountPrice } from "./discountPrice";
+
+export const DiscountScreen = () => {
+  const form = useForm("discount");
+  const price = form.number("price");
+  const discount = form.number("discount", PERCENTAGE);
+  const tax = form.number("tax", { ...PERCENTAGE, initial: "0" });
+  const { saved, after, final } = resultsOf(
+    discountPrice,
+    { price, discount, tax },
+    { places: useMoneyPlaces() },
+  );
+
+  return (
+    <Screen title="Discount">
+      <NumberField label="Price" field={price} />
+      <Row>
+        <NumberField label="Discount (%)" field={discount} />
+        <NumberField label="Tax (%)" field={tax} />
+      </Row>
+      <Results>
+        <Result name="final" label="Final price with tax" value={final} main />
+        <Result name="after" label="Price after discount" value={after} />
+        <Result name="discount" label="Discount amount" value={saved} />
+      </Results>
+    </Screen>
+  );
+};

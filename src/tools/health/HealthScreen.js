@@ -1,0 +1,72 @@
+import { KINDS } from "../../numbers/showNumber";
+import { ChoiceField } from "../../ui/ChoiceField";
+import { Row } from "../../ui/Field";
+import { optionsOf, resultsOf, useStoredForm } from "../../ui/form";
+import { Result, Results } from "../../ui/Result";
+import { Screen } from "../../ui/Screen";
+import { Note } from "../../ui/Text";
+import { NumberField } from "../../ui/TextField";
+import { bodyFigures } from "./bodyFigures";
+import { healthProfile } from "./healthProfile";
+
+const ADULT_AGE = 20;
+
+const GENDERS = optionsOf({ female: "Female", male: "Male" });
+const ACTIVITIES = optionsOf({
+  sedentary: "Sedentary",
+  light: "Lightly active",
+  moderate: "Moderately active",
+  active: "Active",
+  very_active: "Very active",
+});
+
+export const HealthScreen = () => {
+  const form = useStoredForm(healthProfile);
+  const fields = {
+    heightCm: {
+      ...form.number("heightCm", { min: 50, max: 250 }),
+      name: "height",
+    },
+    weightKg: {
+      ...form.number("weightKg", { min: 2, max: 400 }),
+      name: "weight",
+    },
+    age: form.number("age", { min: 1, max: 120, whole: true }),
+    gender: form.choice("gender", GENDERS),
+    activity: form.choice("activity", ACTIVITIES),
+  };
+  const { bmi, category, bmr, dailyNeed } = resultsOf(bodyFigures, fields);
+
+  return (
+    <Screen title="Health">
+      <Row>
+        <NumberField label="Height (cm)" field={fields.heightCm} />
+        <NumberField label="Weight (kg)" field={fields.weightKg} />
+      </Row>
+      <Row>
+        <NumberField label="Age" field={fields.age} />
+        <ChoiceField label="Gender" field={fields.gender} />
+      </Row>
+      <ChoiceField label="Activity level" field={fields.activity} />
+      <Results>
+        <Result name="bmi" label="BMI" value={bmi} kind={KINDS.body} main />
+        <Result name="category" label="Category" text={category} />
+        <Result
+          name="bmr"
+          label="BMR (kcal a day)"
+          value={bmr}
+          kind={KINDS.body}
+        />
+        <Result
+          name="daily-need"
+          label="Daily need (kcal)"
+          value={dailyNeed}
+          kind={KINDS.body}
+        />
+      </Results>
+      {fields.age.value?.lt(ADULT_AGE) && (
+        <Note>The BMI categories are for adults, from age 20.</Note>
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,64 @@
+import { router } from "expo-router";
+import { Button } from "../../ui/Button";
+import { ChoiceField } from "../../ui/ChoiceField";
+import { Row } from "../../ui/Field";
+import { Result, Results } from "../../ui/Result";
+import { Screen } from "../../ui/Screen";
+import { Note } from "../../ui/Text";
+import { NumberField } from "../../ui/TextField";
+import { useLoan } from "./useLoan";
+
+export const LoanScreen = () => {
+  const { fields, loan } = useLoan();
+  const isBullet = fields.method.value === "bullet";
+
+  return (
+    <Screen
+      title="Loan"
+      actions={
+        <Button
+          label="Schedule"
+          disabled={!loan.months}
+          onPress={() => router.navigate("/loan/schedule")}
+        />
+      }
+    >
+      <NumberField label="Principal" field={fields.principal} />
+      <Row>
+        <NumberField label="Annual rate (%)" field={fields.rate} />
+        <NumberField label="Term (months)" field={fields.months} />
+      </Row>
+      <ChoiceField label="Repayment" field={fields.method} />
+      <Results>
+        <Result
+          name="payment"
+          label={isBullet ? "Monthly interest" : "Monthly payment"}
+          value={loan.payment}
+          main
+        />
+        {isBullet && (
+          <Result
+            name="final-payment"
+            label="Final payment"
+            value={loan.finalPayment}
+          />
+        )}
+        <Result
+          name="total-interest"
+          label="Total interest"
+          value={loan.totalInterest}
+        />
+        <Result
+          name="total-repaid"
+          label="Total repaid"
+          value={loan.totalRepaid}
+        />
+      </Results>
+      <Note>
+        {isBullet
+          ? "Interest is paid every month, and the principal at the end."
+          : "The same amount is paid every month."}
+      </Note>
+    </Screen>
+  );
+};

@@ -1,0 +1,17 @@
+import { themed } from "../../ui/theme";
+
+export const FONT_SIZE = 13;
+export const ROW_HEIGHT = 36;
+
+export const useStyle = themed((colors) => ({
+  table: { flexGrow: 1 },
+  rows: { flex: 1 },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  cell: { flexGrow: 1, fontSize: FONT_SIZE, textAlign: "right" },
+  month: { flexGrow: 0, textAlign: "left" },
+}));

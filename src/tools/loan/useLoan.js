@@ -1,0 +1,20 @@
+import { MONTHS, PERCENTAGE } from "../../numbers/readField";
+import { optionsOf, resultsOf, useForm, useMoneyPlaces } from "../../ui/form";
+import { repayment } from "./repayment";
+
+const METHODS = optionsOf({ level: "Level", bullet: "Bullet" });
+
+/** The loan as it is typed, for its form and its schedule. */
+export const useLoan = () => {
+  const form = useForm("loan");
+  const fields = {
+    method: form.choice("method", METHODS),
+    principal: form.number("principal"),
+    rate: form.number("rate", PERCENTAGE),
+    months: form.number("months", MONTHS),
+  };
+  return {
+    fields,
+    loan: resultsOf(repayment, fields, { places: useMoneyPlaces() }),
+  };
+};

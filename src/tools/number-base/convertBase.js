@@ -1,0 +1,28 @@
+import { toAscii } from "../../numbers/readNumber";
+
+const PREFIXES = { 2: "0b", 8: "0o", 10: "", 16: "0x" };
+const DIGITS = "0123456789abcdef";
+
+export const BASES = [2, 8, 10, 16];
+
+/** `{ inBases }`, the number in each base; `{ error }`; or `{}` while there are no digits. */
+export const convertBase = ({ text, base }) => {
+  const prefix = PREFIXES[base];
+  const typed = toAscii(text).replace(/ /g, "").toLowerCase();
+  const digits = typed.startsWith(prefix) ? typed.slice(prefix.length) : typed;
+  if (digits === "") return {};
+  if (![...digits].every((digit) => DIGITS.slice(0, base).includes(digit))) {
+    return { error: `Invalid for base ${base}.` };
+  }
+  const number = BigInt(prefix + digits);
+  if (number > BigInt(Number.MAX_SAFE_INTEGER)) {
+    return {
+      error: `Too large: the limit is 2^53−1 (${Number.MAX_SAFE_INTEGER}).`,
+    };
+  }
+  return {
+    inBases: Object.fromEntries(
+      BASES.map((to) => [to, number.toString(to).toUpperCase()]),
+    ),
+  };
+};

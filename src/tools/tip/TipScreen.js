@@ -1,0 +1,60 @@
+import { KINDS, showNumber } from "../../numbers/showNumber";
+import { useNumberFormat } from "../../state/settings";
+import { ChoiceField } from "../../ui/ChoiceField";
+import { Row } from "../../ui/Field";
+import { optionsOf, resultsOf, useForm } from "../../ui/form";
+import { Result, Results } from "../../ui/Result";
+import { Screen } from "../../ui/Screen";
+import { Note } from "../../ui/Text";
+import { NumberField } from "../../ui/TextField";
+import { splitBill } from "./splitBill";
+
+const MODES = optionsOf({ percent: "%", fixed: "Fixed" });
+
+// A bill with parts of a cent leaves a surplus with them too.
+const SURPLUS = { ...KINDS.share, places: 10 };
+
+export const TipScreen = () => {
+  const format = useNumberFormat();
+  const form = useForm("tip");
+  const mode = form.choice("mode", MODES);
+  const amount = form.number("amount");
+  const people = form.number("people", { min: 1, whole: true, initial: "1" });
+  const tip = form.number("tip");
+  const { gratuity, total, share, surplus } = resultsOf(splitBill, {
+    mode,
+    amount,
+    people,
+    tip,
+  });
+
+  return (
+    <Screen title="Tip">
+      <Row>
+        <NumberField label="Bill amount" field={amount} />
+        <NumberField label="People" field={people} />
+      </Row>
+      <Row>
+        <ChoiceField label="Tip as" field={mode} />
+        <NumberField
+          label={mode.value === "percent" ? "Tip (%)" : "Tip amount"}
+          field={tip}
+        />
+      </Row>
+      <Results>
+        <Result
+          name="per-person"
+          label="Per person"
+          value={share}
+          kind={KINDS.share}
+          main
+        />
+        <Result name="tip" label="Tip" value={gratuity} />
+        <Result name="total" label="Total" value={total} />
+      </Results>
+      {surplus?.gt(0) && (
+        <Note>{`Rounded up: ${showNumber(surplus, SURPLUS, format)} over the total.`}</Note>
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,60 @@
+import { KINDS } from "../../numbers/showNumber";
+import { ChoiceField } from "../../ui/ChoiceField";
+import { Row } from "../../ui/Field";
+import { resultsOf, useForm } from "../../ui/form";
+import { Result, Results } from "../../ui/Result";
+import { Screen } from "../../ui/Screen";
+import { Heading } from "../../ui/Text";
+import { NumberField } from "../../ui/TextField";
+import { CATEGORIES, convertUnits, leastOf } from "./units";
+
+const chosen = ({ options, value }) =>
+  options.find((option) => option.value === value);
+
+export const UnitsScreen = () => {
+  const form = useForm("units");
+  const category = form.choice("category", CATEGORIES);
+  const { units, usual } = chosen(category);
+  const from = form.choice("from", units, usual[0]);
+  const to = form.choice("to", units, usual[1]);
+  const value = form.number("value", { min: leastOf(chosen(from)) });
+  const converted = resultsOf(
+    convertUnits,
+    { value },
+    { from: chosen(from), units },
+  );
+
+  return (
+    <Screen title="Units">
+      <ChoiceField label="Category" field={category} />
+      <NumberField
+        label="Value"
+        field={value}
+        signed={category.value === "temperature"}
+      />
+      <Row onSwap={() => form.edit({ from: to.value, to: from.value })}>
+        <ChoiceField picker label="From" field={from} />
+        <ChoiceField picker label="To" field={to} />
+      </Row>
+      <Result
+        name="value"
+        label={chosen(to).label}
+        value={converted[to.value]}
+        kind={KINDS.measure}
+        main
+      />
+      <Results>
+        <Heading>In every unit</Heading>
+        {units.map((unit) => (
+          <Result
+            key={unit.value}
+            name={unit.value}
+            label={unit.label}
+            value={converted[unit.value]}
+            kind={KINDS.measure}
+          />
+        ))}
+      </Results>
+    </Screen>
+  );
+};

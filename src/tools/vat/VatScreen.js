@@ -1,0 +1,50 @@
+import { PERCENTAGE } from "../../numbers/readField";
+import { ChoiceField } from "../../ui/ChoiceField";
+import { Row } from "../../ui/Field";
+import { optionsOf, resultsOf, useForm, useMoneyPlaces } from "../../ui/form";
+import { Result, Results } from "../../ui/Result";
+import { Screen } from "../../ui/Screen";
+import { NumberField } from "../../ui/TextField";
+import { splitVat } from "./splitVat";
+
+const MODES = optionsOf({
+  inclusive: "Includes VAT",
+  exclusive: "Excludes VAT",
+});
+
+export const VatScreen = () => {
+  const form = useForm("vat");
+  const mode = form.choice("mode", MODES);
+  const price = form.number("price");
+  const rate = form.number("rate", { ...PERCENTAGE, initial: "10" });
+  const { supply, vat, total } = resultsOf(
+    splitVat,
+    { mode, price, rate },
+    { places: useMoneyPlaces() },
+  );
+
+  return (
+    <Screen title="VAT">
+      <Row>
+        <NumberField label="Price" field={price} />
+        <NumberField label="VAT rate (%)" field={rate} />
+      </Row>
+      <ChoiceField label="The price" field={mode} />
+      <Results>
+        <Result
+          name="supply"
+          label="Supply price"
+          value={supply}
+          main={mode.value === "inclusive"}
+        />
+        <Result name="vat" label="VAT" value={vat} />
+        <Result
+          name="total"
+          label="Total"
+          value={total}
+          main={mode.value === "exclusive"}
+        />
+      </Results>
+    </Screen>
+  );
+};
