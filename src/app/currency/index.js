@@ -1,0 +1,1 @@
+export { CurrencyScreen as default } from "../../tools/currency/CurrencyScreen";

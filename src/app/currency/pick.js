@@ -1,0 +1,1 @@
+export { PickCurrencyScreen as default } from "../../tools/currency/CurrencyPicker";

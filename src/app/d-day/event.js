@@ -1,0 +1,1 @@
+export { EventScreen as default } from "../../tools/d-day/EventScreen";

@@ -1,0 +1,1 @@
+export { DDayScreen as default } from "../../tools/d-day/DDayScreen";

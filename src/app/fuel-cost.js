@@ -1,0 +1,1 @@
+export { FuelCostScreen as default } from "../tools/fuel-cost/FuelCostScreen";

@@ -1,0 +1,1 @@
+export { FuelEconomyScreen as default } from "../tools/fuel-economy/FuelEconomyScreen";

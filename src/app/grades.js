@@ -1,0 +1,1 @@
+export { GradesScreen as default } from "../tools/grades/GradesScreen";

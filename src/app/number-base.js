@@ -1,0 +1,1 @@
+export { NumberBaseScreen as default } from "../tools/number-base/NumberBaseScreen";

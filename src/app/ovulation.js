@@ -1,0 +1,1 @@
+export { OvulationScreen as default } from "../tools/ovulation/OvulationScreen";

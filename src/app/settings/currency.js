@@ -1,0 +1,1 @@
+export { DefaultCurrencyScreen as default } from "../../settings/DefaultCurrencyScreen";

@@ -1,0 +1,1 @@
+export { UnitPriceScreen as default } from "../tools/unit-price/UnitPriceScreen";

@@ -1,0 +1,1 @@
+export { VatScreen as default } from "../tools/vat/VatScreen";

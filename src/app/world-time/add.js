@@ -1,0 +1,1 @@
+export { AddZoneScreen as default } from "../../tools/world-time/AddZoneScreen";

@@ -1,0 +1,1 @@
+export { WorldTimeScreen as default } from "../../tools/world-time/WorldTimeScreen";

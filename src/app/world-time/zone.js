@@ -1,0 +1,1 @@
+export { ZoneScreen as default } from "../../tools/world-time/ZoneScreen";

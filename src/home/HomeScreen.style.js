@@ -1,0 +1,27 @@
+import { RADIUS, themed } from "../ui/theme";
+
+export const TILE_GAP = 8;
+
+export const useStyle = themed((colors) => ({
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: TILE_GAP },
+  tile: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 4,
+    paddingHorizontal: 2,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: colors.line,
+    backgroundColor: colors.page,
+  },
+  marked: { borderColor: colors.accent, backgroundColor: colors.tint },
+  name: { textAlign: "center", userSelect: "none" },
+  mark: { fontSize: 12, userSelect: "none" },
+  mover: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: TILE_GAP,
+    paddingBottom: TILE_GAP,
+  },
+  hint: { flex: 1 },
+}));

@@ -1,0 +1,52 @@
+import { Touchable } from "../ui/Button";
+import { useColumn } from "../ui/Screen";
+import { Text } from "../ui/Text";
+import { useColors } from "../ui/theme";
+import { TILE_GAP, useStyle } from "./HomeScreen.style";
+
+const NARROWEST = 88;
+
+/** How many tiles stand in a row, and the size of each. Larger text makes them larger. */
+export const useTileGrid = () => {
+  const { width, isLow, fontScale } = useColumn();
+  const scale = Math.max(fontScale, 1);
+  const fitting = Math.floor(
+    (width + TILE_GAP) / (NARROWEST * scale + TILE_GAP),
+  );
+  const columns = Math.max(Math.min(fitting, isLow ? 6 : 3), 1);
+  return {
+    columns,
+    size: {
+      width: Math.floor((width - (columns - 1) * TILE_GAP) / columns),
+      height: 50 + 52 * scale,
+    },
+  };
+};
+
+export const Tile = ({
+  tool: { id, name, icon: Icon },
+  size,
+  mark,
+  ...props
+}) => {
+  const style = useStyle();
+  const colors = useColors();
+  return (
+    <Touchable
+      testID={`tile-${id}`}
+      aria-label={mark ? `${name}, ${mark}` : name}
+      style={[style.tile, size, mark && style.marked]}
+      {...props}
+    >
+      <Icon size={28} strokeWidth={1.75} color={colors.accent} />
+      <Text small style={style.name}>
+        {name}
+      </Text>
+      {mark && (
+        <Text bold tone="accent" style={style.mark}>
+          {mark}
+        </Text>
+      )}
+    </Touchable>
+  );
+};

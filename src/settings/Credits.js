@@ -1,0 +1,26 @@
+import { Fact } from "../ui/Result";
+import { Heading } from "../ui/Text";
+
+const CREDITS = {
+  Cities: "GeoNames (geonames.org), CC BY 4.0. Selected, and some renamed.",
+  "The zones of cities":
+    "© OpenStreetMap contributors, through timezone-boundary-builder and geo-tz. ODbL.",
+  "Time zone rules":
+    "This device, and the IANA time zone database (public domain) through Moment Timezone (MIT).",
+  "Names of zones, countries and currencies":
+    "Unicode CLDR, © Unicode, Inc. Unicode License v3.",
+  "Exchange rates": "Fawaz Ahmed's currency-api. CC0.",
+  "Typeface and icons":
+    "Inter, by the Inter Project Authors (SIL Open Font License 1.1). Lucide (ISC).",
+};
+
+export const Credits = () => (
+  <>
+    <Heading>Credits</Heading>
+    {Object.entries(CREDITS).map(([label, credit]) => (
+      <Fact key={label} label={label}>
+        {credit}
+      </Fact>
+    ))}
+  </>
+);
