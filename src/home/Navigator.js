@@ -1,9 +1,11 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
+import { readAgain } from "../state/storage";
 import { refreshRates } from "../tools/currency/rateCache";
-import { StorageGate } from "../ui/StorageGate";
+import { onStorageChangedElsewhere } from "../ui/host";
 import { useColors } from "../ui/theme";
-import { markUsed, toolOrder } from "./toolOrder";
+import { markUsed } from "./toolOrder";
+import { useIsReady } from "./useIsReady";
 
 const RATES_DELAY = 1000;
 
@@ -11,6 +13,9 @@ const listeners = ({ route }) => ({ focus: () => markUsed(route.name) });
 
 export const Navigator = () => {
   const colors = useColors();
+  const isReady = useIsReady();
+
+  useEffect(() => onStorageChangedElsewhere(readAgain), []);
 
   // Soon after launch, so that someone who first opens Currency offline has rates.
   useEffect(() => {
@@ -19,14 +24,14 @@ export const Navigator = () => {
   }, []);
 
   return (
-    <StorageGate isLoading={toolOrder.useIsLoading()}>
-      <Stack
-        screenListeners={listeners}
-        screenOptions={{
-          headerShown: false,
-          contentStyle: { backgroundColor: colors.page },
-        }}
-      />
-    </StorageGate>
+    <Stack
+      // The stack itself must not wait: mounted late, it forgets a deep link.
+      screenLayout={({ children }) => (isReady ? children : null)}
+      screenListeners={listeners}
+      screenOptions={{
+        headerShown: false,
+        contentStyle: { backgroundColor: colors.page },
+      }}
+    />
   );
 };

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { TextInput, View } from "react-native";
+import { Platform, TextInput, View } from "react-native";
 import { MAX_FIELD_LENGTH } from "../numbers/readField";
 import { Button } from "./Button";
 import { Field } from "./Field";
@@ -7,6 +7,13 @@ import { useStyle } from "./Field.style";
 import { useColors } from "./theme";
 
 const SHORT_ENTRY = 8;
+
+// In a browser selectTextOnFocus waits for a timer, and so can select, and
+// then overwrite, a first digit that was typed quickly.
+const SELECT_ON_FOCUS = Platform.select({
+  web: { onFocus: ({ target }) => target.select() },
+  default: { selectTextOnFocus: true },
+});
 
 /**
  * A text box for a `field`: `{ name, text, error, onChange }`. An edit that
@@ -71,7 +78,7 @@ export const NumberField = ({ field, signed, ...props }) => {
       field={field}
       limit={MAX_FIELD_LENGTH}
       inputMode={field.whole ? "numeric" : "decimal"}
-      selectTextOnFocus
+      {...SELECT_ON_FOCUS}
       autoCorrect={false}
       style={[field.text.length > SHORT_ENTRY && style.longEntry]}
       after={

@@ -1,6 +1,12 @@
 // What the app asks of the system around it. host.web.js does the same in a browser.
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { Appearance, BackHandler } from "react-native";
+import { Appearance, BackHandler, LogBox } from "react-native";
+
+// The toast and gesture libraries cause these in development.
+LogBox.ignoreLogs([
+  "SafeAreaView has been deprecated",
+  "findNodeHandle is deprecated in StrictMode",
+]);
 
 /** Themes what the system draws: pickers, the keyboard, the ground behind a rotation. */
 export const applyTheme = (setting, colors) => {

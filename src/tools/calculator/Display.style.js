@@ -24,6 +24,7 @@ export const useStyle = themed((colors) => ({
   },
   noCaret: { backgroundColor: "transparent" },
   result: { height: 68, borderRadius: RADIUS },
+  answer: { minWidth: 1, minHeight: 1 },
   error: { flexShrink: 1, fontSize: 22, textAlign: "right" },
   menu: {
     position: "absolute",

@@ -38,7 +38,7 @@ const Entry = memo(function Entry({ entry, day, time }) {
       {day && <Heading style={style.day}>{day}</Heading>}
       <SwipeRow
         testID="history-row"
-        aria-label={`${expression} equals ${result}, at ${time}. Load`}
+        aria-label={`${expression} = ${result}, ${time}, load`}
         style={style.main}
         onPress={reuse(loadEntry)}
         onDelete={remove}

@@ -54,7 +54,7 @@ export const ResultLine = ({ sum, format, width, onHold }) => {
           figures
           allowFontScaling={false}
           tone={sum.answered ? "accent" : value ? undefined : "quiet"}
-          style={{ fontSize }}
+          style={[style.answer, { fontSize }]}
         >
           {shown}
         </Text>

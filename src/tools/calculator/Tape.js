@@ -27,7 +27,7 @@ const TapeRow = ({ entry, width, scale }) => {
 
   return (
     <Touchable
-      aria-label={`Insert ${result}, the result of ${expression}`}
+      aria-label={`${expression} = ${result}, insert`}
       style={style.tapeRow}
       onPress={() => insertResultOf(entry)}
     >

@@ -32,9 +32,9 @@ const readCells = (text, deviceMark) => {
     if (index % 2 === 1) {
       if (piece !== "+" || cells.length > 0)
         cells.push(SYMBOLS[piece] ?? piece);
-    } else if (/[\d.,]/.test(piece) || !readNumber(piece, deviceMark).blank) {
-      const { digits } = readNumber(piece, deviceMark);
-      if (!digits) return undefined;
+    } else {
+      const { digits = "", blank } = readNumber(piece, deviceMark);
+      if (blank ? /[.,]/.test(piece) : !digits) return undefined;
       cells.push(...digits);
     }
   }

@@ -16,11 +16,13 @@ const offsetsByAnyName = (zone) => {
   return undefined;
 };
 
-const withRuleChange = (engine, { from, was, offset, follows }) => {
+const withRuleChange = (engine, { from, until, was, offset, follows }) => {
   const start = Date.parse(from);
   if (engine(start) !== was) return engine;
+  const end = until ? Date.parse(until) : Infinity;
   const newRule = follows ? offsetsByAnyName(follows) : () => offset;
-  return (instant) => (instant < start ? engine : newRule)(instant);
+  return (instant) =>
+    (instant >= start && instant < end ? newRule : engine)(instant);
 };
 
 /** A new timeline for a zone, or undefined if this engine knows it under no name. */

@@ -1,0 +1,37 @@
+import { SplashScreen } from "expo-router";
+import { useEffect, useState } from "react";
+import { drafts } from "../state/drafts";
+import { settings } from "../state/settings";
+import { useFontsSettled } from "../ui/fonts";
+import { toolOrder } from "./toolOrder";
+
+const LONGEST_WAIT = 1000;
+
+SplashScreen.preventAutoHideAsync();
+
+/**
+ * Whether the fonts, the theme and the tile order are there, so that the first
+ * screen does not flash. Slow storage does not lock the user out: after a
+ * second the app opens without it.
+ */
+export const useIsReady = () => {
+  const hasFonts = useFontsSettled();
+  const loading = [
+    settings.useIsLoading(),
+    toolOrder.useIsLoading(),
+    drafts.useIsLoading(),
+  ];
+  const [hasWaited, setHasWaited] = useState(false);
+  const isReady = hasFonts && (hasWaited || !loading.includes(true));
+
+  useEffect(() => {
+    if (isReady) {
+      SplashScreen.hide();
+      return undefined;
+    }
+    const timer = setTimeout(() => setHasWaited(true), LONGEST_WAIT);
+    return () => clearTimeout(timer);
+  }, [isReady]);
+
+  return isReady;
+};
