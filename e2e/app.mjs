@@ -1,0 +1,38 @@
+import { test as base, expect } from "@playwright/test";
+import { fingersOn } from "./fingers.mjs";
+import { NOW, seed } from "./stores.mjs";
+
+export { expect };
+
+/** `open(route, stored, now)` starts the app on a running clock. Any error in the page fails the test. */
+export const test = base.extend({
+  open: async ({ page }, provide) => {
+    const errors = [];
+    page.on("pageerror", (error) => errors.push(error.message));
+    await provide(async (route, stored = {}, now = NOW) => {
+      await seed(page, stored);
+      await page.clock.install({ time: now });
+      await page.goto(`/${route}`);
+      await page.getByRole("heading").first().waitFor();
+    });
+    expect(errors).toEqual([]);
+  },
+  /** Finds by testID on the screen in front. */
+  id: ({ page }, provide) =>
+    provide((testID) => page.getByTestId(testID).filter({ visible: true })),
+  button: ({ page }, provide) =>
+    provide((name) => page.getByRole("button", { name, exact: true })),
+  fingers: async ({ page }, provide) => provide(await fingersOn(page)),
+  fill: ({ id }, provide) =>
+    provide(async (fields) => {
+      for (const [name, value] of Object.entries(fields)) {
+        const control = id(`field-${name}`)
+          .or(id(`field-${name}-${value}`))
+          .last();
+        const tag = await control.evaluate((element) => element.tagName);
+        if (tag === "SELECT") await control.selectOption(value);
+        else if (tag === "INPUT") await control.fill(value);
+        else await control.click();
+      }
+    }),
+});

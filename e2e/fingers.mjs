@@ -1,0 +1,46 @@
+// Real touches, sent through the browser's own input pipeline.
+
+export const centreOf = async (locator) => {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+};
+
+export const fingersOn = async (page) => {
+  const session = await page.context().newCDPSession(page);
+  const send = (type, touchPoints) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  let at;
+
+  const down = (...points) => {
+    [at] = points;
+    return send(
+      "touchStart",
+      points.map((point, id) => ({ ...point, id })),
+    );
+  };
+  const up = () => send("touchEnd", []);
+  const move = async (dx, dy, steps = 12) => {
+    for (let step = 0; step < steps; step++) {
+      at = { x: at.x + dx / steps, y: at.y + dy / steps };
+      await send("touchMove", [{ ...at, id: 0 }]);
+    }
+  };
+  const drag = async (locator, dx, dy, hold = 0) => {
+    await down(await centreOf(locator));
+    await page.waitForTimeout(hold);
+    await move(dx, dy);
+    await page.waitForTimeout(150);
+    await up();
+  };
+
+  return { down, move, up, drag };
+};
+
+export const dragByMouse = async (page, locator, dx, dy) => {
+  const { x, y } = await centreOf(locator);
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x + dx, y + dy, { steps: 15 });
+  await page.waitForTimeout(150);
+  await page.mouse.up();
+};

@@ -1,0 +1,41 @@
+// Screens are tested under both phone presets; the rest needs neither.
+
+const phone = (platform) => {
+  const { transformIgnorePatterns } = require(
+    `jest-expo/${platform}/jest-preset`,
+  );
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/src"],
+    testMatch: ["**/*Screen.test.js"],
+    resolver: "<rootDir>/test/resolver.js",
+    setupFiles: [
+      "react-native-gesture-handler/jestSetup",
+      "<rootDir>/test/nativeModules.js",
+    ],
+    setupFilesAfterEnv: ["<rootDir>/test/eachScreenTest.js"],
+    moduleNameMapper: {
+      "^lucide-react-native/icons/(.*)$":
+        "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    },
+    transformIgnorePatterns,
+  };
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: "logic",
+      roots: ["<rootDir>/src"],
+      testPathIgnorePatterns: ["Screen\\.test\\.js$"],
+      transformIgnorePatterns: ["/node_modules/(?!expo/virtual/)"],
+      setupFiles: ["<rootDir>/test/deviceModules.js"],
+    },
+    phone("ios"),
+    phone("android"),
+  ],
+};

@@ -1,0 +1,257 @@
+// The storage rules, proved for each entity that the app stores.
+import fullStore from "../../test/fixtures/store-v1.json";
+
+const ENTITIES = {
+  settings: [
+    "../state/settings",
+    "settings",
+    (all) => ({ ...all, decimals: 3 }),
+  ],
+  "tool-order": [
+    "./toolOrder",
+    "toolOrder",
+    (order) => ({ ...order, lastUsedToolId: "vat" }),
+  ],
+  history: [
+    "../tools/calculator/history",
+    "history",
+    withRecord({ id: "new" }),
+  ],
+  "tool-drafts": ["../state/drafts", "drafts", withRecord({ toolId: "new" })],
+  "world-zones": [
+    "../tools/world-time/savedZones",
+    "savedZones",
+    withRecord({ id: "new", ianaZone: "UTC" }),
+  ],
+  "rate-cache": [
+    "../tools/currency/rateCache",
+    "rateCache",
+    (cache) => ({ ...cache, date: "2027-03-02" }),
+  ],
+  "grade-set": [
+    "../tools/grades/gradeSet",
+    "gradeSet",
+    (set) => ({ ...set, scale: "4.0" }),
+  ],
+  "cycle-input": [
+    "../tools/ovulation/cycleInput",
+    "cycleInput",
+    (input) => ({ ...input, cycleLength: "31" }),
+  ],
+  "health-profile": [
+    "../tools/health/healthProfile",
+    "healthProfile",
+    (profile) => ({ ...profile, age: "31" }),
+  ],
+  "d-day-events": [
+    "../tools/d-day/events",
+    "events",
+    withRecord({ id: "new" }),
+  ],
+};
+
+function withRecord(record) {
+  return (records) => [...records, record];
+}
+
+jest.mock("expo-router", () => ({}));
+jest.mock("../ui/toast", () => ({}));
+jest.mock("./catalog", () => ({ TOOLS: [] }));
+
+beforeEach(() => {
+  jest.resetModules();
+  jest.useFakeTimers();
+});
+
+test("the fixture holds every entity", () => {
+  expect(Object.keys(fullStore).sort()).toEqual(
+    Object.keys(ENTITIES)
+      .map((name) => `calculators/${name}`)
+      .sort(),
+  );
+});
+
+describe.each(Object.entries(ENTITIES))(
+  "%s",
+  (name, [path, exported, change]) => {
+    const key = `calculators/${name}`;
+    const { data } = fullStore[key];
+    const good = JSON.stringify(fullStore[key]);
+
+    /** Starts the app afresh on a stored text. `prepare` may make the storage fail first. */
+    const launch = (text, prepare) => {
+      const { disk, storage, storedData } = require("../../test/disk");
+      disk.set(key, text);
+      prepare?.(storage);
+      const {
+        useStorageHealth,
+        ...messages
+      } = require("../state/storageHealth");
+      const store = require(path)[exported];
+      return {
+        ...messages,
+        ...require("../state/storage"),
+        store,
+        disk,
+        storage,
+        initial: store.get(),
+        stored: () => storedData(name),
+        setAside: () =>
+          [...disk]
+            .filter(([other]) => other.startsWith(`${key}/`))
+            .map(([, kept]) => kept),
+        told: () =>
+          [
+            useStorageHealth.getState().notice?.message,
+            useStorageHealth.getState().unsaved[key],
+          ].filter(Boolean),
+      };
+    };
+
+    test("the first released format opens whole, and is not rewritten", async () => {
+      const app = launch(good);
+      await app.store.settled();
+      expect([app.store.get(), app.told(), app.disk.get(key)]).toEqual([
+        data,
+        [],
+        good,
+      ]);
+    });
+
+    test.each([
+      ["text cut short", good.slice(0, -9)],
+      ["the wrong shape", '{"version":1,"data":42}'],
+      ["no version", JSON.stringify(data)],
+    ])("%s is set aside, and the user is told once", async (fault, text) => {
+      const app = launch(text);
+      await app.store.settled();
+      expect([app.store.get(), app.setAside(), app.told()]).toEqual([
+        app.initial,
+        [text],
+        [app.NOTICES.setAside],
+      ]);
+
+      jest.resetModules();
+      const next = launch(app.disk.get(key));
+      await next.store.settled();
+      expect(next.told()).toEqual([]);
+    });
+
+    // The rates are one record: a part of them would be a wrong cache.
+    if (name !== "rate-cache") {
+      test("one bad record or field leaves the good ones", async () => {
+        const spoil = (list) => list.toSpliced(1, 0, { id: 7 });
+        const last = Object.keys(data).at(-1);
+        const isList = Array.isArray(data);
+        const hasRows = Array.isArray(data[last]);
+        const spoiled = isList
+          ? spoil(data)
+          : { ...data, [last]: hasRows ? spoil(data[last]) : {} };
+        const text = JSON.stringify({ version: 1, data: spoiled });
+        const app = launch(text);
+        await app.store.settled();
+        const kept =
+          isList || hasRows ? data : { ...data, [last]: app.initial[last] };
+        expect([app.stored(), app.setAside(), app.told()]).toEqual([
+          kept,
+          [text],
+          [app.NOTICES.setAside],
+        ]);
+      });
+    }
+
+    test("damaged text stays if it cannot be set aside", async () => {
+      const app = launch("{", (storage) =>
+        jest.spyOn(storage, "setItem").mockRejectedValueOnce(new Error("Full")),
+      );
+      app.store.update(change);
+      await app.store.settled();
+      expect([app.disk.get(key), app.told()]).toEqual([
+        "{",
+        [app.UNSAVED.readFailed],
+      ]);
+    });
+
+    test("a newer format is left untouched", async () => {
+      const text = JSON.stringify({ version: 2, data });
+      const app = launch(text);
+      app.store.update(change);
+      await app.store.settled();
+      expect([app.disk.get(key), app.store.get(), app.told()]).toEqual([
+        text,
+        change(app.initial),
+        [app.UNSAVED.newerFormat],
+      ]);
+    });
+
+    test.each([
+      [
+        "slow",
+        () => new Promise((resolve) => setTimeout(resolve, 3000, good)),
+        () => [],
+      ],
+      [
+        "failed",
+        () => Promise.reject(new Error("Busy")),
+        (app) => [app.UNSAVED.readFailed],
+      ],
+    ])(
+      "a change during a %s first read shows at once, and joins what was stored",
+      async (fault, read, warning) => {
+        const app = launch(good, (storage) =>
+          jest.spyOn(storage, "getItem").mockImplementationOnce(read),
+        );
+        app.store.update(change);
+        await jest.advanceTimersByTimeAsync(2000);
+        expect([app.store.get(), app.disk.get(key), app.told()]).toEqual([
+          change(app.initial),
+          good,
+          warning(app),
+        ]);
+        await jest.advanceTimersByTimeAsync(2000);
+        expect([app.stored(), app.told()]).toEqual([change(data), []]);
+      },
+    );
+
+    test("a refused write is reported, and made good by the next change", async () => {
+      const app = launch(good);
+      await app.store.settled();
+      jest
+        .spyOn(app.storage, "setItem")
+        .mockRejectedValueOnce(new Error("Full"));
+      app.store.update(change);
+      await app.store.settled();
+      expect([app.stored(), app.told()]).toEqual([
+        data,
+        ["Couldn't save changes."],
+      ]);
+      app.store.update(structuredClone);
+      await app.store.settled();
+      expect(app.stored()).toEqual(change(data));
+    });
+
+    test("a change is written with no timer to outlive, and after another tab's", async () => {
+      const app = launch("null");
+      await app.store.settled();
+      app.disk.set(key, good);
+      app.readAgain(key);
+      app.store.update(change);
+      await app.store.settled();
+      expect([app.stored(), jest.getTimerCount()]).toEqual([change(data), 0]);
+    });
+
+    test("Clear all data empties memory and disk, with set-aside copies and unopened stores", async () => {
+      const app = launch(good);
+      app.disk
+        .set(`${key}/set-aside/1`, "{")
+        .set("calculators/unopened", "1")
+        .set("another-app", "1");
+      app.store.update(change);
+      await app.clearAllData();
+      expect([app.store.get(), [...app.disk.keys()]]).toEqual([
+        app.initial,
+        ["another-app"],
+      ]);
+    });
+  },
+);

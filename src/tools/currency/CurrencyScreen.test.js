@@ -1,0 +1,82 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import {
+  fill,
+  openApp,
+  tap,
+  tapButton,
+  textsOf,
+  wait,
+} from "../../../test/app";
+import { device } from "../../../test/device";
+import { storedData } from "../../../test/disk";
+import bundled from "./data/rates.json";
+import { bundledSource } from "./rateSource";
+
+const CACHE = {
+  base: "USD",
+  date: "2027-03-01",
+  rates: { USD: 1, EUR: 0.92, KRW: 1330, KWD: 0.3075 },
+  fetchedAt: "2027-03-10T17:00:00.000Z",
+};
+
+const pick = async (side, query) => {
+  await tap(screen.getByTestId(`field-${side}`));
+  fireEvent.changeText(screen.getByTestId("currency-search"), query);
+  await tap(screen.getAllByTestId("currency-option")[0]);
+};
+
+test("check 7: offline, the cache converts, and the banner gives its date", async () => {
+  device.isConnected = false;
+  await openApp("/currency", { "rate-cache": CACHE });
+  await fill("amount", "100");
+  expect(textsOf("result-value")).toEqual(["92"]);
+  expect(screen.getByText("Offline – rates from 2027-03-01")).toBeOnTheScreen();
+  expect(textsOf("rate-date")).toEqual([
+    "Rates from 2027-03-01, 9 days old. They are not live quotes.",
+  ]);
+});
+
+test("offline with no cache asks to connect", async () => {
+  device.isConnected = false;
+  await openApp("/currency");
+  await fill("amount", "100");
+  expect(textsOf("result-value")).toEqual(["—"]);
+  expect(screen.getByText("Connect once to load rates.")).toBeOnTheScreen();
+});
+
+test("results take the target's minor unit, and are never a false 0", async () => {
+  await openApp("/currency", { "rate-cache": CACHE });
+  await fill("amount", "1");
+  await pick("to", "kuwait");
+  expect(textsOf("result-value")).toEqual(["0.308"]);
+  await pick("from", "korean won");
+  expect(textsOf("result-value")).toEqual(["0.0002312"]);
+  await tapButton("Swap");
+  expect(textsOf("result-value")).toEqual(["4,325"]);
+  await pick("to", "yen");
+  expect(screen.getByText("There is no rate for JPY.")).toBeOnTheScreen();
+});
+
+test("a slow refresh spins over the cached value, and a failed one says so", async () => {
+  await openApp("/currency", { "rate-cache": CACHE });
+  await fill("amount", "100");
+  jest
+    .spyOn(bundledSource, "getRates")
+    .mockImplementationOnce(
+      () => new Promise((resolve, reject) => setTimeout(reject, 500)),
+    );
+  await tapButton("Refresh rates");
+  expect(screen.getByRole("button", { name: "Refresh rates" })).toBeBusy();
+  await wait(600);
+  expect(screen.getByText("Couldn't update rates.")).toBeOnTheScreen();
+  expect(textsOf("result-value")).toEqual(["92"]);
+});
+
+test("the cache fills soon after launch, and the region gives the first currency", async () => {
+  device.regionCode = "JP";
+  await openApp("/");
+  await wait(1500);
+  expect(storedData("rate-cache").date).toBe(bundled.date);
+  await tap(screen.getByTestId("tile-currency"));
+  expect(textsOf("field-from")).toEqual(["JPYJapanese Yen"]);
+});

@@ -1,0 +1,5 @@
+import { installHermesIntl } from "../../../test/hermesIntl";
+import { testWorldTime } from "../../../test/worldTimeScreens";
+
+installHermesIntl();
+testWorldTime();

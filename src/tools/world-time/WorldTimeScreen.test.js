@@ -1,0 +1,3 @@
+import { testWorldTime } from "../../../test/worldTimeScreens";
+
+testWorldTime();

@@ -1,0 +1,20 @@
+// Stand-ins for the native modules that hold data.
+
+jest.mock(
+  "@react-native-async-storage/async-storage",
+  () => require("./disk").storage,
+);
+
+jest.mock("expo-localization", () => {
+  const { device } = require("./device");
+  return { getLocales: () => [device], getCalendars: () => [device] };
+});
+
+jest.mock("@react-native-community/netinfo", () => {
+  const { device } = require("./device");
+  return {
+    configure: jest.fn(),
+    refresh: async () => device,
+    useNetInfo: () => device,
+  };
+});

@@ -1,0 +1,5 @@
+import fc from "fast-check";
+
+/** Checks a property on the same random cases in every run. */
+export const holds = (arbitraries, check, numRuns = 500) =>
+  fc.assert(fc.property(...arbitraries, check), { seed: 20270106, numRuns });
