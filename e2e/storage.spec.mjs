@@ -65,7 +65,7 @@ test("the chosen theme holds before the app has loaded", async ({
 }) => {
   await open("settings");
   await fill({ theme: "dark" });
-  await page.route("**/entry-*.js", (route) => route.abort());
+  await page.route("**/index-*.js", (route) => route.abort());
   await page.reload();
   await expect(page.locator("html")).toHaveCSS(
     "background-color",

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 /** Checks a property on the same random cases in every run. */
 export const holds = (arbitraries, check, numRuns = 500) =>

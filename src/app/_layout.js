@@ -1,11 +1,15 @@
 import { StatusBar } from "expo-status-bar";
 import { StrictMode } from "react";
+import { Platform } from "react-native";
 import { Navigator } from "../home/Navigator";
 import { ThemeProvider } from "../ui/ThemeProvider";
 import { Toasts } from "../ui/Toasts";
 
-// A screen that is opened directly still has Home under it.
-export const unstable_settings = { anchor: "index" };
+// A screen that a link opens has Home under it, for Android's back button and
+// iOS's swipe. A browser has no use for that, and it would slow the start.
+export const unstable_settings = Platform.select({
+  native: { anchor: "index" },
+});
 
 const Layout = () => (
   <StrictMode>

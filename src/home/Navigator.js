@@ -2,12 +2,13 @@ import { Stack } from "expo-router";
 import { useEffect } from "react";
 import { readAgain } from "../state/storage";
 import { refreshRates } from "../tools/currency/rateCache";
+import { preloadGestures } from "../ui/gestures";
 import { onStorageChangedElsewhere } from "../ui/host";
 import { useColors } from "../ui/theme";
 import { markUsed } from "./toolOrder";
 import { useIsReady } from "./useIsReady";
 
-const RATES_DELAY = 1000;
+const AFTER_LAUNCH = 1000;
 
 const listeners = ({ route }) => ({ focus: () => markUsed(route.name) });
 
@@ -17,9 +18,12 @@ export const Navigator = () => {
 
   useEffect(() => onStorageChangedElsewhere(readAgain), []);
 
-  // Soon after launch, so that someone who first opens Currency offline has rates.
+  // Soon after launch, so that someone who is offline by the time they open a tool has all it needs.
   useEffect(() => {
-    const timer = setTimeout(() => refreshRates(), RATES_DELAY);
+    const timer = setTimeout(() => {
+      preloadGestures();
+      refreshRates();
+    }, AFTER_LAUNCH);
     return () => clearTimeout(timer);
   }, []);
 

@@ -6,7 +6,7 @@ import { AccessibilityInfo, View } from "react-native";
 import { Button, IconButton } from "../ui/Button";
 import { interceptBack } from "../ui/host";
 import { Screen, useColumn } from "../ui/Screen";
-import { SortableList } from "../ui/SortableList";
+import { GestureArea, SortableList } from "../ui/gestures";
 import { Note } from "../ui/Text";
 import { TILE_GAP, useStyle } from "./HomeScreen.style";
 import { Tile, useTileGrid } from "./Tile";
@@ -52,23 +52,25 @@ export const TileSorter = ({ tools, chosenId, onChoose }) => {
         {arrow(ChevronLeft, "earlier", -1)}
         {arrow(ChevronRight, "later", 1)}
       </View>
-      <SortableList
-        data={tools}
-        columns={columns}
-        rowGap={TILE_GAP}
-        columnGap={TILE_GAP}
-        dragActivationDelay={120}
-        activeItemScale={1.05}
-        onMove={moveTool}
-        renderItem={({ item }) => (
-          <Tile
-            tool={item}
-            size={size}
-            mark={item.id === chosenId ? "Moving" : undefined}
-            onPress={() => onChoose(item.id)}
-          />
-        )}
-      />
+      <GestureArea>
+        <SortableList
+          data={tools}
+          columns={columns}
+          rowGap={TILE_GAP}
+          columnGap={TILE_GAP}
+          dragActivationDelay={120}
+          activeItemScale={1.05}
+          onMove={moveTool}
+          renderItem={({ item }) => (
+            <Tile
+              tool={item}
+              size={size}
+              mark={item.id === chosenId ? "Moving" : undefined}
+              onPress={() => onChoose(item.id)}
+            />
+          )}
+        />
+      </GestureArea>
     </Screen>
   );
 };

@@ -7,6 +7,9 @@ import { toolOrder } from "./toolOrder";
 
 const LONGEST_WAIT = 1000;
 
+// Naming a store opens it, which starts its read.
+const STORES = [settings, toolOrder, drafts];
+
 SplashScreen.preventAutoHideAsync();
 
 /**
@@ -16,11 +19,7 @@ SplashScreen.preventAutoHideAsync();
  */
 export const useIsReady = () => {
   const hasFonts = useFontsSettled();
-  const loading = [
-    settings.useIsLoading(),
-    toolOrder.useIsLoading(),
-    drafts.useIsLoading(),
-  ];
+  const loading = STORES.map((store) => store.useIsLoading());
   const [hasWaited, setHasWaited] = useState(false);
   const isReady = hasFonts && (hasWaited || !loading.includes(true));
 

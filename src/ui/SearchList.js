@@ -1,19 +1,22 @@
-import { memo, useRef, useState } from "react";
-import { View } from "react-native";
+import { Fragment, memo, useRef, useState } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Touchable } from "./Button";
-import { List } from "./List";
+import { SCROLLING, useColumn } from "./Screen";
 import { Note, Text } from "./Text";
 import { TextField } from "./TextField";
 import { GAP, themed } from "./theme";
 
 const LONGEST_QUERY = 80;
+const OPTION_HEIGHT = 64;
+// The least that the title and the search box take.
+const ABOVE_LIST = 120;
 
 const useStyle = themed((colors) => ({
   option: {
     flexDirection: "row",
     alignItems: "center",
     gap: 12,
-    minHeight: 60,
+    minHeight: OPTION_HEIGHT,
     paddingVertical: 8,
     borderBottomWidth: 1,
     borderColor: colors.line,
@@ -48,10 +51,10 @@ export const Option = memo(function Option({
   );
 });
 
-// Rows keep their place as the query changes, and only their text is replaced.
-const byPlace = (item, index) => String(index);
-
-/** A search box over what `search(query)` returns. Enter chooses the first match. */
+/**
+ * A search box over what `search(query, limit)` returns. Enter chooses the first
+ * match. A keystroke draws one screenful, and scrolling draws more.
+ */
 export const SearchList = ({
   testID,
   label,
@@ -61,20 +64,36 @@ export const SearchList = ({
   emptyMessage,
 }) => {
   const style = useStyle();
-  const list = useRef(null);
+  const { padding } = useColumn();
+  const screenful =
+    Math.ceil((useWindowDimensions().height - ABOVE_LIST) / OPTION_HEIGHT) + 1;
+  const scroller = useRef(null);
   const isScrolled = useRef(false);
   const [query, setQuery] = useState("");
-  const matches = search(query);
+  const [screenfuls, setScreenfuls] = useState(1);
+  const limit = screenfuls * screenful;
+  const matches = search(query, limit).slice(0, limit);
 
   const change = (text) => {
     setQuery(text);
+    setScreenfuls(1);
     if (isScrolled.current)
-      list.current.scrollToOffset({ offset: 0, animated: false });
+      scroller.current.scrollTo({ y: 0, animated: false });
+  };
+
+  const scroll = ({
+    nativeEvent: { contentOffset, contentSize, layoutMeasurement },
+  }) => {
+    isScrolled.current = contentOffset.y > 0;
+    const isNearEnd =
+      contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
+    if (isScrolled.current && isNearEnd && matches.length === limit)
+      setScreenfuls(screenfuls + 1);
   };
 
   return (
-    <List
-      pinned={
+    <>
+      <View style={padding}>
         <TextField
           testID={testID}
           label={label}
@@ -88,20 +107,24 @@ export const SearchList = ({
             query.trim() && matches.length > 0 && onChoose(matches[0])
           }
         />
-      }
-      ref={list}
-      data={matches}
-      keyExtractor={byPlace}
-      renderItem={({ item }) => renderOption(item)}
-      windowSize={3}
-      onScroll={({ nativeEvent }) =>
-        (isScrolled.current = nativeEvent.contentOffset.y > 0)
-      }
-      ListEmptyComponent={
-        <Text role="status" tone="quiet" style={style.empty}>
-          {emptyMessage}
-        </Text>
-      }
-    />
+      </View>
+      <ScrollView
+        {...SCROLLING}
+        ref={scroller}
+        contentContainerStyle={padding}
+        scrollEventThrottle={50}
+        onScroll={scroll}
+      >
+        {/* Rows keep their place as the query changes, and only their text is replaced. */}
+        {matches.map((match, index) => (
+          <Fragment key={index}>{renderOption(match)}</Fragment>
+        ))}
+        {matches.length === 0 && (
+          <Text role="status" tone="quiet" style={style.empty}>
+            {emptyMessage}
+          </Text>
+        )}
+      </ScrollView>
+    </>
   );
 };

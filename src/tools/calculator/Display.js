@@ -1,8 +1,7 @@
 import { getStringAsync } from "expo-clipboard";
 import X from "lucide-react-native/icons/x";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
-import { useNumberFormat } from "../../state/settings";
 import { Button, IconButton } from "../../ui/Button";
 import { copy } from "../../ui/copy";
 import { ABOVE_KEYS, exactText, paste, refuse, useSum } from "./currentSum";
@@ -15,47 +14,48 @@ const pasteFromClipboard = () =>
 
 const copySum = () => copy(exactText(), ABOVE_KEYS);
 
-/** The only part of the screen that a key renders again. */
-export const Display = ({ width, scale }) => {
+/** It belongs to the sum that it was opened on, so a key or a tap on the sum closes it. */
+const ClipboardMenu = ({ onClose }) => {
   const style = useStyle();
   const sum = useSum();
-  const format = useNumberFormat();
-  // The menu belongs to the sum that it was opened on, so any key closes it.
-  const [menuFor, setMenuFor] = useState(null);
+  const [openedOn] = useState(sum);
 
-  const openMenu = () => setMenuFor(sum);
-  const closeMenu = () => setMenuFor(null);
+  useEffect(() => {
+    if (sum !== openedOn) onClose();
+  }, [sum, openedOn, onClose]);
+
   const choose = (action) => () => {
-    closeMenu();
+    onClose();
     action();
   };
 
   return (
-    <View>
-      <ExpressionLine
-        sum={sum}
-        format={format}
-        width={width}
-        scale={scale}
-        onTap={closeMenu}
-        onHold={openMenu}
-      />
-      {menuFor === sum && (
-        <View style={style.menu}>
-          <Button label="Paste" onPress={choose(pasteFromClipboard)} />
-          {sum.cells.length > 0 && (
-            <Button label="Copy sum" onPress={choose(copySum)} />
-          )}
-          <IconButton
-            icon={X}
-            label="Close"
-            tone="quiet"
-            size={20}
-            onPress={closeMenu}
-          />
-        </View>
+    <View style={style.menu}>
+      <Button label="Paste" onPress={choose(pasteFromClipboard)} />
+      {sum.cells.length > 0 && (
+        <Button label="Copy sum" onPress={choose(copySum)} />
       )}
-      <ResultLine sum={sum} format={format} width={width} onHold={openMenu} />
+      <IconButton
+        icon={X}
+        label="Close"
+        tone="quiet"
+        size={20}
+        onPress={onClose}
+      />
+    </View>
+  );
+};
+
+/** The sum over its result. A key renders only the text inside them. */
+export const Display = ({ width, scale }) => {
+  const [hasMenu, setHasMenu] = useState(false);
+  const openMenu = () => setHasMenu(true);
+
+  return (
+    <View>
+      <ExpressionLine width={width} scale={scale} onHold={openMenu} />
+      {hasMenu && <ClipboardMenu onClose={() => setHasMenu(false)} />}
+      <ResultLine width={width} onHold={openMenu} />
     </View>
   );
 };

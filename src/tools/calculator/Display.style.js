@@ -22,7 +22,6 @@ export const useStyle = themed((colors) => ({
     backgroundColor: colors.accent,
     pointerEvents: "none",
   },
-  noCaret: { backgroundColor: "transparent" },
   result: { height: 68, borderRadius: RADIUS },
   answer: { minWidth: 1, minHeight: 1 },
   error: { flexShrink: 1, fontSize: 22, textAlign: "right" },

@@ -1,70 +1,89 @@
-import { useLayoutEffect, useRef } from "react";
-import { Pressable, ScrollView, View } from "react-native";
+import { useEffect, useRef } from "react";
+import { Platform, Pressable, ScrollView, View } from "react-native";
+import { useNumberFormat } from "../../state/settings";
 import { Text } from "../../ui/Text";
 import { textWidth } from "../../ui/textWidth";
-import { placeCaret } from "./currentSum";
+import { getSum, placeCaret, useSum } from "./currentSum";
 import { CARET_WIDTH, EXPRESSION_SIZES, useStyle } from "./Display.style";
-import { showCells } from "./showCells";
 import { caretAt, fitText } from "./fitting";
+import { showCells } from "./showCells";
 
 const NO_BREAK_SPACE = "\u00a0";
 
-/** The sum and its caret. It is no text field, so the system keyboard never opens. */
-export const ExpressionLine = ({
-  sum,
-  format,
-  width,
-  scale,
-  onTap,
-  onHold,
-}) => {
+// On a phone a label would be spoken in place of the sum, not before it.
+const NAME = Platform.select({
+  web: { "aria-label": "Expression" },
+  default: { accessibilityHint: "The expression" },
+});
+
+const layOut = ({ cells }, { format, width, scale }) => {
+  const shown = showCells(cells, format, NO_BREAK_SPACE);
+  const sizes = EXPRESSION_SIZES.map((size) => size * scale);
+  return { shown, ...fitText(shown.join(""), width - CARET_WIDTH, ...sizes) };
+};
+
+const Typed = ({ space, onOverflow }) => {
   const style = useStyle();
+  const sum = useSum();
+  const { shown, fontSize, overflows } = layOut(sum, space);
+  const before = shown.slice(0, sum.caret).join("");
+
+  const hiddenCaretX = overflows ? textWidth(before) * fontSize : undefined;
+  useEffect(() => {
+    if (hiddenCaretX !== undefined) onOverflow(hiddenCaretX);
+  }, [hiddenCaretX, onOverflow]);
+
+  const half = (text) =>
+    text !== "" && (
+      <Text
+        figures
+        allowFontScaling={false}
+        tone={sum.answered ? "quiet" : undefined}
+        style={[style.typed, { fontSize }]}
+      >
+        {text}
+      </Text>
+    );
+
+  return (
+    <>
+      {half(before)}
+      {!sum.answered && (
+        <View role="img" aria-label="caret" style={style.caret} />
+      )}
+      {half(shown.slice(sum.caret).join(""))}
+    </>
+  );
+};
+
+/** The sum and its caret. It is no text field, so the system keyboard never opens. */
+export const ExpressionLine = ({ width, scale, onHold }) => {
+  const style = useStyle();
+  const space = { format: useNumberFormat(), width, scale };
   const scroller = useRef(null);
   const scrolled = useRef(0);
 
-  const shown = showCells(sum.cells, format, NO_BREAK_SPACE);
-  const before = shown.slice(0, sum.caret).join("");
-  const after = shown.slice(sum.caret).join("");
-  const [largest, smallest] = EXPRESSION_SIZES.map((size) => size * scale);
-  const { fontSize, overflows } = fitText(
-    before + after,
-    width - CARET_WIDTH,
-    largest,
-    smallest,
-  );
-
-  const caretX = textWidth(before) * fontSize;
-  useLayoutEffect(() => {
-    if (!overflows) return;
+  const keepInSight = (caretX) => {
     const margin = width / 4;
     const x = Math.min(
       Math.max(scrolled.current, caretX + margin - width),
       caretX - margin,
     );
     scroller.current.scrollTo({ x: Math.max(x, 0), animated: false });
-  }, [overflows, caretX, width]);
+  };
 
   const tap = ({ nativeEvent: { locationX, offsetX, key } }) => {
     // A keyboard has no place to point at.
     if (key) return onHold();
+    const { shown, fontSize } = layOut(getSum(), space);
     const start = Math.max(
-      width - CARET_WIDTH - textWidth(before + after) * fontSize,
+      width - CARET_WIDTH - textWidth(shown.join("")) * fontSize,
       0,
     );
-    placeCaret(caretAt(shown, ((locationX ?? offsetX) - start) / fontSize));
-    return onTap();
+    return placeCaret(
+      caretAt(shown, ((locationX ?? offsetX) - start) / fontSize),
+    );
   };
-
-  const half = (text) => (
-    <Text
-      figures
-      allowFontScaling={false}
-      tone={sum.answered ? "quiet" : undefined}
-      style={[style.typed, { fontSize }]}
-    >
-      {text}
-    </Text>
-  );
 
   return (
     <ScrollView
@@ -81,16 +100,14 @@ export const ExpressionLine = ({
       <Pressable
         testID="expression"
         role="group"
-        aria-label={`Expression: ${before + after || "empty"}`}
+        {...NAME}
         accessibilityActions={[{ name: "longpress", label: "Paste or copy" }]}
         onAccessibilityAction={onHold}
         style={[style.line, style.expression]}
         onPress={tap}
         onLongPress={onHold}
       >
-        {half(before)}
-        <View style={[style.caret, sum.answered && style.noCaret]} />
-        {half(after)}
+        <Typed space={space} onOverflow={keepInSight} />
       </Pressable>
     </ScrollView>
   );

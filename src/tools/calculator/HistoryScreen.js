@@ -4,15 +4,14 @@ import History from "lucide-react-native/icons/history";
 import Trash from "lucide-react-native/icons/trash";
 import { memo, useState } from "react";
 import { View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useNumberFormat } from "../../state/settings";
 import { dayNumber, showLongDate, showTime } from "../../time/wallTime";
 import { Button, IconButton } from "../../ui/Button";
 import { ConfirmDialog } from "../../ui/Dialog";
 import { EmptyState } from "../../ui/EmptyState";
+import { GestureArea, SwipeRow } from "../../ui/gestures";
 import { List } from "../../ui/List";
 import { Screen } from "../../ui/Screen";
-import { SwipeRow } from "../../ui/SwipeRow";
 import { Heading, Note, Text } from "../../ui/Text";
 import { offerUndo } from "../../ui/toast";
 import { useClock } from "../../ui/useClock";
@@ -95,9 +94,9 @@ const Entries = ({ entries }) => {
   };
 
   return (
-    <GestureHandlerRootView>
+    <GestureArea>
       <List data={entries} renderItem={renderItem} />
-    </GestureHandlerRootView>
+    </GestureArea>
   );
 };
 

@@ -5,14 +5,14 @@ import { Text } from "../../ui/Text";
 import { useColors } from "../../ui/theme";
 import { press } from "./currentSum";
 import { keyFeedback } from "./keyFeedback";
-import { useStyle } from "./Keypad.style";
+import { spanning, useStyle } from "./Keypad.style";
 import { KEYS } from "./keys";
 import { KeyArea, KeySurface } from "./KeySurface";
 
 const HOLD_DELAY = 450;
 const REPEAT_DELAY = 70;
 
-const Key = ({ symbol }) => {
+const Key = ({ symbol, span }) => {
   const style = useStyle();
   const colors = useColors();
   const { id, name, kind = "operator", repeats } = KEYS[symbol];
@@ -36,7 +36,7 @@ const Key = ({ symbol }) => {
     <KeySurface
       testID={`key-${id}`}
       aria-label={name}
-      style={[style.key, style[kind]]}
+      style={[style.key, style[kind], span > 1 && spanning(span)]}
       pressedColor={kind === "equals" ? colors.accentPressed : colors.pressed}
       onDown={onDown}
       onUp={onUp}
@@ -62,9 +62,7 @@ export const Keypad = memo(function Keypad({ rows }) {
       {rows.map((keys) => (
         <View key={keys[0].symbol} style={style.row}>
           {keys.map(({ symbol, span }) => (
-            <View key={symbol} style={{ flex: span }}>
-              <Key symbol={symbol} />
-            </View>
+            <Key key={symbol} symbol={symbol} span={span} />
           ))}
         </View>
       ))}

@@ -1,19 +1,26 @@
 import { RADIUS, themed } from "../../ui/theme";
 
-const MARGIN = 3;
+const KEY_GAP = 6;
+const BORDER = 1;
+
+/** A wide key also takes the gaps and borders of the keys that it stands for. */
+export const spanning = (span) => ({
+  flexGrow: span,
+  flexBasis: (span - 1) * KEY_GAP + span * 2 * BORDER,
+});
 
 export const useStyle = themed((colors) => ({
-  pad: { flex: 1, margin: -MARGIN },
-  row: { flex: 1, flexDirection: "row" },
+  pad: { flex: 1, gap: KEY_GAP },
+  row: { flex: 1, flexDirection: "row", gap: KEY_GAP },
   key: {
-    flex: 1,
-    margin: MARGIN,
+    flexGrow: 1,
+    flexBasis: 2 * BORDER,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS,
     cursor: "pointer",
   },
-  figure: { borderWidth: 1, borderColor: colors.line },
+  figure: { borderWidth: BORDER, borderColor: colors.line },
   operator: { backgroundColor: colors.tint },
   equals: { backgroundColor: colors.accent },
   label: { fontSize: 28, userSelect: "none" },

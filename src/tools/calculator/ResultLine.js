@@ -1,63 +1,85 @@
-import { ScrollView, View } from "react-native";
+import { Platform, ScrollView } from "react-native";
 import { KINDS, showNumber, withoutSeparators } from "../../numbers/showNumber";
+import { useNumberFormat } from "../../state/settings";
 import { Touchable } from "../../ui/Button";
 import { copy } from "../../ui/copy";
 import { Text } from "../../ui/Text";
-import { ABOVE_KEYS } from "./currentSum";
-import { MAX_TEXT_SCALE, RESULT_SIZES, useStyle } from "./Display.style";
+import { ABOVE_KEYS, getSum, useSum } from "./currentSum";
+import { RESULT_SIZES, useStyle } from "./Display.style";
 import { evaluate } from "./evaluate";
 import { fitText } from "./fitting";
 
-/** The live result, the answer, or why "=" was refused. A half-typed sum shows no error. */
-export const ResultLine = ({ sum, format, width, onHold }) => {
+// Phones are told the answer by `press`, which a browser cannot do.
+const SPOKEN = Platform.select({ web: { "aria-live": "polite" } });
+
+const Figures = ({ width }) => {
   const style = useStyle();
+  const sum = useSum();
+  const format = useNumberFormat();
   const { value, error } = evaluate(sum);
 
   if (sum.failed && error) {
     return (
-      <View role="alert" style={[style.line, style.scroller, style.result]}>
-        <Text
-          testID="result"
-          bold
-          tone="danger"
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          style={style.error}
-        >
-          {error}
-        </Text>
-      </View>
+      <Text
+        testID="result"
+        bold
+        tone="danger"
+        maxFontSizeMultiplier={1.2}
+        style={[style.error, { width }]}
+      >
+        {error}
+      </Text>
     );
   }
 
   const blank = sum.cells.length === 0 ? "0" : "";
   const shown = value ? showNumber(value, KINDS.sum, format) : blank;
-  const { fontSize } = fitText(shown, width, ...RESULT_SIZES);
+
+  return (
+    <Text
+      // As a new element, the answer is spoken even if the live result was the same.
+      key={sum.answered}
+      testID="result"
+      {...(!shown && { role: "img", "aria-label": "No result" })}
+      bold
+      figures
+      allowFontScaling={false}
+      tone={sum.answered ? "accent" : value ? undefined : "quiet"}
+      style={[
+        style.answer,
+        { fontSize: fitText(shown, width, ...RESULT_SIZES).fontSize },
+      ]}
+    >
+      {shown}
+    </Text>
+  );
+};
+
+/** The live result, the answer, or why "=" was refused. A half-typed sum shows no error. */
+export const ResultLine = ({ width, onHold }) => {
+  const style = useStyle();
+  const format = useNumberFormat();
+
+  const copyResult = () => {
+    const { value } = evaluate(getSum());
+    if (value)
+      copy(withoutSeparators(showNumber(value, KINDS.sum, format)), ABOVE_KEYS);
+  };
 
   return (
     <ScrollView
+      {...SPOKEN}
       horizontal
       style={style.scroller}
       contentContainerStyle={style.scrollerContent}
     >
       <Touchable
-        aria-label={shown ? `Result ${shown}, copy` : "No result"}
+        accessibilityHint="Copies the result"
         style={[style.line, style.result]}
-        onPress={() => shown && copy(withoutSeparators(shown), ABOVE_KEYS)}
+        onPress={copyResult}
         onLongPress={onHold}
       >
-        <Text
-          // A browser speaks an alert when it is added; phones are told by `press`.
-          key={sum.answered}
-          role={sum.answered ? "alert" : undefined}
-          testID="result"
-          bold
-          figures
-          allowFontScaling={false}
-          tone={sum.answered ? "accent" : value ? undefined : "quiet"}
-          style={[style.answer, { fontSize }]}
-        >
-          {shown}
-        </Text>
+        <Figures width={width} />
       </Touchable>
     </ScrollView>
   );

@@ -33,7 +33,7 @@ const fromDraft = ({ expression, carried, caret, stage }) => {
   };
 };
 
-const getSum = () => fromDraft(getDraft("calculator"));
+export const getSum = () => fromDraft(getDraft("calculator"));
 
 const setSum = ({ cells, caret, answered }, failed) =>
   editDraft("calculator", {

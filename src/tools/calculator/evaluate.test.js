@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { all, create } from "mathjs";
 import { holds } from "../../../test/property";
 import { DIVISION_BY_ZERO, evaluate } from "./evaluate";

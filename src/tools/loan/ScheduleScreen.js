@@ -102,7 +102,8 @@ const Table = ({ loan }) => {
           data={Array.from({ length: loan.months }, (_, index) => index + 1)}
           keyExtractor={String}
           initialNumToRender={22}
-          windowSize={7}
+          windowSize={5}
+          maxToRenderPerBatch={4}
           getItemLayout={(data, index) => ({
             length: height,
             offset: height * index,

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { holds } from "../../../test/property";
 import { BASES, convertBase } from "./convertBase";
 

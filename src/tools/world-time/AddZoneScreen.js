@@ -1,7 +1,7 @@
-import { useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 import { newId } from "../../state/records";
 import { showTime } from "../../time/wallTime";
+import { LOAD_FAILED, loadOnce } from "../../ui/loadOnce";
 import { Screen } from "../../ui/Screen";
 import { Option, SearchList } from "../../ui/SearchList";
 import { useClock } from "../../ui/useClock";
@@ -10,16 +10,8 @@ import { addZone, savedZones, toZoneList } from "./savedZones";
 import { holderOf, MAX_LABEL_LENGTH } from "./zoneList";
 import { timelineOf } from "./zoneRules";
 
-/** The search over the list of places, which is large and so is loaded only here. */
-const useSearch = () => {
-  const [loaded, setLoaded] = useState({});
-  useEffect(() => {
-    import("./searchPlaces").then(setLoaded, () =>
-      setLoaded({ hasFailed: true }),
-    );
-  }, []);
-  return loaded;
-};
+// The list of places is large, so it is loaded only here.
+const search = loadOnce(() => import("./searchPlaces"));
 
 const choose = ({ name, zone }) => {
   // The keyboard would cover a refusal.
@@ -35,7 +27,7 @@ const choose = ({ name, zone }) => {
 };
 
 export const AddZoneScreen = () => {
-  const { searchPlaces, hasFailed } = useSearch();
+  const { loaded, hasFailed } = search.useLoaded();
   const { now, device } = useClock();
   const zones = savedZones.useValue();
 
@@ -58,20 +50,20 @@ export const AddZoneScreen = () => {
     );
   };
 
-  const waiting = hasFailed
-    ? "Couldn't load the places. Go online and open the app again."
-    : "Loading places…";
+  const waiting = hasFailed ? LOAD_FAILED : "Loading places…";
 
   return (
     <Screen title="Add a city" parent="/world-time" bare>
       <SearchList
         testID="zone-search"
         label="City, country, abbreviation or offset"
-        search={(query) => searchPlaces?.({ query, now }) ?? []}
+        search={(query, limit) =>
+          loaded?.searchPlaces({ query, now, limit }) ?? []
+        }
         renderOption={renderPlace}
         onChoose={choose}
         emptyMessage={
-          searchPlaces
+          loaded
             ? "No place matches. Try a larger city nearby, or the country."
             : waiting
         }

@@ -28,6 +28,7 @@ const STEPS_BY_KEY = {
 export const ComparePanel = ({
   moment: { instant, device, isNow },
   onChange,
+  onSliding,
 }) => {
   const style = useStyle();
   const colors = useColors();
@@ -81,6 +82,8 @@ export const ComparePanel = ({
         maximumValue={count - 1}
         value={step}
         onValueChange={showStep}
+        onSlidingStart={() => onSliding(true)}
+        onSlidingComplete={() => onSliding(false)}
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.quiet}
         thumbTintColor={colors.accent}

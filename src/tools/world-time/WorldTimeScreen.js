@@ -1,20 +1,29 @@
 import { router, useFocusEffect } from "expo-router";
 import Globe from "lucide-react-native/icons/globe";
-import { memo, useCallback, useMemo, useRef, useState } from "react";
+import {
+  memo,
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
 import { View } from "react-native";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
+import { GestureArea, SortableList } from "../../ui/gestures";
 import { Screen, useColumn } from "../../ui/Screen";
-import { SortableList } from "../../ui/SortableList";
 import { Note, Text } from "../../ui/Text";
 import { useClock } from "../../ui/useClock";
 import { clockFace } from "./clockFace";
 import { ComparePanel } from "./ComparePanel";
 import { moveZone, savedZones, spotlight, useSpotlight } from "./savedZones";
+import { showMoment } from "./shownMoment";
 import { useStyle } from "./WorldTimeScreen.style";
 import { cityIn, currentName } from "./zoneNames";
-import { MomentContext, ZoneRow } from "./ZoneRow";
+import { ZoneRow } from "./ZoneRow";
 
+const FIRST_ROWS = 8;
 const SETTLING_TIME = 250;
 const SPOTLIGHT_TIME = 2500;
 
@@ -22,33 +31,35 @@ const openPicker = () => router.navigate("/world-time/add");
 
 const renderZone = ({ item }) => <ZoneRow zone={item} />;
 
-const ZoneList = memo(function ZoneList({ zones }) {
-  const list = useRef(null);
+const ZoneList = memo(function ZoneList({ zones, list }) {
   const lit = useSpotlight();
 
   useFocusEffect(
     useCallback(() => {
       if (!lit) return undefined;
       const timers = [
-        setTimeout(() => list.current.reveal(lit.id), SETTLING_TIME),
+        setTimeout(() => list.current?.reveal(lit.id), SETTLING_TIME),
         setTimeout(() => spotlight(null), SPOTLIGHT_TIME),
       ];
       return () => timers.forEach(clearTimeout);
-    }, [lit]),
+    }, [lit, list]),
   );
 
   return (
-    <SortableList
-      ref={list}
-      data={zones}
-      renderItem={renderZone}
-      customHandle
-      dragActivationDelay={0}
-      dragActivationFailOffset={200}
-      overDrag="vertical"
-      activeItemScale={1.02}
-      onMove={moveZone}
-    />
+    <GestureArea>
+      <SortableList
+        firstCount={lit ? zones.length : FIRST_ROWS}
+        ref={list}
+        data={zones}
+        renderItem={renderZone}
+        customHandle
+        dragActivationDelay={0}
+        dragActivationFailOffset={200}
+        overDrag="vertical"
+        activeItemScale={1.02}
+        onMove={moveZone}
+      />
+    </GestureArea>
   );
 });
 
@@ -88,9 +99,16 @@ const Clocks = () => {
     () => ({ instant: compared ?? now, device, isNow: compared === null }),
     [compared, now, device],
   );
+  const list = useRef(null);
+  const [isSliding, setIsSliding] = useState(false);
+
+  useLayoutEffect(
+    () => showMoment(moment, isSliding ? list.current?.inSight() : undefined),
+    [moment, isSliding],
+  );
 
   return (
-    <MomentContext value={moment}>
+    <>
       <View style={padding}>
         <DeviceTime moment={moment} />
         {zones.length === 0 && !isLoading && (
@@ -105,13 +123,17 @@ const Clocks = () => {
       </View>
       {zones.length > 0 && (
         <>
-          <ZoneList zones={zones} />
+          <ZoneList zones={zones} list={list} />
           <View style={padding}>
-            <ComparePanel moment={moment} onChange={setCompared} />
+            <ComparePanel
+              moment={moment}
+              onChange={setCompared}
+              onSliding={setIsSliding}
+            />
           </View>
         </>
       )}
-    </MomentContext>
+    </>
   );
 };
 

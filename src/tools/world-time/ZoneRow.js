@@ -2,24 +2,18 @@ import { router } from "expo-router";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
 import Moon from "lucide-react-native/icons/moon";
 import Sun from "lucide-react-native/icons/sun";
-import { createContext, memo, use } from "react";
+import { memo } from "react";
 import { View } from "react-native";
-import { DragHandle } from "../../ui/SortableList";
-import { SwipeRow } from "../../ui/SwipeRow";
+import { DragHandle, SwipeRow } from "../../ui/gestures";
 import { Note, Text } from "../../ui/Text";
 import { useColors } from "../../ui/theme";
 import { clockFace } from "./clockFace";
 import { deleteZone, useSpotlight } from "./savedZones";
+import { useIsAsleep, useMomentAt } from "./shownMoment";
 import { useStyle } from "./ZoneRow.style";
 import { timelineOf } from "./zoneRules";
 
 export const UNKNOWN_ZONE = "This device does not know this time zone.";
-
-/**
- * `{ instant, device, isNow }`. It reaches the rows past the sortable list, so
- * that a tick renders only their text and cannot disturb a drag.
- */
-export const MomentContext = createContext(null);
 
 const Details = memo(function Details({
   difference,
@@ -57,9 +51,12 @@ const Details = memo(function Details({
   );
 });
 
-const Clock = ({ timeline, label }) => {
+const Clock = ({ timeline, label, position }) => {
   const style = useStyle();
-  const { instant, device, isNow } = use(MomentContext);
+  const moment = useMomentAt(position);
+  // The list hands over its first moment just after its first render.
+  if (!moment) return null;
+  const { instant, device, isNow } = moment;
   const { time, ...details } = clockFace({ timeline, instant, device });
   const [figures, period] = time.split(" ");
   const tone = isNow ? undefined : "accent";
@@ -76,6 +73,19 @@ const Clock = ({ timeline, label }) => {
       </View>
       <Details {...details} />
     </>
+  );
+};
+
+const RowFrame = ({ position, isLit, children }) => {
+  const style = useStyle();
+  const isAsleep = useIsAsleep(position);
+  return (
+    <View
+      testID="zone-row"
+      style={[style.row, isLit && style.lit, isAsleep && style.asleep]}
+    >
+      {children}
+    </View>
   );
 };
 
@@ -101,7 +111,7 @@ export const ZoneRow = memo(function ZoneRow({ zone }) {
   };
 
   return (
-    <View testID="zone-row" style={[style.row, isLit && style.lit]}>
+    <RowFrame position={zone.position} isLit={isLit}>
       <DragHandle style={style.handle}>
         <View
           testID="zone-handle"
@@ -119,7 +129,7 @@ export const ZoneRow = memo(function ZoneRow({ zone }) {
         onDelete={() => deleteZone(zone)}
       >
         {timeline ? (
-          <Clock timeline={timeline} label={label} />
+          <Clock timeline={timeline} label={label} position={zone.position} />
         ) : (
           <>
             {label}
@@ -128,6 +138,6 @@ export const ZoneRow = memo(function ZoneRow({ zone }) {
         )}
       </SwipeRow>
       <View style={style.rule} />
-    </View>
+    </RowFrame>
   );
 });

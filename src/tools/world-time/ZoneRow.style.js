@@ -24,6 +24,8 @@ export const useStyle = themed((colors) => ({
     cursor: "pointer",
   },
   face: { paddingVertical: 10, gap: 2 },
+  // A sleeping row shows an old time, so it is not drawn.
+  asleep: { opacity: 0, visibility: "hidden" },
   lit: { backgroundColor: colors.tint },
   line: {
     flexDirection: "row",

@@ -3,8 +3,6 @@ import { searchWords } from "../../text/searchKey";
 import { ABBREVIATIONS, COUNTRIES, PLACES, ZONES } from "./placeIndex";
 import { timelineOf } from "./zoneRules";
 
-export const MOST_RESULTS = 30;
-
 const OFFSET =
   /^(?:utc|gmt)?([+-])(?:(\d{1,2})(?::(\d{0,2})|(\d\d)|[.,](\d*))?)?$/i;
 
@@ -108,8 +106,8 @@ const SUGGESTED = [
   "UTC",
 ].flatMap((zone) => inZones(({ place }) => place.zone === zone));
 
-/** The places that a query may mean, the likeliest first. */
-export const searchPlaces = ({ query, now }) => {
+/** The places that a query may mean, the likeliest first, up to `limit`. */
+export const searchPlaces = ({ query, now, limit }) => {
   if (query.trim() === "") return SUGGESTED;
   const fits = readOffset(query);
   const words = searchWords(query);
@@ -117,7 +115,7 @@ export const searchPlaces = ({ query, now }) => {
 
   const found = new Set();
   for (const place of fits ? byOffset(fits, now) : byName(words)) {
-    if (found.add(place).size === MOST_RESULTS) break;
+    if (found.add(place).size === limit) break;
   }
   return [...found];
 };

@@ -1,12 +1,12 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import moment from "moment-timezone";
 import cases from "../../../test/cases/zone-search.json";
 import { holds } from "../../../test/property";
-import { MOST_RESULTS, searchPlaces } from "./searchPlaces";
+import { searchPlaces } from "./searchPlaces";
 import { currentName } from "./zoneNames";
 
 const search = (query) =>
-  searchPlaces({ query, now: Date.parse("2027-01-06T12:00Z") });
+  searchPlaces({ query, limit: 30, now: Date.parse("2027-01-06T12:00Z") });
 
 test.each(cases)(
   "$query finds $firstResult first",
@@ -82,7 +82,7 @@ test("any query gives a short list with no repeats", () => {
     ],
     (query) => {
       const places = search(query);
-      expect(new Set(places).size).toBe(Math.min(places.length, MOST_RESULTS));
+      expect(new Set(places).size).toBe(Math.min(places.length, 30));
     },
     300,
   );
