@@ -208,7 +208,7 @@ test("rules newer than the browser's hold", async ({ open, id }) => {
 test.describe("on an American device", () => {
   test.use({
     locale: "en-US",
-    timezoneId: async ({}, provide) => provide(undefined),
+    timezoneId: [undefined, { scope: "test" }],
   });
 
   test("rows use 12 hours, and follow a change of zone", async ({
@@ -252,22 +252,52 @@ test("another time is compared by date, touch and keyboard, on a day of 25 hours
   await expect(id("zone-time")).toHaveText("17:30");
 });
 
-test("no timer runs while the screen is hidden", async ({
-  page,
-  open,
-  id,
-  button,
-}) => {
+test("no timer runs while the screen is hidden", async ({ page, open, id }) => {
   await open("world-time", FIVE);
-  await id("zone-add").tap();
-  await button("Back").tap();
-  await button("Back").tap();
+  await settled(page);
+  await page.evaluate(() => {
+    Object.defineProperty(document, "visibilityState", { value: "hidden" });
+    document.dispatchEvent(new Event("visibilitychange"));
+  });
   await page.clock.runFor(5000);
   await page.evaluate(() => {
-    const { setTimeout } = window;
     window.timers = 0;
-    window.setTimeout = (...args) => ++window.timers && setTimeout(...args);
+    for (const name of ["setTimeout", "requestAnimationFrame"]) {
+      const start = window[name];
+      window[name] = (...args) => ++window.timers && start(...args);
+    }
   });
   await page.clock.runFor(120_000);
   expect(await page.evaluate(() => window.timers)).toBe(0);
+  await expect(id("zone-time").first()).toHaveText("12:30");
+});
+
+test("rows out of sight catch up when the slider is let go", async ({
+  page,
+  open,
+  id,
+  fingers,
+}) => {
+  await open("world-time", {
+    "world-zones": [
+      ...zonesOf(29),
+      { id: "utc", ianaZone: "UTC", label: "UTC", position: 29 },
+    ],
+  });
+  await expect(id("zone-row")).toHaveCount(30);
+  await fingers.drag(page.getByRole("slider"), -185, 0);
+  await expect(id("zone-time").nth(29)).toHaveText("00:00");
+});
+
+test("the picker draws more places as it is scrolled", async ({
+  page,
+  open,
+  id,
+}) => {
+  await open("world-time");
+  await (await search(id, "india")).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    expect(await id("zone-option").count()).toBeGreaterThan(40);
+  }).toPass({ intervals: [100] });
 });

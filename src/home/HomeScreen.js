@@ -8,6 +8,7 @@ import { useStyle } from "./HomeScreen.style";
 import { Tile, useTileGrid } from "./Tile";
 import { TileSorter } from "./TileSorter";
 import { toolOrder, toolsInOrder } from "./toolOrder";
+import { useWarmUp } from "./useWarmUp";
 
 export const HomeScreen = () => {
   const style = useStyle();
@@ -15,6 +16,8 @@ export const HomeScreen = () => {
   const { toolIds, lastUsedToolId } = toolOrder.useValue();
   const tools = useMemo(() => toolsInOrder(toolIds), [toolIds]);
   const [movingId, setMovingId] = useState(null);
+
+  useWarmUp();
 
   if (movingId)
     return (

@@ -34,6 +34,8 @@ export const Navigator = () => {
       screenListeners={listeners}
       screenOptions={{
         headerShown: false,
+        // From iOS 26 a swipe anywhere goes back, which would fight the slider and the keys.
+        fullScreenGestureEnabled: false,
         contentStyle: { backgroundColor: colors.page },
       }}
     />

@@ -2,7 +2,7 @@ import { Fraction } from "fraction.js";
 
 const CURRENCY = "[$¢£¤¥֏؋৳฿៛\\u20a0-\\u20c0﷼￠￡￥￦]";
 const NUMBER = new RegExp(
-  `^([+-]?) *(${CURRENCY}?) *([+-]?)([\\d., ]*?)(?:e([+-]?\\d{1,4}))? *(${CURRENCY}?)$`,
+  `^([+-]?) *(${CURRENCY}?) *([+-]?)([\\d., ]*?)(?:e([+-]?\\d{1,3}))? *(${CURRENCY}?)$`,
   "i",
 );
 

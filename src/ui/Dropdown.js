@@ -1,5 +1,5 @@
 import { Picker } from "@react-native-picker/picker";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
@@ -69,12 +69,17 @@ const WheelDropdown = ({ label, field }) => {
 
 const ListDropdown = ({ label, field }) => {
   const colors = useColors();
+  const picker = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View>
       <Opener
-        aria-hidden
-        tabIndex={-1}
+        {...(Platform.OS === "android"
+          ? /* TalkBack passes over an unseen view. */ {
+              label,
+              onPress: () => picker.current.focus(),
+            }
+          : { "aria-hidden": true, tabIndex: -1 })}
         {...briefOf(field)}
         style={
           isFocused && {
@@ -84,6 +89,7 @@ const ListDropdown = ({ label, field }) => {
         }
       />
       <Options
+        ref={picker}
         field={field}
         aria-label={label}
         accessibilityLabel={label}

@@ -40,7 +40,7 @@ export const Field = ({ label, error, children }) => (
     {label && <Note aria-hidden>{label}</Note>}
     {children}
     {error ? (
-      <Note role="alert" tone="danger">
+      <Note role="alert" aria-live="polite" tone="danger">
         {error}
       </Note>
     ) : null}

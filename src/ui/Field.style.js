@@ -26,7 +26,12 @@ export const useStyle = themed((colors) => ({
   words: { fontSize: 18, textAlign: "left" },
   compact: { minHeight: TOUCH },
   wheels: { alignSelf: "center" },
-  dateInput: { width: "100%", borderStyle: "solid", boxSizing: "border-box" },
+  dateInput: {
+    width: "100%",
+    fontSize: 18,
+    borderStyle: "solid",
+    boxSizing: "border-box",
+  },
   compactDateInput: { width: "auto", paddingHorizontal: 4 },
   inputRow: { flexDirection: "row", gap: 4 },
   input: { flex: 1, minWidth: 0 },

@@ -74,6 +74,7 @@ export const Result = ({
         testID={`result-${name}`}
         bold
         figures={text === undefined}
+        maxFontSizeMultiplier={main ? 1.4 : 1.75}
         tone={isMissing ? "quiet" : main ? "accent" : undefined}
         style={[
           style.value,

@@ -100,7 +100,6 @@ export const Toasts = ({ children }) => {
     Platform.OS === "android" ? insets : { top: 0, bottom: 0 };
   return (
     <ToastProvider
-      placement="bottom"
       offsetTop={top + BELOW_TITLE}
       offsetBottom={bottom + GAP}
       animationDuration={120}

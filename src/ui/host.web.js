@@ -1,27 +1,26 @@
-const listen = (target, type, listener) => {
-  target?.addEventListener(type, listener);
-  return () => target?.removeEventListener(type, listener);
-};
+import { listen } from "./listen";
 
 export const applyTheme = (setting, colors) => {
   document.documentElement.style.colorScheme = colors.scheme;
 };
 
 export const interceptBack = (handle) =>
-  listen(window, "keydown", ({ key }) => key === "Escape" && handle());
+  listen(window, { keydown: ({ key }) => key === "Escape" && handle() });
 
 export const setWindowTitle = (title) => {
   document.title = title;
 };
 
 export const onStorageChangedElsewhere = (handle) =>
-  listen(window, "storage", ({ key }) => handle(key));
+  listen(window, { storage: ({ key }) => handle(key) });
 
 /** Calls `handle(restart)` when a newer service worker has replaced the one that served this page. */
 export const onNewVersion = (handle) => {
   let isServedByWorker = Boolean(navigator.serviceWorker?.controller);
-  return listen(navigator.serviceWorker, "controllerchange", () => {
-    if (isServedByWorker) handle(() => window.location.reload());
-    isServedByWorker = true;
+  return listen(navigator.serviceWorker, {
+    controllerchange: () => {
+      if (isServedByWorker) handle(() => window.location.reload());
+      isServedByWorker = true;
+    },
   });
 };

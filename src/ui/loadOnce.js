@@ -20,13 +20,14 @@ export const loadOnce = (importModule) => {
         useOutcome.setState({ hasFailed: true });
       },
     );
+    return loading;
   };
 
   return {
     start,
     get: () => useOutcome.getState().loaded,
     useLoaded: () => {
-      useEffect(start, []);
+      useEffect(() => void start(), []);
       return useOutcome();
     },
   };

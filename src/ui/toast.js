@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Keyboard } from "react-native";
 import { Toast } from "react-native-toast-notifications";
 
 const READING_TIME = 3500;
@@ -17,6 +17,8 @@ export const showToast = (
   Toast.hide(showing[slot]);
   showing[slot] = Toast.show(message, {
     duration: action ? DECIDING_TIME : READING_TIME,
+    // On Android the keyboard would cover it.
+    placement: Keyboard.isVisible() ? "top" : "bottom",
     data: { detail, action },
     ...options,
   });

@@ -1,7 +1,33 @@
 import { useEffect, useRef } from "react";
 import { View } from "react-native";
+import { listen } from "../../ui/listen";
 
-export const KeyArea = View;
+const POINTER_EVENTS = [
+  "pointerover",
+  "pointerdown",
+  "gotpointercapture",
+  "pointerup",
+  "lostpointercapture",
+  "pointerout",
+];
+
+/** The keys use no pointer events, and React would walk the whole tree for each. */
+export const KeyArea = (props) => {
+  const ref = useRef(null);
+
+  useEffect(() => {
+    const area = ref.current;
+    const stop = (event) =>
+      area.contains(event.target) && event.stopPropagation();
+    return listen(
+      window,
+      Object.fromEntries(POINTER_EVENTS.map((type) => [type, stop])),
+      true,
+    );
+  }, []);
+
+  return <View {...props} ref={ref} />;
+};
 
 /** Listens on the element itself, so that a press costs no render and every finger counts. */
 export const KeySurface = ({ onDown, onUp, pressedColor, ...props }) => {
@@ -34,7 +60,7 @@ export const KeySurface = ({ onDown, onUp, pressedColor, ...props }) => {
       awaitsClick = false;
     };
 
-    const listeners = Object.entries({
+    return listen(element, {
       touchstart: down,
       touchend: up,
       touchcancel: up,
@@ -43,13 +69,6 @@ export const KeySurface = ({ onDown, onUp, pressedColor, ...props }) => {
       mouseleave: up,
       click,
     });
-    listeners.forEach(([type, listener]) =>
-      element.addEventListener(type, listener),
-    );
-    return () =>
-      listeners.forEach(([type, listener]) =>
-        element.removeEventListener(type, listener),
-      );
   }, [onDown, onUp, pressedColor]);
 
   return <View {...props} ref={ref} role="button" />;

@@ -1,6 +1,7 @@
 import { useFocusEffect } from "expo-router";
 import { decimalMark } from "../../numbers/decimalMark";
 import { copy } from "../../ui/copy";
+import { listen } from "../../ui/listen";
 import { ABOVE_KEYS, exactText, paste, press, refuse } from "./currentSum";
 import { KEYS } from "./keys";
 
@@ -21,47 +22,43 @@ const TYPED_AS = {
   End: "⇥",
 };
 
-const listen = () => {
+const listenToKeys = () => {
   // Enter means "=", unless the user has just tabbed to a control.
   let isOnControl = false;
 
-  const listeners = Object.entries({
-    focusin: ({ target }) => (isOnControl = target.matches(":focus-visible")),
-    focusout: () => (isOnControl = false),
+  return listen(
+    window,
+    {
+      focusin: ({ target }) => (isOnControl = target.matches(":focus-visible")),
+      focusout: () => (isOnControl = false),
 
-    keydown: (event) => {
-      const { key, code, ctrlKey, metaKey, altKey } = event;
-      const isShortcut =
-        (ctrlKey || metaKey || altKey) && !event.getModifierState("AltGraph");
-      if (isShortcut || (key === "Enter" && isOnControl)) return;
+      keydown: (event) => {
+        const { key, code, ctrlKey, metaKey, altKey } = event;
+        const isShortcut =
+          (ctrlKey || metaKey || altKey) && !event.getModifierState("AltGraph");
+        if (isShortcut || (key === "Enter" && isOnControl)) return;
 
-      const isPoint =
-        key === "," && (decimalMark() === "," || code === "NumpadDecimal");
-      if (key === "," && !isPoint)
-        refuse("Type a point for decimals. Thousands group themselves.");
+        const isPoint =
+          key === "," && (decimalMark() === "," || code === "NumpadDecimal");
+        if (key === "," && !isPoint)
+          refuse("Type a point for decimals. Thousands group themselves.");
 
-      const symbol = isPoint ? "." : (TYPED_AS[key] ?? (key in KEYS && key));
-      if (!symbol) return;
-      event.preventDefault();
-      event.stopPropagation();
-      isOnControl = false;
-      press(symbol);
+        const symbol = isPoint ? "." : (TYPED_AS[key] ?? (key in KEYS && key));
+        if (!symbol) return;
+        event.preventDefault();
+        event.stopPropagation();
+        isOnControl = false;
+        press(symbol);
+      },
+
+      paste: ({ clipboardData }) => paste(clipboardData.getData("text/plain")),
+      copy: () =>
+        getSelection().isCollapsed &&
+        exactText() &&
+        copy(exactText(), ABOVE_KEYS),
     },
-
-    paste: ({ clipboardData }) => paste(clipboardData.getData("text/plain")),
-    copy: () =>
-      getSelection().isCollapsed &&
-      exactText() &&
-      copy(exactText(), ABOVE_KEYS),
-  });
-
-  listeners.forEach(([type, listener]) =>
-    window.addEventListener(type, listener, true),
+    true,
   );
-  return () =>
-    listeners.forEach(([type, listener]) =>
-      window.removeEventListener(type, listener, true),
-    );
 };
 
-export const useHardwareKeys = () => useFocusEffect(listen);
+export const useHardwareKeys = () => useFocusEffect(listenToKeys);

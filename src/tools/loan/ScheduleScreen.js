@@ -1,23 +1,13 @@
 import { memo } from "react";
 import { FlatList, ScrollView, View } from "react-native";
-import { KINDS, showNumber } from "../../numbers/showNumber";
 import { useNumberFormat } from "../../state/settings";
 import { Screen, useColumn } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
-import { textWidth } from "../../ui/textWidth";
-import { FONT_SIZE, ROW_HEIGHT, useStyle } from "./ScheduleScreen.style";
+import { useStyle } from "./ScheduleScreen.style";
+import { HEADINGS, showRow, tableLayout } from "./scheduleTable";
 import { useLoan } from "./useLoan";
 
-const COLUMNS = {
-  payment: "Payment",
-  principal: "Principal",
-  interest: "Interest",
-  balance: "Balance",
-};
-const HEADINGS = ["Month", ...Object.values(COLUMNS)];
-const [MONTH_EMS, HEADING_EMS, GAP_EMS] = [3.2, 4.4, 0.5];
-
-const TableRow = ({ cells, widths, height, heading }) => {
+const TableRow = ({ cells, layout: { widths, height, fontSize }, heading }) => {
   const style = useStyle();
   const spoken = cells
     .map((cell, index) => `${HEADINGS[index]} ${cell}`)
@@ -43,7 +33,7 @@ const TableRow = ({ cells, widths, height, heading }) => {
           style={[
             style.cell,
             index === 0 && style.month,
-            { width: widths[index] },
+            { width: widths[index], fontSize },
           ]}
         >
           {cell}
@@ -53,47 +43,27 @@ const TableRow = ({ cells, widths, height, heading }) => {
   );
 };
 
-const showRow = (loan, month, format) => {
-  const row = loan.rowFor(month);
-  return Object.keys(COLUMNS).map((column) =>
-    showNumber(row[column], KINDS.money, format),
-  );
-};
-
-const MonthRow = memo(function MonthRow({ loan, month, format, ...layout }) {
+const MonthRow = memo(function MonthRow({ loan, month, format, layout }) {
   return (
-    <TableRow cells={[month, ...showRow(loan, month, format)]} {...layout} />
+    <TableRow
+      cells={[month, ...showRow(loan, month, format)]}
+      layout={layout}
+    />
   );
 });
 
 const Table = ({ loan }) => {
   const style = useStyle();
   const format = useNumberFormat();
-  const { padding, fontScale } = useColumn();
-  const height = Math.round(ROW_HEIGHT * fontScale);
-
-  // Every column is largest in the first month or the last, with all its decimals.
-  const ends = [showRow(loan, 1, format), showRow(loan, loan.months, format)];
-  const decimals = `.${"0".repeat(format.decimals ?? 2)}`;
-  const widest = (shown) =>
-    textWidth(
-      shown.includes("e")
-        ? "0".repeat(30) + decimals
-        : shown.split(".")[0] + decimals,
-    );
-  const ems = ends[0].map(
-    (first, index) =>
-      Math.max(widest(first), widest(ends[1][index]), HEADING_EMS) + GAP_EMS,
-  );
-  const widths = [MONTH_EMS, ...ems].map((size) =>
-    Math.ceil(size * FONT_SIZE * fontScale),
-  );
+  const { width, padding, fontScale } = useColumn();
+  const layout = tableLayout({ loan, format, width, fontScale });
+  const { height } = layout;
 
   return (
     <ScrollView horizontal tabIndex={0} contentContainerStyle={style.table}>
       <View style={style.table}>
         <View style={padding}>
-          <TableRow heading cells={HEADINGS} widths={widths} height={height} />
+          <TableRow heading cells={HEADINGS} layout={layout} />
         </View>
         <FlatList
           tabIndex={0}
@@ -114,8 +84,7 @@ const Table = ({ loan }) => {
               loan={loan}
               month={item}
               format={format}
-              widths={widths}
-              height={height}
+              layout={layout}
             />
           )}
         />

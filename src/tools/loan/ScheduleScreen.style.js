@@ -1,8 +1,5 @@
 import { themed } from "../../ui/theme";
 
-export const FONT_SIZE = 13;
-export const ROW_HEIGHT = 36;
-
 export const useStyle = themed((colors) => ({
   table: { flexGrow: 1 },
   rows: { flex: 1 },
@@ -12,6 +9,6 @@ export const useStyle = themed((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  cell: { flexGrow: 1, fontSize: FONT_SIZE, textAlign: "right" },
+  cell: { flexGrow: 1, textAlign: "right" },
   month: { flexGrow: 0, textAlign: "left" },
 }));

@@ -94,7 +94,9 @@ const Clocks = () => {
   const zones = savedZones.useValue();
   const isLoading = savedZones.useIsLoading();
   const { now, device } = useClock();
-  const [compared, setCompared] = useState(null);
+  const [chosen, setCompared] = useState(null);
+  // With no rows there is no panel, and so no way back to now.
+  const compared = zones.length > 0 ? chosen : null;
   const moment = useMemo(
     () => ({ instant: compared ?? now, device, isNow: compared === null }),
     [compared, now, device],

@@ -1,4 +1,6 @@
+import { useIsFocused } from "expo-router";
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
+import { Platform } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 import { useColumn } from "../Screen";
@@ -26,7 +28,8 @@ export const SortableList = ({
   const { padding } = useColumn();
   const scroller = useAnimatedRef();
   const view = useRef({ content: 0, height: 0, top: 0 });
-  const [isDragging, setIsDragging] = useState(false);
+  const isFocused = useIsFocused();
+  const [hasDragged, setHasDragged] = useState(false);
   const [count, setCount] = useState(firstCount);
 
   useEffect(() => {
@@ -72,8 +75,9 @@ export const SortableList = ({
       <Sortable.Grid
         data={count < data.length ? data.slice(0, count) : data}
         scrollableRef={scroller}
-        // While it is enabled, the library runs a callback on every frame.
-        autoScrollEnabled={isDragging}
+        // From then until a first drop, the library runs a callback on every
+        // frame. In a browser that is on the main thread, so it waits for a drag.
+        autoScrollEnabled={isFocused && (hasDragged || Platform.OS !== "web")}
         autoScrollMaxOverscroll={0}
         enableActiveItemSnap={false}
         activationAnimationDuration={120}
@@ -82,11 +86,8 @@ export const SortableList = ({
         itemsLayoutTransitionMode="reorder"
         itemEntering={null}
         itemExiting={null}
-        onDragStart={() => setIsDragging(true)}
-        onDragEnd={({ key, toIndex }) => {
-          setIsDragging(false);
-          onMove(key, toIndex);
-        }}
+        onDragStart={() => setHasDragged(true)}
+        onDragEnd={({ key, toIndex }) => onMove(key, toIndex)}
         {...gridProps}
       />
     </Animated.ScrollView>

@@ -8,6 +8,13 @@ const kit = loadOnce(() => import("./kit"));
 
 export const preloadGestures = kit.start;
 
+export const GESTURE_WARM_UP = [
+  kit.start,
+  () => kit.get()?.runReanimated(),
+  () => kit.get()?.runGestureHandler(),
+  () => kit.get()?.runSortables(),
+];
+
 export const GestureArea = ({ children }) => {
   const { loaded, hasFailed } = kit.useLoaded();
   if (!loaded) return hasFailed ? <Banner>{LOAD_FAILED}</Banner> : null;
