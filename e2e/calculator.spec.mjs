@@ -106,6 +106,7 @@ test("a tap puts the caret between two digits, also in a sum that scrolls", asyn
     await id("key-0").tap();
     await expect(id("expression")).toHaveText(shown);
   }
+  await expect(id("more-left")).toHaveCount(1);
   await expect(page.locator("input, textarea")).toHaveCount(0);
 });
 

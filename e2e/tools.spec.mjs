@@ -145,6 +145,10 @@ test("tiles are reordered by dragging or by arrows, and stay so", async ({
   await fingers.down(await centreOf(id("tile-units")));
   await button("Done").waitFor();
   await fingers.up();
+  // The grid measures its tiles before they can be dragged.
+  await page
+    .locator("[style*='position: absolute'] [data-testid=tile-tip]")
+    .waitFor();
   await page.waitForTimeout(700);
   await fingers.drag(id("tile-tip"), -240, -110, 500);
   await expect(id(/^tile-/).first()).toHaveText("Tip");

@@ -23,7 +23,14 @@ const search = async (id, query) => {
 };
 
 /** The list measures its rows before they can be dragged. */
-const settled = (page) => page.waitForTimeout(700);
+const settled = async (page) => {
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll("[data-testid=zone-row]")]
+      .at(-1)
+      ?.closest("[style*='position: absolute']"),
+  );
+  await page.waitForTimeout(700);
+};
 
 test("check 12: a zone is refused the second time, and its row is shown", async ({
   page,
@@ -206,9 +213,11 @@ test("rules newer than the browser's hold", async ({ open, id }) => {
 });
 
 test.describe("on an American device", () => {
+  // The test sets the zone itself, which it cannot do over Playwright's.
   test.use({
     locale: "en-US",
-    timezoneId: [undefined, { scope: "test" }],
+    // eslint-disable-next-line no-empty-pattern
+    timezoneId: ({}, provide) => provide(undefined),
   });
 
   test("rows use 12 hours, and follow a change of zone", async ({

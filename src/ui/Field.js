@@ -57,11 +57,11 @@ export const Opener = ({ label, text, detail, style: own, ...props }) => {
       {...props}
       style={[style.box, style.opener, own]}
     >
-      <View style={style.openerWords}>
+      <View style={style.openerLine}>
         <Text style={style.chosen}>{text}</Text>
-        {detail && <Note style={style.centred}>{detail}</Note>}
+        <ChevronDown size={18} color={colors.quiet} />
       </View>
-      <ChevronDown size={18} color={colors.quiet} />
+      {detail && <Note style={style.centred}>{detail}</Note>}
     </Touchable>
   );
 };

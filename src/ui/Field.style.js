@@ -35,10 +35,15 @@ export const useStyle = themed((colors) => ({
   compactDateInput: { width: "auto", paddingHorizontal: 4 },
   inputRow: { flexDirection: "row", gap: 4 },
   input: { flex: 1, minWidth: 0 },
-  opener: { flexDirection: "row", alignItems: "center", gap: 4 },
-  openerWords: { flexGrow: 1, flexShrink: 1 },
+  opener: { justifyContent: "center" },
+  openerLine: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+  },
   centred: { textAlign: "center" },
-  chosen: { fontSize: 18, textAlign: "center" },
+  chosen: { flexShrink: 1, fontSize: 18, textAlign: "center" },
   segments: {
     flexDirection: "row",
     paddingHorizontal: 0,

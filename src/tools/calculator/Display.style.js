@@ -6,7 +6,14 @@ export const RESULT_SIZES = [48, 24];
 export const MAX_TEXT_SCALE = 1.3;
 
 export const useStyle = themed((colors) => ({
-  scroller: { flexGrow: 0, flexShrink: 0 },
+  more: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    justifyContent: "center",
+    backgroundColor: colors.page,
+    pointerEvents: "none",
+  },
   scrollerContent: { flexGrow: 1 },
   line: {
     flexGrow: 1,
@@ -29,7 +36,9 @@ export const useStyle = themed((colors) => ({
     position: "absolute",
     zIndex: 1,
     right: 0,
-    top: 56,
+    bottom: 6,
+    minHeight: 56,
+    alignItems: "center",
     flexDirection: "row",
     borderRadius: RADIUS,
     borderWidth: 1,

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from "react";
-import { Platform, Pressable, ScrollView, View } from "react-native";
+import { Platform, Pressable, View } from "react-native";
 import { useNumberFormat } from "../../state/settings";
 import { Text } from "../../ui/Text";
 import { textWidth } from "../../ui/textWidth";
@@ -7,6 +7,7 @@ import { getSum, placeCaret, useSum } from "./currentSum";
 import { CARET_WIDTH, EXPRESSION_SIZES, useStyle } from "./Display.style";
 import { caretAt, fitText } from "./fitting";
 import { showCells } from "./showCells";
+import { SideScroller } from "./SideScroller";
 
 const NO_BREAK_SPACE = "\u00a0";
 
@@ -22,16 +23,20 @@ const layOut = ({ cells }, { format, width, scale }) => {
   return { shown, ...fitText(shown.join(""), width - CARET_WIDTH, ...sizes) };
 };
 
-const Typed = ({ space, onOverflow }) => {
+const Typed = ({ space, scroller }) => {
   const style = useStyle();
   const sum = useSum();
   const { shown, fontSize, overflows } = layOut(sum, space);
   const before = shown.slice(0, sum.caret).join("");
 
-  const hiddenCaretX = overflows ? textWidth(before) * fontSize : undefined;
+  // Aiming past the end makes sure of reaching it.
+  const overshoot = sum.caret === shown.length ? 2 : 1;
+  const hiddenCaretX = overflows
+    ? textWidth(before) * fontSize * overshoot
+    : undefined;
   useEffect(() => {
-    if (hiddenCaretX !== undefined) onOverflow(hiddenCaretX);
-  }, [hiddenCaretX, onOverflow]);
+    if (hiddenCaretX !== undefined) scroller.current?.reveal(hiddenCaretX);
+  }, [hiddenCaretX, space.width, scroller]);
 
   const half = (text) =>
     text !== "" && (
@@ -61,42 +66,24 @@ export const ExpressionLine = ({ width, scale, onHold }) => {
   const style = useStyle();
   const space = { format: useNumberFormat(), width, scale };
   const scroller = useRef(null);
-  const scrolled = useRef(0);
-
-  const keepInSight = (caretX) => {
-    const margin = width / 4;
-    const x = Math.min(
-      Math.max(scrolled.current, caretX + margin - width),
-      caretX - margin,
-    );
-    scroller.current.scrollTo({ x: Math.max(x, 0), animated: false });
-  };
 
   const tap = ({ nativeEvent: { locationX, offsetX, key } }) => {
     // A keyboard has no place to point at.
     if (key) return onHold();
-    const { shown, fontSize } = layOut(getSum(), space);
-    const start = Math.max(
-      width - CARET_WIDTH - textWidth(shown.join("")) * fontSize,
-      0,
-    );
+    const { shown, fontSize, overflows } = layOut(getSum(), space);
+    const ems = textWidth(shown.join(""));
+    // Along a long line, the screen's rounding of each glyph would add up.
+    const drawn = overflows
+      ? scroller.current.contentWidth() - CARET_WIDTH
+      : ems * fontSize;
+    const start = Math.max(width - CARET_WIDTH - drawn, 0);
     return placeCaret(
-      caretAt(shown, ((locationX ?? offsetX) - start) / fontSize),
+      caretAt(shown, (((locationX ?? offsetX) - start) / drawn) * ems),
     );
   };
 
   return (
-    <ScrollView
-      ref={scroller}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={style.scroller}
-      contentContainerStyle={style.scrollerContent}
-      scrollEventThrottle={50}
-      onScroll={({ nativeEvent }) =>
-        (scrolled.current = nativeEvent.contentOffset.x)
-      }
-    >
+    <SideScroller ref={scroller} width={width}>
       <Pressable
         testID="expression"
         role="group"
@@ -107,8 +94,8 @@ export const ExpressionLine = ({ width, scale, onHold }) => {
         onPress={tap}
         onLongPress={onHold}
       >
-        <Typed space={space} onOverflow={keepInSight} />
+        <Typed space={space} scroller={scroller} />
       </Pressable>
-    </ScrollView>
+    </SideScroller>
   );
 };

@@ -1,4 +1,4 @@
-import { Platform, ScrollView } from "react-native";
+import { Platform } from "react-native";
 import { KINDS, showNumber, withoutSeparators } from "../../numbers/showNumber";
 import { useNumberFormat } from "../../state/settings";
 import { Touchable } from "../../ui/Button";
@@ -8,6 +8,7 @@ import { ABOVE_KEYS, getSum, useSum } from "./currentSum";
 import { RESULT_SIZES, useStyle } from "./Display.style";
 import { evaluate } from "./evaluate";
 import { fitText } from "./fitting";
+import { SideScroller } from "./SideScroller";
 
 // Phones are told the answer by `press`, which a browser cannot do.
 const SPOKEN = Platform.select({ web: { "aria-live": "polite" } });
@@ -67,12 +68,7 @@ export const ResultLine = ({ width, onHold }) => {
   };
 
   return (
-    <ScrollView
-      {...SPOKEN}
-      horizontal
-      style={style.scroller}
-      contentContainerStyle={style.scrollerContent}
-    >
+    <SideScroller {...SPOKEN} width={width}>
       <Touchable
         accessibilityHint="Copies the result"
         style={[style.line, style.result]}
@@ -81,6 +77,6 @@ export const ResultLine = ({ width, onHold }) => {
       >
         <Figures width={width} />
       </Touchable>
-    </ScrollView>
+    </SideScroller>
   );
 };

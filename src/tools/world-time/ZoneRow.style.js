@@ -4,12 +4,13 @@ export const useStyle = themed((colors) => ({
   row: {
     flexDirection: "row",
     marginLeft: -12,
+    marginRight: -8,
     backgroundColor: colors.page,
   },
   rule: {
     position: "absolute",
     left: 12,
-    right: 0,
+    right: 8,
     bottom: 0,
     height: 1,
     backgroundColor: colors.line,
@@ -23,7 +24,7 @@ export const useStyle = themed((colors) => ({
     touchAction: "none",
     cursor: "pointer",
   },
-  face: { paddingVertical: 10, gap: 2 },
+  face: { paddingVertical: 10, paddingRight: 8, gap: 2 },
   // A sleeping row shows an old time, so it is not drawn.
   asleep: { opacity: 0, visibility: "hidden" },
   lit: { backgroundColor: colors.tint },
