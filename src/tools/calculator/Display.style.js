@@ -1,9 +1,16 @@
+import { StyleSheet } from "react-native";
+import { remembered } from "../../time/remembered";
 import { RADIUS, themed, TOUCH } from "../../ui/theme";
 
 export const CARET_WIDTH = 2;
 export const EXPRESSION_SIZES = [32, 20];
 export const RESULT_SIZES = [48, 24];
 export const MAX_TEXT_SCALE = 1.3;
+
+/** A style for each font size in use, which is cheaper to apply than an inline one. */
+export const sized = remembered(
+  (fontSize) => StyleSheet.create({ text: { fontSize } }).text,
+);
 
 export const useStyle = themed((colors) => ({
   more: {

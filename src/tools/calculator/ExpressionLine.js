@@ -1,10 +1,15 @@
-import { useEffect, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import { Platform, Pressable, View } from "react-native";
 import { useNumberFormat } from "../../state/settings";
 import { Text } from "../../ui/Text";
 import { textWidth } from "../../ui/textWidth";
 import { getSum, placeCaret, useSum } from "./currentSum";
-import { CARET_WIDTH, EXPRESSION_SIZES, useStyle } from "./Display.style";
+import {
+  CARET_WIDTH,
+  EXPRESSION_SIZES,
+  sized,
+  useStyle,
+} from "./Display.style";
 import { caretAt, fitText } from "./fitting";
 import { showCells } from "./showCells";
 import { SideScroller } from "./SideScroller";
@@ -22,6 +27,10 @@ const layOut = ({ cells }, { format, width, scale }) => {
   const sizes = EXPRESSION_SIZES.map((size) => size * scale);
   return { shown, ...fitText(shown.join(""), width - CARET_WIDTH, ...sizes) };
 };
+
+const Caret = memo(function Caret() {
+  return <View role="img" aria-label="caret" style={useStyle().caret} />;
+});
 
 const Typed = ({ space, scroller }) => {
   const style = useStyle();
@@ -44,7 +53,7 @@ const Typed = ({ space, scroller }) => {
         figures
         allowFontScaling={false}
         tone={sum.answered ? "quiet" : undefined}
-        style={[style.typed, { fontSize }]}
+        style={[style.typed, sized(fontSize)]}
       >
         {text}
       </Text>
@@ -53,9 +62,7 @@ const Typed = ({ space, scroller }) => {
   return (
     <>
       {half(before)}
-      {!sum.answered && (
-        <View role="img" aria-label="caret" style={style.caret} />
-      )}
+      {!sum.answered && <Caret />}
       {half(shown.slice(sum.caret).join(""))}
     </>
   );

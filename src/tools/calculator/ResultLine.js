@@ -5,7 +5,7 @@ import { Touchable } from "../../ui/Button";
 import { copy } from "../../ui/copy";
 import { Text } from "../../ui/Text";
 import { ABOVE_KEYS, getSum, useSum } from "./currentSum";
-import { RESULT_SIZES, useStyle } from "./Display.style";
+import { RESULT_SIZES, sized, useStyle } from "./Display.style";
 import { evaluate } from "./evaluate";
 import { fitText } from "./fitting";
 import { SideScroller } from "./SideScroller";
@@ -48,7 +48,7 @@ const Figures = ({ width }) => {
       tone={sum.answered ? "accent" : value ? undefined : "quiet"}
       style={[
         style.answer,
-        { fontSize: fitText(shown, width, ...RESULT_SIZES).fontSize },
+        sized(fitText(shown, width, ...RESULT_SIZES).fontSize),
       ]}
     >
       {shown}

@@ -73,7 +73,7 @@ const Table = ({ loan }) => {
           keyExtractor={String}
           initialNumToRender={22}
           windowSize={5}
-          maxToRenderPerBatch={4}
+          maxToRenderPerBatch={2}
           getItemLayout={(data, index) => ({
             length: height,
             offset: height * index,

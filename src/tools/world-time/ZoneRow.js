@@ -15,6 +15,15 @@ import { timelineOf } from "./zoneRules";
 
 export const UNKNOWN_ZONE = "This device does not know this time zone.";
 
+const Sky = memo(function Sky({ isDay }) {
+  const Icon = isDay ? Sun : Moon;
+  return (
+    <View role="img" aria-label={isDay ? "Day" : "Night"}>
+      <Icon size={14} color={useColors().quiet} />
+    </View>
+  );
+});
+
 const Details = memo(function Details({
   difference,
   utcOffset,
@@ -24,8 +33,6 @@ const Details = memo(function Details({
   notice,
 }) {
   const style = useStyle();
-  const colors = useColors();
-  const Sky = isDay ? Sun : Moon;
   return (
     <>
       <View style={style.line}>
@@ -40,9 +47,7 @@ const Details = memo(function Details({
           )}
         </Note>
         <View style={style.date}>
-          <View role="img" aria-label={isDay ? "Day" : "Night"}>
-            <Sky size={14} color={colors.quiet} />
-          </View>
+          <Sky isDay={isDay} />
           <Note testID="zone-date">{date}</Note>
         </View>
       </View>

@@ -5,7 +5,7 @@ import { create } from "zustand";
 const useMoments = create(() => ({}));
 
 // Rows differ in height, so those just out of sight count as in sight.
-const SPARE_ROWS = 2;
+const SPARE_ROWS = 1;
 
 const isAsleep = ({ inSight: [first, last] = [] }, position) =>
   position < first - SPARE_ROWS || position > last + SPARE_ROWS;
