@@ -22,7 +22,7 @@ const LARGE_DIGITS = 11;
 const SMALLEST_PLAIN_EXPONENT = -9;
 const LARGEST_PLAIN_DIGITS = 21;
 
-export const groupDigits = (whole, separator) => {
+const groupDigits = (whole, separator) => {
   let grouped = whole.slice(0, whole.length % 3 || 3);
   for (let at = grouped.length; at < whole.length; at += 3) {
     grouped += separator + whole.slice(at, at + 3);

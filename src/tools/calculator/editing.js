@@ -16,7 +16,7 @@ import {
 } from "./cells";
 import { completeLength, evaluate } from "./evaluate";
 
-export const MAX_CARRIED_DIGITS = 400;
+const MAX_CARRIED_DIGITS = 400;
 const MAX_PLAIN_DECIMALS = 20;
 
 export const TOO_LONG = `An expression holds at most ${MAX_LENGTH} characters.`;

@@ -4,7 +4,7 @@ import { listOf, recordOf, text, timestamp, when } from "../../state/shapes";
 import { createStored } from "../../state/storage";
 import { isExpression, toStored } from "./cells";
 
-export const MAX_ENTRIES = 200;
+const MAX_ENTRIES = 200;
 
 const exactResult = when(
   (data) => typeof data === "string" && /^-?\d+(\/[1-9]\d*)?$/.test(data),

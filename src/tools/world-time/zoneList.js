@@ -2,7 +2,7 @@
 import { insertedAt, moved, without } from "../../state/records";
 import { currentName } from "./zoneNames";
 
-export const MAX_ZONES = 30;
+const MAX_ZONES = 30;
 export const MAX_LABEL_LENGTH = 40;
 
 export const ALREADY_LISTED = "Already in list.";
