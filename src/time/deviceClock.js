@@ -1,6 +1,7 @@
 import { getCalendars } from "expo-localization";
 import { engineOffsets } from "./engineOffsets";
 import { createTimeline } from "./timeline";
+import { dayOf, MINUTE } from "./wallTime";
 
 const dateOffsets = (instant) => -new Date(instant).getTimezoneOffset();
 
@@ -28,4 +29,11 @@ export const deviceClock = () => {
     };
   }
   return clock;
+};
+
+/** The present minute, the device's clock, and the calendar day that it shows. */
+export const readClock = () => {
+  const now = Math.floor(Date.now() / MINUTE) * MINUTE;
+  const device = deviceClock();
+  return { now, device, today: dayOf(device.timeline.wallAt(now)) };
 };

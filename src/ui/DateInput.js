@@ -3,9 +3,8 @@ import DateTimePicker, {
 } from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { Platform } from "react-native";
-import { deviceClock } from "../time/deviceClock";
+import { readClock } from "../time/deviceClock";
 import { isDay, toDate, toDay } from "../time/days";
-import { dayOf } from "../time/wallTime";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
 import { Opener } from "./Field";
@@ -24,9 +23,7 @@ export const DateInput = ({
   const close = () => setTurnedTo(null);
 
   const open = () => {
-    const value = toDate(
-      isDay(text) ? text : dayOf(deviceClock().timeline.wallAt(Date.now())),
-    );
+    const value = toDate(isDay(text) ? text : readClock().today);
     if (Platform.OS === "ios") setTurnedTo(value);
     else
       DateTimePickerAndroid.open({

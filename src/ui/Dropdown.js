@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import { Button } from "./Button";
 import { Dialog } from "./Dialog";
 import { Opener } from "./Field";
+import { chosenOption } from "./form";
 import { useColors } from "./theme";
 
 // Android and browsers open their own list from an unseen picker over the box.
@@ -36,8 +37,8 @@ const Options = ({ field: { name, value, options, onChange }, ...props }) => (
 );
 
 /** What the closed box says: an option's `brief` form, `{ text, detail }`, or else its label. */
-const briefOf = ({ value, options }) => {
-  const { brief, label } = options.find((option) => option.value === value);
+const briefOf = (field) => {
+  const { brief, label } = chosenOption(field);
   return brief ?? { text: label };
 };
 

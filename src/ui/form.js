@@ -10,6 +10,10 @@ import { isDay } from "../time/days";
 export const optionsOf = (labels) =>
   Object.entries(labels).map(([value, label]) => ({ value, label }));
 
+/** The option that a choice field holds. */
+export const chosenOption = ({ options, value }) =>
+  options.find((option) => option.value === value);
+
 /**
  * Makes fields over a record of text, which `edit(patch)` changes. Each field's
  * `value` is undefined while its text is blank or wrong.

@@ -1,16 +1,9 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 import { AppState } from "react-native";
-import { deviceClock } from "../time/deviceClock";
-import { dayOf, MINUTE } from "../time/wallTime";
+import { readClock } from "../time/deviceClock";
 
 const SECOND = 1000;
-
-const readClock = () => {
-  const now = Math.floor(Date.now() / MINUTE) * MINUTE;
-  const device = deviceClock();
-  return { now, device, today: dayOf(device.timeline.wallAt(now)) };
-};
 
 /**
  * `{ now, device, today }`, renewed on the minute and when the device's zone

@@ -1,27 +1,24 @@
 import { KINDS } from "../../numbers/showNumber";
 import { ChoiceField } from "../../ui/ChoiceField";
 import { Row } from "../../ui/Field";
-import { resultsOf, useForm } from "../../ui/form";
+import { chosenOption, resultsOf, useForm } from "../../ui/form";
 import { Result, Results } from "../../ui/Result";
 import { Screen } from "../../ui/Screen";
 import { Heading } from "../../ui/Text";
 import { NumberField } from "../../ui/TextField";
 import { CATEGORIES, convertUnits, leastOf } from "./units";
 
-const chosen = ({ options, value }) =>
-  options.find((option) => option.value === value);
-
 export const UnitsScreen = () => {
   const form = useForm("units");
   const category = form.choice("category", CATEGORIES);
-  const { units, usual } = chosen(category);
+  const { units, usual } = chosenOption(category);
   const from = form.choice("from", units, usual[0]);
   const to = form.choice("to", units, usual[1]);
-  const value = form.number("value", { min: leastOf(chosen(from)) });
+  const value = form.number("value", { min: leastOf(chosenOption(from)) });
   const converted = resultsOf(
     convertUnits,
     { value },
-    { from: chosen(from), units },
+    { from: chosenOption(from), units },
   );
 
   return (
@@ -38,7 +35,7 @@ export const UnitsScreen = () => {
       </Row>
       <Result
         name="value"
-        label={chosen(to).label}
+        label={chosenOption(to).label}
         value={converted[to.value]}
         kind={KINDS.measure}
         main

@@ -75,8 +75,8 @@ export const SortableList = ({
       <Sortable.Grid
         data={count < data.length ? data.slice(0, count) : data}
         scrollableRef={scroller}
-        // From then until a first drop, the library runs a callback on every
-        // frame. In a browser that is on the main thread, so it waits for a drag.
+        // Once this is on, the library runs a callback every frame until a first
+        // drop. In a browser that is on the main thread, so it waits for a drag.
         autoScrollEnabled={isFocused && (hasDragged || Platform.OS !== "web")}
         autoScrollMaxOverscroll={0}
         enableActiveItemSnap={false}
