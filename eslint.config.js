@@ -14,6 +14,7 @@ const LAYERS = [
   "time",
   "numbers",
   "text",
+  "memo",
 ];
 
 const zones = [

@@ -2,8 +2,8 @@ import { StatusBar } from "expo-status-bar";
 import { StrictMode } from "react";
 import { Platform } from "react-native";
 import { Navigator } from "../home/Navigator";
+import { Toasts } from "../ui/feedback/Toasts";
 import { ThemeProvider } from "../ui/ThemeProvider";
-import { Toasts } from "../ui/Toasts";
 
 // A screen that a link opens has Home under it, for Android's back button and
 // iOS's swipe. A browser has no use for that, and it would slow the start.

@@ -1,1 +1,1 @@
-export { HistoryScreen as default } from "../tools/calculator/HistoryScreen";
+export { HistoryScreen as default } from "../tools/calculator/history/HistoryScreen";

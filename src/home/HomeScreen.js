@@ -3,7 +3,7 @@ import Settings from "lucide-react-native/icons/settings";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { Button, IconButton } from "../ui/Button";
-import { Screen } from "../ui/Screen";
+import { Screen } from "../ui/frame/Screen";
 import { useStyle } from "./HomeScreen.style";
 import { Tile, useTileGrid } from "./Tile";
 import { TileSorter } from "./TileSorter";

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { readAgain } from "../state/storage";
 import { refreshRates } from "../tools/currency/rateCache";
 import { preloadGestures } from "../ui/gestures";
-import { onStorageChangedElsewhere } from "../ui/host";
+import { onStorageChangedElsewhere } from "../ui/platform/host";
 import { useColors } from "../ui/theme";
 import { markUsed } from "./toolOrder";
 import { useIsReady } from "./useIsReady";

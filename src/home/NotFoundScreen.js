@@ -1,4 +1,4 @@
-import { Screen } from "../ui/Screen";
+import { Screen } from "../ui/frame/Screen";
 import { Text } from "../ui/Text";
 
 export const NotFoundScreen = () => (

@@ -1,5 +1,5 @@
 import { Touchable } from "../ui/Button";
-import { useColumn } from "../ui/Screen";
+import { useColumn } from "../ui/frame/useColumn";
 import { Text } from "../ui/Text";
 import { useColors } from "../ui/theme";
 import { TILE_GAP, useStyle } from "./HomeScreen.style";

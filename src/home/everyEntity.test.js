@@ -55,7 +55,7 @@ function withRecord(record) {
 }
 
 jest.mock("expo-router", () => ({}));
-jest.mock("../ui/toast", () => ({}));
+jest.mock("../ui/feedback/toast", () => ({}));
 jest.mock("./catalog", () => ({ TOOLS: [] }));
 
 beforeEach(() => {

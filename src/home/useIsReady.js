@@ -2,7 +2,7 @@ import { SplashScreen } from "expo-router";
 import { useEffect, useState } from "react";
 import { drafts } from "../state/drafts";
 import { settings } from "../state/settings";
-import { useFontsSettled } from "../ui/fonts";
+import { useFontsSettled } from "../ui/platform/fonts";
 import { toolOrder } from "./toolOrder";
 
 const LONGEST_WAIT = 1000;

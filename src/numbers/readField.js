@@ -3,7 +3,7 @@ import { readNumber } from "./readNumber";
 export const MAX_FIELD_LENGTH = 30;
 
 export const PERCENTAGE = { min: 0, max: 100 };
-export const MONTHS = { min: 1, max: 600, whole: true };
+export const TERM_IN_MONTHS = { min: 1, max: 600, whole: true };
 
 const describeRange = ({ min, max, whole }) => {
   const kind = whole ? "a whole number" : "a number";

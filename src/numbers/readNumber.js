@@ -1,4 +1,5 @@
 import { Fraction } from "fraction.js";
+import { toAscii } from "../text/toAscii";
 
 const CURRENCY = "[$¢£¤¥֏؋৳฿៛\\u20a0-\\u20c0﷼￠￡￥￦]";
 const NUMBER = new RegExp(
@@ -8,17 +9,6 @@ const NUMBER = new RegExp(
 
 // 1,234,567, or 12,34,567 as India writes it, with "_" for the separator.
 const GROUPED = /^[1-9](\d{0,2}(_\d{3})+|\d?(_\d{2})+_\d{3})$/;
-
-/** Puts ASCII in place of full-width characters, Unicode minuses and odd spaces. */
-export const toAscii = (text) =>
-  text
-    .replace(/[\uff01-\uff5e]/g, (wide) =>
-      String.fromCharCode(wide.charCodeAt(0) - 0xfee0),
-    )
-    .replace(/[−‐‑‒–﹣]/g, "-")
-    .replace(/[\u00a0\u2007\u2009\u202f\u3000]/g, " ")
-    .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, "")
-    .trim();
 
 /** Where the decimal mark stands in the text, or -1 if it has none. */
 const findDecimalMark = (text, deviceMark) => {

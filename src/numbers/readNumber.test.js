@@ -1,10 +1,10 @@
 import * as fc from "fast-check";
 import { Fraction } from "fraction.js";
 import { holds } from "../../test/property";
-import { MONTHS, PERCENTAGE, readField } from "./readField";
+import { KINDS, formatNumber } from "./formatNumber";
+import { TERM_IN_MONTHS, PERCENTAGE, readField } from "./readField";
 import { readNumber } from "./readNumber";
 import { roundTo } from "./round";
-import { KINDS, showNumber } from "./showNumber";
 
 const read = (text, mark = ".") => readNumber(text, mark).value?.toString();
 
@@ -64,7 +64,7 @@ test.each(["", " ", ".", ",", "-", "$"])("%j is still blank", (text) => {
 test.each([
   ["-1", undefined, "Enter a number of 0 or more."],
   ["100.01", PERCENTAGE, "Enter a number from 0 to 100."],
-  ["1.5", MONTHS, "Enter a whole number from 1 to 600."],
+  ["1.5", TERM_IN_MONTHS, "Enter a whole number from 1 to 600."],
   ["1e99", undefined, "Use at most 30 digits."],
   ["ten", undefined, "Enter one number, such as 1234.5."],
 ])("a field names what is wrong with %j", (text, limits, error) => {
@@ -82,7 +82,7 @@ test("whatever the app shows reads back as the same number", () => {
     ],
     (n, d, decimals, [mark, separator]) => {
       const value = new Fraction(n, BigInt(d));
-      const shown = showNumber(value, KINDS.money, { decimals, separator });
+      const shown = formatNumber(value, KINDS.money, { decimals, separator });
       expect(readNumber(shown, mark).value.toFraction()).toBe(
         roundTo(value, decimals).toFraction(),
       );

@@ -1,4 +1,4 @@
-import { Fact } from "../ui/Result";
+import { Fact } from "../ui/fields/Result";
 import { Heading } from "../ui/Text";
 
 const CREDITS = {

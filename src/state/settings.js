@@ -33,7 +33,7 @@ export const settings = createStored({
 export const changeSettings = (patch) =>
   settings.update((current) => ({ ...current, ...patch }));
 
-/** The options of `showNumber`, as the settings and the device have them. */
+/** The options of `formatNumber`, as the settings and the device have them. */
 export const useNumberFormat = () => {
   const { decimals, thousandsSep } = settings.useValue();
   return useMemo(() => {

@@ -1,4 +1,4 @@
-import { remembered } from "./remembered";
+import { remembered } from "../memo/remembered";
 import { DAY, MINUTE } from "./wallTime";
 
 // Time is cut into spans shorter than any gap between two changes of a zone's

@@ -7,7 +7,7 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
 const WEEKDAYS = "Sun Mon Tue Wed Thu Fri Sat".split(" ");
-const MONTHS =
+const MONTH_NAMES =
   "January February March April May June July August September October November December".split(
     " ",
   );
@@ -25,7 +25,7 @@ export const dayOf = (wall) => new Date(wall).toISOString().slice(0, 10);
 export const midnightOf = (day) => Date.parse(`${day}T00:00:00Z`);
 
 /** "17:30" or "5:30 PM". */
-export const showTime = (wall, uses24Hours) => {
+export const formatTime = (wall, uses24Hours) => {
   const minutes = minuteOfDay(wall);
   const hour = Math.floor(minutes / 60);
   const minute = twoDigits(minutes % 60);
@@ -35,14 +35,14 @@ export const showTime = (wall, uses24Hours) => {
 };
 
 /** "Wed 10 Mar". */
-export const showShortDate = (wall) => {
+export const formatShortDate = (wall) => {
   const date = new Date(wall);
-  const month = MONTHS[date.getUTCMonth()].slice(0, 3);
+  const month = MONTH_NAMES[date.getUTCMonth()].slice(0, 3);
   return `${WEEKDAYS[date.getUTCDay()]} ${date.getUTCDate()} ${month}`;
 };
 
 /** "10 March 2027". */
-export const showLongDate = (wall) => {
+export const formatLongDate = (wall) => {
   const date = new Date(wall);
-  return `${date.getUTCDate()} ${MONTHS[date.getUTCMonth()]} ${date.getUTCFullYear()}`;
+  return `${date.getUTCDate()} ${MONTH_NAMES[date.getUTCMonth()]} ${date.getUTCFullYear()}`;
 };

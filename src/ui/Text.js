@@ -1,5 +1,5 @@
 import { Text as NativeText } from "react-native";
-import { BOLD, REGULAR } from "./fonts";
+import { BOLD, REGULAR } from "./platform/fonts";
 import { RADIUS, themed } from "./theme";
 
 const useStyle = themed((colors) => ({

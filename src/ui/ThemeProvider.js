@@ -1,7 +1,7 @@
 import { useLayoutEffect } from "react";
 import { useColorScheme } from "react-native";
 import { settings } from "../state/settings";
-import { applyTheme } from "./host";
+import { applyTheme } from "./platform/host";
 import { PALETTES, ThemeContext } from "./theme";
 
 export const ThemeProvider = ({ children }) => {

@@ -1,1 +1,1 @@
-export { AddZoneScreen as default } from "../../tools/world-time/AddZoneScreen";
+export { AddZoneScreen as default } from "../../tools/world-time/places/AddZoneScreen";

@@ -2,14 +2,15 @@ import { router } from "expo-router";
 import History from "lucide-react-native/icons/history";
 import { View } from "react-native";
 import { IconButton } from "../../ui/Button";
-import { Screen, useColumn } from "../../ui/Screen";
+import { Screen } from "../../ui/frame/Screen";
+import { useColumn } from "../../ui/frame/useColumn";
 import { style } from "./CalculatorScreen.style";
-import { Display } from "./Display";
-import { MAX_TEXT_SCALE } from "./Display.style";
-import { Keypad } from "./Keypad";
-import { TALL_PAD, WIDE_PAD } from "./keys";
-import { Tape } from "./Tape";
-import { useHardwareKeys } from "./useHardwareKeys";
+import { Display } from "./display/Display";
+import { MAX_TEXT_SCALE } from "./display/Display.style";
+import { Tape } from "./display/Tape";
+import { Keypad } from "./keypad/Keypad";
+import { TALL_PAD, WIDE_PAD } from "./keypad/keys";
+import { useHardwareKeys } from "./keypad/useHardwareKeys";
 
 // On its side, a phone has the display and the pad next to each other.
 const WIDE_COLUMN = 900;

@@ -14,7 +14,7 @@ import {
 import { device } from "../../../test/device";
 import { disk, storage, storedData } from "../../../test/disk";
 import { readAgain } from "../../state/storage";
-import { KEYS } from "./keys";
+import { KEYS } from "./keypad/keys";
 
 const finger = (symbol, phase) =>
   act(() =>

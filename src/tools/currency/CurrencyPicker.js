@@ -1,6 +1,6 @@
 import { useLocalSearchParams, router } from "expo-router";
-import { Screen } from "../../ui/Screen";
-import { Option, SearchList } from "../../ui/SearchList";
+import { Screen } from "../../ui/frame/Screen";
+import { Option, SearchList } from "../../ui/lists/SearchList";
 import { searchCurrencies } from "./currencies";
 import { setPair, usePair } from "./pair";
 

@@ -2,17 +2,17 @@ import { router } from "expo-router";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useEffect } from "react";
 import { ActivityIndicator, AppState } from "react-native";
-import { KINDS, showNumber } from "../../numbers/showNumber";
+import { KINDS, formatNumber } from "../../numbers/formatNumber";
 import { useNumberFormat } from "../../state/settings";
 import { daysBetween } from "../../time/days";
 import { IconButton } from "../../ui/Button";
-import { Field, Opener, Row } from "../../ui/Field";
-import { useForm } from "../../ui/form";
-import { Result } from "../../ui/Result";
-import { Screen } from "../../ui/Screen";
+import { showToast } from "../../ui/feedback/toast";
+import { Field, Opener, Row } from "../../ui/fields/Field";
+import { useForm } from "../../ui/fields/form";
+import { NumberField } from "../../ui/fields/NumberField";
+import { Result } from "../../ui/fields/Result";
+import { Screen } from "../../ui/frame/Screen";
 import { Banner, Note } from "../../ui/Text";
-import { NumberField } from "../../ui/TextField";
-import { showToast } from "../../ui/toast";
 import { useClock } from "../../ui/useClock";
 import { useIsOffline } from "./connection";
 import { currencyOf } from "./currencies";
@@ -118,7 +118,7 @@ export const CurrencyScreen = () => {
         main
       />
       {rate && (
-        <Note>{`1 ${from} = ${showNumber(rate, KINDS.measure, { separator: format.separator })} ${to}`}</Note>
+        <Note>{`1 ${from} = ${formatNumber(rate, KINDS.measure, { separator: format.separator })} ${to}`}</Note>
       )}
       {cache && <RateDate date={cache.date} />}
     </Screen>

@@ -9,7 +9,7 @@ import {
 } from "../../state/shapes";
 import { createStored } from "../../state/storage";
 import { isDay } from "../../time/days";
-import { offerUndo } from "../../ui/toast";
+import { offerUndo } from "../../ui/feedback/toast";
 
 export const MAX_TITLE_LENGTH = 40;
 

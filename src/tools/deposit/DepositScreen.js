@@ -1,10 +1,15 @@
-import { MONTHS, PERCENTAGE } from "../../numbers/readField";
-import { ChoiceField } from "../../ui/ChoiceField";
-import { Row } from "../../ui/Field";
-import { optionsOf, resultsOf, useForm, useMoneyPlaces } from "../../ui/form";
-import { Result, Results } from "../../ui/Result";
-import { Screen } from "../../ui/Screen";
-import { NumberField } from "../../ui/TextField";
+import { TERM_IN_MONTHS, PERCENTAGE } from "../../numbers/readField";
+import { ChoiceField } from "../../ui/fields/ChoiceField";
+import { Row } from "../../ui/fields/Field";
+import {
+  optionsOf,
+  resultsOf,
+  useForm,
+  useMoneyPlaces,
+} from "../../ui/fields/form";
+import { NumberField } from "../../ui/fields/NumberField";
+import { Result, Results } from "../../ui/fields/Result";
+import { Screen } from "../../ui/frame/Screen";
 import { depositPayout } from "./depositPayout";
 
 const TYPES = optionsOf({ lump: "Lump deposit", monthly: "Monthly savings" });
@@ -17,7 +22,7 @@ export const DepositScreen = () => {
     kind: form.choice("kind", KINDS),
     amount: form.number("amount"),
     rate: form.number("rate", PERCENTAGE),
-    months: form.number("months", MONTHS),
+    months: form.number("months", TERM_IN_MONTHS),
     tax: form.number("tax", { ...PERCENTAGE, initial: "0" }),
   };
   const { interest, taxDue, payout } = resultsOf(depositPayout, fields, {

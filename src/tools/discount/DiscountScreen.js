@@ -1,9 +1,9 @@
 import { PERCENTAGE } from "../../numbers/readField";
-import { Row } from "../../ui/Field";
-import { resultsOf, useForm, useMoneyPlaces } from "../../ui/form";
-import { Result, Results } from "../../ui/Result";
-import { Screen } from "../../ui/Screen";
-import { NumberField } from "../../ui/TextField";
+import { Row } from "../../ui/fields/Field";
+import { resultsOf, useForm, useMoneyPlaces } from "../../ui/fields/form";
+import { NumberField } from "../../ui/fields/NumberField";
+import { Result, Results } from "../../ui/fields/Result";
+import { Screen } from "../../ui/frame/Screen";
 import { discountPrice } from "./discountPrice";
 
 export const DiscountScreen = () => {

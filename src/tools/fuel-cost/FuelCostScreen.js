@@ -1,9 +1,9 @@
-import { KINDS } from "../../numbers/showNumber";
-import { Row } from "../../ui/Field";
-import { resultsOf, useForm } from "../../ui/form";
-import { Result, Results } from "../../ui/Result";
-import { Screen } from "../../ui/Screen";
-import { NumberField } from "../../ui/TextField";
+import { KINDS } from "../../numbers/formatNumber";
+import { Row } from "../../ui/fields/Field";
+import { resultsOf, useForm } from "../../ui/fields/form";
+import { NumberField } from "../../ui/fields/NumberField";
+import { Result, Results } from "../../ui/fields/Result";
+import { Screen } from "../../ui/frame/Screen";
 import { tripCost } from "./tripCost";
 
 export const FuelCostScreen = () => {

@@ -1,11 +1,11 @@
-import { KINDS } from "../../numbers/showNumber";
-import { ChoiceField } from "../../ui/ChoiceField";
-import { Row } from "../../ui/Field";
-import { optionsOf, resultsOf, useStoredForm } from "../../ui/form";
-import { Result, Results } from "../../ui/Result";
-import { Screen } from "../../ui/Screen";
+import { KINDS } from "../../numbers/formatNumber";
+import { ChoiceField } from "../../ui/fields/ChoiceField";
+import { Row } from "../../ui/fields/Field";
+import { optionsOf, resultsOf, useStoredForm } from "../../ui/fields/form";
+import { NumberField } from "../../ui/fields/NumberField";
+import { Result, Results } from "../../ui/fields/Result";
+import { Screen } from "../../ui/frame/Screen";
 import { Note } from "../../ui/Text";
-import { NumberField } from "../../ui/TextField";
 import { bodyFigures } from "./bodyFigures";
 import { healthProfile } from "./healthProfile";
 

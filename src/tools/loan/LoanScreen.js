@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { Button } from "../../ui/Button";
-import { ChoiceField } from "../../ui/ChoiceField";
-import { Row } from "../../ui/Field";
-import { Result, Results } from "../../ui/Result";
-import { Screen } from "../../ui/Screen";
+import { ChoiceField } from "../../ui/fields/ChoiceField";
+import { Row } from "../../ui/fields/Field";
+import { NumberField } from "../../ui/fields/NumberField";
+import { Result, Results } from "../../ui/fields/Result";
+import { Screen } from "../../ui/frame/Screen";
 import { Note } from "../../ui/Text";
-import { NumberField } from "../../ui/TextField";
 import { useLoan } from "./useLoan";
 
 export const LoanScreen = () => {

@@ -1,10 +1,11 @@
 import { memo } from "react";
 import { FlatList, ScrollView, View } from "react-native";
 import { useNumberFormat } from "../../state/settings";
-import { Screen, useColumn } from "../../ui/Screen";
+import { Screen } from "../../ui/frame/Screen";
+import { useColumn } from "../../ui/frame/useColumn";
 import { Text } from "../../ui/Text";
 import { useStyle } from "./ScheduleScreen.style";
-import { HEADINGS, showRow, tableLayout } from "./scheduleTable";
+import { HEADINGS, formatRow, tableLayout } from "./scheduleTable";
 import { useLoan } from "./useLoan";
 
 const TableRow = ({ cells, layout: { widths, height, fontSize }, heading }) => {
@@ -46,7 +47,7 @@ const TableRow = ({ cells, layout: { widths, height, fontSize }, heading }) => {
 const MonthRow = memo(function MonthRow({ loan, month, format, layout }) {
   return (
     <TableRow
-      cells={[month, ...showRow(loan, month, format)]}
+      cells={[month, ...formatRow(loan, month, format)]}
       layout={layout}
     />
   );

@@ -1,4 +1,4 @@
-import { KINDS, showNumber } from "../../numbers/showNumber";
+import { KINDS, formatNumber } from "../../numbers/formatNumber";
 import { textWidth } from "../../ui/textWidth";
 
 const COLUMNS = {
@@ -13,10 +13,10 @@ const ROW_HEIGHT = 36;
 
 export const HEADINGS = ["Month", ...Object.values(COLUMNS)];
 
-export const showRow = (loan, month, format) => {
+export const formatRow = (loan, month, format) => {
   const row = loan.rowFor(month);
   return Object.keys(COLUMNS).map((column) =>
-    showNumber(row[column], KINDS.money, format),
+    formatNumber(row[column], KINDS.money, format),
   );
 };
 
@@ -31,7 +31,7 @@ export const tableLayout = ({ loan, format, width, fontScale }) => {
 
   // Every column is largest in the first month or the last.
   const [first, last] = [1, loan.months].map((month) =>
-    showRow(loan, month, format).map(widest),
+    formatRow(loan, month, format).map(widest),
   );
   const ems = [
     MONTH_EMS,

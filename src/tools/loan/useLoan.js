@@ -1,5 +1,10 @@
-import { MONTHS, PERCENTAGE } from "../../numbers/readField";
-import { optionsOf, resultsOf, useForm, useMoneyPlaces } from "../../ui/form";
+import { TERM_IN_MONTHS, PERCENTAGE } from "../../numbers/readField";
+import {
+  optionsOf,
+  resultsOf,
+  useForm,
+  useMoneyPlaces,
+} from "../../ui/fields/form";
 import { repayment } from "./repayment";
 
 const METHODS = optionsOf({ level: "Level", bullet: "Bullet" });
@@ -11,7 +16,7 @@ export const useLoan = () => {
     method: form.choice("method", METHODS),
     principal: form.number("principal"),
     rate: form.number("rate", PERCENTAGE),
-    months: form.number("months", MONTHS),
+    months: form.number("months", TERM_IN_MONTHS),
   };
   return {
     fields,

@@ -1,8 +1,8 @@
-import { ChoiceField } from "../../ui/ChoiceField";
-import { optionsOf, useForm } from "../../ui/form";
-import { Result, Results } from "../../ui/Result";
-import { Screen } from "../../ui/Screen";
-import { NumberField } from "../../ui/TextField";
+import { ChoiceField } from "../../ui/fields/ChoiceField";
+import { optionsOf, useForm } from "../../ui/fields/form";
+import { NumberField } from "../../ui/fields/NumberField";
+import { Result, Results } from "../../ui/fields/Result";
+import { Screen } from "../../ui/frame/Screen";
 import { convertBase } from "./convertBase";
 
 const BASE_NAMES = optionsOf({

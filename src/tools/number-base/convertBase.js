@@ -1,4 +1,4 @@
-import { toAscii } from "../../numbers/readNumber";
+import { toAscii } from "../../text/toAscii";
 
 const PREFIXES = { 2: "0b", 8: "0o", 10: "", 16: "0x" };
 const DIGITS = "0123456789abcdef";

@@ -1,9 +1,9 @@
-import { DateField } from "../../ui/DateField";
-import { resultsOf, useStoredForm } from "../../ui/form";
-import { Result, Results } from "../../ui/Result";
-import { Screen } from "../../ui/Screen";
+import { DateField } from "../../ui/fields/DateField";
+import { resultsOf, useStoredForm } from "../../ui/fields/form";
+import { NumberField } from "../../ui/fields/NumberField";
+import { Result, Results } from "../../ui/fields/Result";
+import { Screen } from "../../ui/frame/Screen";
 import { Note } from "../../ui/Text";
-import { NumberField } from "../../ui/TextField";
 import { useClock } from "../../ui/useClock";
 import { cycleDates } from "./cycleDates";
 import { cycleInput } from "./cycleInput";

@@ -1,12 +1,12 @@
-import { KINDS, showNumber } from "../../numbers/showNumber";
+import { KINDS, formatNumber } from "../../numbers/formatNumber";
 import { useNumberFormat } from "../../state/settings";
-import { ChoiceField } from "../../ui/ChoiceField";
-import { Row } from "../../ui/Field";
-import { optionsOf, resultsOf, useForm } from "../../ui/form";
-import { Result, Results } from "../../ui/Result";
-import { Screen } from "../../ui/Screen";
+import { ChoiceField } from "../../ui/fields/ChoiceField";
+import { Row } from "../../ui/fields/Field";
+import { optionsOf, resultsOf, useForm } from "../../ui/fields/form";
+import { NumberField } from "../../ui/fields/NumberField";
+import { Result, Results } from "../../ui/fields/Result";
+import { Screen } from "../../ui/frame/Screen";
 import { Note } from "../../ui/Text";
-import { NumberField } from "../../ui/TextField";
 import { splitBill } from "./splitBill";
 
 const MODES = optionsOf({ percent: "%", fixed: "Fixed" });
@@ -53,7 +53,7 @@ export const TipScreen = () => {
         <Result name="total" label="Total" value={total} />
       </Results>
       {surplus?.gt(0) && (
-        <Note>{`Rounded up: ${showNumber(surplus, SURPLUS, format)} over the total.`}</Note>
+        <Note>{`Rounded up: ${formatNumber(surplus, SURPLUS, format)} over the total.`}</Note>
       )}
     </Screen>
   );

@@ -1,12 +1,13 @@
-import { KINDS } from "../../numbers/showNumber";
+import { KINDS } from "../../numbers/formatNumber";
 import { Button } from "../../ui/Button";
-import { Row } from "../../ui/Field";
-import { useForm } from "../../ui/form";
-import { ItemBox } from "../../ui/ItemBox";
-import { Result } from "../../ui/Result";
-import { Screen } from "../../ui/Screen";
+import { Row } from "../../ui/fields/Field";
+import { useForm } from "../../ui/fields/form";
+import { NumberField } from "../../ui/fields/NumberField";
+import { Result } from "../../ui/fields/Result";
+import { TextField } from "../../ui/fields/TextField";
+import { Screen } from "../../ui/frame/Screen";
+import { ItemBox } from "../../ui/lists/ItemBox";
 import { Note } from "../../ui/Text";
-import { NumberField, TextField } from "../../ui/TextField";
 import { comparePrices } from "./comparePrices";
 
 const SLOTS = ["a", "b", "c", "d", "e"];

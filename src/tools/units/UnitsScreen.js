@@ -1,11 +1,11 @@
-import { KINDS } from "../../numbers/showNumber";
-import { ChoiceField } from "../../ui/ChoiceField";
-import { Row } from "../../ui/Field";
-import { chosenOption, resultsOf, useForm } from "../../ui/form";
-import { Result, Results } from "../../ui/Result";
-import { Screen } from "../../ui/Screen";
+import { KINDS } from "../../numbers/formatNumber";
+import { ChoiceField } from "../../ui/fields/ChoiceField";
+import { Row } from "../../ui/fields/Field";
+import { chosenOption, resultsOf, useForm } from "../../ui/fields/form";
+import { NumberField } from "../../ui/fields/NumberField";
+import { Result, Results } from "../../ui/fields/Result";
+import { Screen } from "../../ui/frame/Screen";
 import { Heading } from "../../ui/Text";
-import { NumberField } from "../../ui/TextField";
 import { CATEGORIES, convertUnits, leastOf } from "./units";
 
 export const UnitsScreen = () => {

@@ -1,10 +1,15 @@
 import { PERCENTAGE } from "../../numbers/readField";
-import { ChoiceField } from "../../ui/ChoiceField";
-import { Row } from "../../ui/Field";
-import { optionsOf, resultsOf, useForm, useMoneyPlaces } from "../../ui/form";
-import { Result, Results } from "../../ui/Result";
-import { Screen } from "../../ui/Screen";
-import { NumberField } from "../../ui/TextField";
+import { ChoiceField } from "../../ui/fields/ChoiceField";
+import { Row } from "../../ui/fields/Field";
+import {
+  optionsOf,
+  resultsOf,
+  useForm,
+  useMoneyPlaces,
+} from "../../ui/fields/form";
+import { NumberField } from "../../ui/fields/NumberField";
+import { Result, Results } from "../../ui/fields/Result";
+import { Screen } from "../../ui/frame/Screen";
 import { splitVat } from "./splitVat";
 
 const MODES = optionsOf({

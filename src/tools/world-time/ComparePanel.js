@@ -2,10 +2,10 @@ import Slider from "@react-native-community/slider";
 import { useState } from "react";
 import { View } from "react-native";
 import { isDay } from "../../time/days";
-import { showTime } from "../../time/wallTime";
+import { formatTime } from "../../time/wallTime";
 import { Button } from "../../ui/Button";
-import { DateField } from "../../ui/DateField";
-import { useColumn } from "../../ui/Screen";
+import { DateField } from "../../ui/fields/DateField";
+import { useColumn } from "../../ui/frame/useColumn";
 import { Text } from "../../ui/Text";
 import { useColors } from "../../ui/theme";
 import { daySteps, sameTimeOn, STEP } from "./daySteps";
@@ -35,7 +35,7 @@ export const ComparePanel = ({
   const { isLow } = useColumn();
   const { timeline } = device;
   const { day, start, count, step } = daySteps({ timeline, instant });
-  const time = showTime(timeline.wallAt(instant), device.uses24Hours);
+  const time = formatTime(timeline.wallAt(instant), device.uses24Hours);
   // A date that is half typed or out of range stays in the field and moves nothing.
   const [unusedDay, setUnusedDay] = useState();
 

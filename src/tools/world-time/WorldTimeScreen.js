@@ -10,17 +10,18 @@ import {
 } from "react";
 import { View } from "react-native";
 import { Button } from "../../ui/Button";
-import { EmptyState } from "../../ui/EmptyState";
+import { EmptyState } from "../../ui/feedback/EmptyState";
+import { Screen } from "../../ui/frame/Screen";
+import { useColumn } from "../../ui/frame/useColumn";
 import { GestureArea, SortableList } from "../../ui/gestures";
-import { Screen, useColumn } from "../../ui/Screen";
 import { Note, Text } from "../../ui/Text";
 import { useClock } from "../../ui/useClock";
 import { clockFace } from "./clockFace";
 import { ComparePanel } from "./ComparePanel";
+import { cityIn, currentName } from "./rules/zoneNames";
 import { moveZone, savedZones, spotlight, useSpotlight } from "./savedZones";
 import { showMoment } from "./shownMoment";
 import { useStyle } from "./WorldTimeScreen.style";
-import { cityIn, currentName } from "./zoneNames";
 import { ZoneRow } from "./ZoneRow";
 
 const FIRST_ROWS = 8;

@@ -8,17 +8,17 @@ import { DragHandle, SwipeRow } from "../../ui/gestures";
 import { Note, Text } from "../../ui/Text";
 import { useColors } from "../../ui/theme";
 import { clockFace } from "./clockFace";
+import { timelineOf } from "./rules/zoneRules";
 import { deleteZone, useSpotlight } from "./savedZones";
 import { useIsAsleep, useMomentAt } from "./shownMoment";
 import { useStyle } from "./ZoneRow.style";
-import { timelineOf } from "./zoneRules";
 
 export const UNKNOWN_ZONE = "This device does not know this time zone.";
 
-const Sky = memo(function Sky({ isDay }) {
-  const Icon = isDay ? Sun : Moon;
+const Sky = memo(function Sky({ isDaytime }) {
+  const Icon = isDaytime ? Sun : Moon;
   return (
-    <View role="img" aria-label={isDay ? "Day" : "Night"}>
+    <View role="img" aria-label={isDaytime ? "Day" : "Night"}>
       <Icon size={14} color={useColors().quiet} />
     </View>
   );
@@ -28,7 +28,7 @@ const Details = memo(function Details({
   difference,
   utcOffset,
   isDaylightTime,
-  isDay,
+  isDaytime,
   date,
   notice,
 }) {
@@ -47,7 +47,7 @@ const Details = memo(function Details({
           )}
         </Note>
         <View style={style.date}>
-          <Sky isDay={isDay} />
+          <Sky isDaytime={isDaytime} />
           <Note testID="zone-date">{date}</Note>
         </View>
       </View>

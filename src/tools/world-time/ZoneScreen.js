@@ -1,14 +1,15 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
-import { showLongDate } from "../../time/wallTime";
+import { formatLongDate } from "../../time/wallTime";
 import { Button } from "../../ui/Button";
-import { Row } from "../../ui/Field";
-import { Fact } from "../../ui/Result";
-import { Screen } from "../../ui/Screen";
+import { Row } from "../../ui/fields/Field";
+import { Fact } from "../../ui/fields/Result";
+import { TextField } from "../../ui/fields/TextField";
+import { Screen } from "../../ui/frame/Screen";
 import { Text } from "../../ui/Text";
-import { TextField } from "../../ui/TextField";
 import { useClock } from "../../ui/useClock";
-import { clockFace, showNextChange } from "./clockFace";
+import { clockFace, formatNextChange } from "./clockFace";
+import { timelineOf } from "./rules/zoneRules";
 import {
   deleteZone,
   moveZone,
@@ -18,7 +19,6 @@ import {
 } from "./savedZones";
 import { MAX_LABEL_LENGTH } from "./zoneList";
 import { UNKNOWN_ZONE } from "./ZoneRow";
-import { timelineOf } from "./zoneRules";
 
 const ZoneFacts = ({ timeline }) => {
   const { now, device } = useClock();
@@ -26,9 +26,9 @@ const ZoneFacts = ({ timeline }) => {
   const { time, utcOffset, isDaylightTime } = clockFace(moment);
   return (
     <>
-      <Fact label="Now">{`${time} on ${showLongDate(timeline.wallAt(now))}`}</Fact>
+      <Fact label="Now">{`${time} on ${formatLongDate(timeline.wallAt(now))}`}</Fact>
       <Fact label="Offset">{`${utcOffset}, ${isDaylightTime ? "daylight" : "standard"} time`}</Fact>
-      <Fact label="Next clock change">{showNextChange(moment)}</Fact>
+      <Fact label="Next clock change">{formatNextChange(moment)}</Fact>
     </>
   );
 };

@@ -1,12 +1,12 @@
-import { remembered } from "../../time/remembered";
+import { remembered } from "../../memo/remembered";
 import {
   DAY,
   dayNumber,
   MINUTE,
   minuteOfDay,
-  showLongDate,
-  showShortDate,
-  showTime,
+  formatLongDate,
+  formatShortDate,
+  formatTime,
 } from "../../time/wallTime";
 
 const NOTICE_DAYS = 14;
@@ -26,42 +26,42 @@ const split = (minutes) => [
   Math.abs(minutes) % 60,
 ];
 
-const showLength = (minutes) => {
+const formatLength = (minutes) => {
   const [hours, rest] = split(minutes);
   return [hours && `${hours}h`, rest && `${rest}m`].filter(Boolean).join(" ");
 };
 
-const showDifference = remembered((minutes) =>
-  minutes === 0 ? "Same time" : signOf(minutes) + showLength(minutes),
+const formatDifference = remembered((minutes) =>
+  minutes === 0 ? "Same time" : signOf(minutes) + formatLength(minutes),
 );
 
-export const showUtcOffset = remembered((minutes) => {
+export const formatUtcOffset = remembered((minutes) => {
   const [hours, rest] = split(minutes);
   const size = rest ? `${hours}:${String(rest).padStart(2, "0")}` : hours;
   return minutes === 0 ? "UTC" : `UTC${signOf(minutes)}${size}`;
 });
 
-const showDay = remembered((day) => showShortDate(day * DAY));
+const formatDay = remembered((day) => formatShortDate(day * DAY));
 
 const describeChange = ({ at, before, after }) => {
   const wall = at + before * MINUTE;
   const direction = after > before ? "forward" : "back";
   return {
     wall,
-    text: `Clocks go ${direction} ${showLength(after - before)} on ${showLongDate(wall)}`,
+    text: `Clocks go ${direction} ${formatLength(after - before)} on ${formatLongDate(wall)}`,
   };
 };
 
-const showNotice = remembered(
+const formatNotice = remembered(
   (change) => change && describeChange(change).text.replace(/ \d+$/, ""),
 );
 
 /** The next clock change within a year, in full. */
-export const showNextChange = ({ timeline, instant, device }) => {
+export const formatNextChange = ({ timeline, instant, device }) => {
   const change = timeline.nextChange(instant, 366);
   if (!change) return "None in the next 12 months";
   const { wall, text } = describeChange(change);
-  return `${text} at ${showTime(wall, device.uses24Hours)}`;
+  return `${text} at ${formatTime(wall, device.uses24Hours)}`;
 };
 
 /** All that a row says about a zone at an instant. */
@@ -74,15 +74,15 @@ export const clockFace = ({ timeline, instant, device }) => {
   const minute = minuteOfDay(wall);
 
   return {
-    time: showTime(wall, device.uses24Hours),
+    time: formatTime(wall, device.uses24Hours),
     date:
       daysAhead === 0
-        ? showDay(day)
-        : `${RELATIVE_DAYS[daysAhead]}, ${showDay(day)}`,
-    isDay: minute >= DAWN && minute < DUSK,
-    utcOffset: showUtcOffset(offset),
-    difference: showDifference(offset - deviceOffset),
+        ? formatDay(day)
+        : `${RELATIVE_DAYS[daysAhead]}, ${formatDay(day)}`,
+    isDaytime: minute >= DAWN && minute < DUSK,
+    utcOffset: formatUtcOffset(offset),
+    difference: formatDifference(offset - deviceOffset),
     isDaylightTime: timeline.isDaylightAt(instant),
-    notice: showNotice(timeline.nextChange(instant, NOTICE_DAYS)),
+    notice: formatNotice(timeline.nextChange(instant, NOTICE_DAYS)),
   };
 };

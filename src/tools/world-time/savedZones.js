@@ -3,7 +3,8 @@ import { create } from "zustand";
 import { patched } from "../../state/records";
 import { listOf, recordOf, text, when } from "../../state/shapes";
 import { createStored } from "../../state/storage";
-import { offerUndo, showToast } from "../../ui/toast";
+import { offerUndo, showToast } from "../../ui/feedback/toast";
+import { currentName } from "./rules/zoneNames";
 import {
   numbered,
   refusalOf,
@@ -11,7 +12,6 @@ import {
   withZone,
   withZoneMoved,
 } from "./zoneList";
-import { currentName } from "./zoneNames";
 
 const zoneRecords = listOf(
   recordOf({

@@ -1,6 +1,6 @@
 // The rules of the saved list: each zone once, at most 30, numbered in order.
 import { insertedAt, moved, without } from "../../state/records";
-import { currentName } from "./zoneNames";
+import { currentName } from "./rules/zoneNames";
 
 const MAX_ZONES = 30;
 export const MAX_LABEL_LENGTH = 40;

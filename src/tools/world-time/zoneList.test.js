@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 import { holds } from "../../../test/property";
+import { ZONES } from "./places/placeIndex";
 import {
   ALREADY_LISTED,
   LIST_FULL,
@@ -8,7 +9,6 @@ import {
   withZone,
   withZoneMoved,
 } from "./zoneList";
-import { ZONES } from "./placeIndex";
 
 const NAMES = ZONES.slice(0, 45).map(({ place }) => place.zone);
 const listOf = (names) =>

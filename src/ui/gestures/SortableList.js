@@ -3,7 +3,7 @@ import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { Platform } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
-import { useColumn } from "../Screen";
+import { useColumn } from "../frame/useColumn";
 import { GAP } from "../theme";
 
 export const DragHandle = Sortable.Handle;

@@ -1,7 +1,7 @@
 // The gesture and animation libraries outweigh the rest of the app, so they are
 // loaded after the first screen. Each part here must be inside a GestureArea.
 import { createElement } from "react";
-import { LOAD_FAILED, loadOnce } from "../loadOnce";
+import { LOAD_FAILED, loadOnce } from "../platform/loadOnce";
 import { Banner } from "../Text";
 
 const kit = loadOnce(() => import("./kit"));

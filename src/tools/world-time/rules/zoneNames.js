@@ -1,0 +1,21 @@
+import names from "../data/zoneNames.json";
+
+const currentNames = new Map(
+  Object.entries(names.otherNames).flatMap(([zone, others]) =>
+    others.map((other) => [other, zone]),
+  ),
+);
+
+/** A zone's present IANA name: Asia/Kolkata for Asia/Calcutta. */
+export const currentName = (name) => currentNames.get(name) ?? name;
+
+/** Every name of a zone, the present one first. */
+export const allNames = (name) => {
+  const zone = currentName(name);
+  return [
+    zone,
+    ...(Object.hasOwn(names.otherNames, zone) ? names.otherNames[zone] : []),
+  ];
+};
+
+export const cityIn = (name) => name.split("/").at(-1).replace(/_/g, " ");

@@ -1,0 +1,79 @@
+import { Modal, ScrollView, View } from "react-native";
+import { Button } from "../Button";
+import { Text } from "../Text";
+import { GAP, RADIUS, themed } from "../theme";
+
+const useStyle = themed((colors) => ({
+  scrim: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    padding: 8,
+    backgroundColor: "#000000a0",
+  },
+  dialog: {
+    flexGrow: 0,
+    width: "100%",
+    maxWidth: 360,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.page,
+  },
+  content: { padding: GAP, gap: 12 },
+  title: { fontSize: 20 },
+  buttons: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    gap: 8,
+  },
+}));
+
+/** A box over the screen, for as long as it is rendered. */
+export const Dialog = ({ title, buttons, onClose, children }) => {
+  const style = useStyle();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
+      onRequestClose={onClose}
+    >
+      <View style={style.scrim} onAccessibilityEscape={onClose}>
+        <ScrollView style={style.dialog} contentContainerStyle={style.content}>
+          <Text role="heading" bold style={style.title}>
+            {title}
+          </Text>
+          {children}
+          <View style={style.buttons}>{buttons}</View>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+};
+
+export const ConfirmDialog = ({ title, message, verb, onConfirm, onClose }) => (
+  <Dialog
+    title={title}
+    onClose={onClose}
+    buttons={
+      <>
+        <Button testID="cancel" label="Cancel" onPress={onClose} />
+        <Button
+          testID="confirm"
+          label={verb}
+          tone="danger"
+          onPress={() => {
+            onClose();
+            onConfirm();
+          }}
+        />
+      </>
+    }
+  >
+    <Text>{message}</Text>
+  </Dialog>
+);

@@ -1,0 +1,67 @@
+import { View } from "react-native";
+import { Touchable } from "../Button";
+import { useColumn } from "../frame/useColumn";
+import { Text } from "../Text";
+import { Dropdown } from "./Dropdown";
+import { Field } from "./Field";
+import { useStyle } from "./Field.style";
+
+const MOST_BUTTONS = 3;
+const LARGE_TEXT = 1.5;
+
+const Segments = ({ label, field: { name, value, options, onChange } }) => {
+  const style = useStyle();
+  const isStacked = useColumn().fontScale >= LARGE_TEXT;
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[style.box, style.segments, isStacked && style.stackedSegments]}
+    >
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            testID={`field-${name}-${option.value}`}
+            role="radio"
+            aria-checked={isChosen}
+            style={[
+              style.segment,
+              !isStacked && style.cell,
+              isChosen && style.chosenSegment,
+            ]}
+            onPress={() => onChange(option.value)}
+            // A browser gives Space only to buttons.
+            onKeyUp={({ key }) => key === " " && onChange(option.value)}
+          >
+            <Text
+              bold={isChosen}
+              tone={isChosen ? "accent" : undefined}
+              style={style.centred}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+/**
+ * A choice for a `field`: `{ name, value, options, error, onChange }`, where an
+ * option is `{ value, label }`. A few options are buttons, and more a `picker`.
+ */
+export const ChoiceField = ({
+  label,
+  field,
+  picker = field.options.length > MOST_BUTTONS,
+}) => {
+  const Control = picker ? Dropdown : Segments;
+  return (
+    <Field label={label} error={field.error}>
+      <Control label={label} field={field} />
+    </Field>
+  );
+};

@@ -1,0 +1,36 @@
+import { Platform, Switch, View } from "react-native";
+import { Text } from "../Text";
+import { useColors } from "../theme";
+import { useStyle } from "./Field.style";
+
+export const SwitchField = ({ name, label, value, onChange }) => {
+  const style = useStyle();
+  const colors = useColors();
+  return (
+    <View style={style.toggle}>
+      <Text
+        aria-hidden
+        style={style.toggleLabel}
+        onPress={() => onChange(!value)}
+      >
+        {label}
+      </Text>
+      <Switch
+        testID={`field-${name}`}
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        hitSlop={12}
+        trackColor={{
+          false: colors.line,
+          true: Platform.OS === "ios" ? colors.accent : colors.pressed,
+        }}
+        {...(Platform.OS !== "ios" && {
+          thumbColor: value ? colors.accent : colors.quiet,
+          activeThumbColor: colors.accent,
+        })}
+        style={style.switch}
+      />
+    </View>
+  );
+};

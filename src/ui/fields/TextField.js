@@ -1,0 +1,57 @@
+import { useState } from "react";
+import { TextInput, View } from "react-native";
+import { useColors } from "../theme";
+import { Field } from "./Field";
+import { useStyle } from "./Field.style";
+
+/**
+ * A text box for a `field`: `{ name, text, error, onChange }`. An edit that
+ * would pass the `limit` is refused whole, where `maxLength` would silently cut it.
+ */
+export const TextField = ({
+  label,
+  field,
+  limit,
+  style: own,
+  after,
+  ...props
+}) => {
+  const style = useStyle();
+  const colors = useColors();
+  const [isRefused, setIsRefused] = useState(false);
+  const error = isRefused ? `At most ${limit} characters.` : field.error;
+
+  const change = (text) => {
+    const fits = text.length <= 2 * limit && [...text].length <= limit;
+    setIsRefused(!fits);
+    if (fits) field.onChange(text);
+  };
+
+  return (
+    <Field label={label} error={error}>
+      <View style={style.inputRow}>
+        <TextInput
+          testID={`field-${field.name}`}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          value={field.text}
+          onChangeText={change}
+          onBlur={() => setIsRefused(false)}
+          autoComplete="off"
+          cursorColor={colors.accent}
+          returnKeyType="done"
+          disableFullscreenUI
+          {...props}
+          style={[
+            style.box,
+            style.entry,
+            style.input,
+            own ?? style.words,
+            error && style.invalid,
+          ]}
+        />
+        {after}
+      </View>
+    </Field>
+  );
+};

@@ -1,0 +1,58 @@
+import Trash from "lucide-react-native/icons/trash";
+import { View } from "react-native";
+import { IconButton } from "../Button";
+import { Text } from "../Text";
+import { RADIUS, themed, TOUCH } from "../theme";
+
+const useStyle = themed((colors) => ({
+  box: {
+    gap: 8,
+    paddingHorizontal: 10,
+    paddingBottom: 10,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: colors.line,
+  },
+  marked: { borderColor: colors.accent, backgroundColor: colors.tint },
+  top: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 8,
+    minHeight: TOUCH,
+    marginBottom: -10,
+  },
+  delete: { marginLeft: "auto", marginRight: -10 },
+}));
+
+/** The fields of one item of a list, under its title, its `mark` and its delete button. */
+export const ItemBox = ({ title, mark, onDelete, children }) => {
+  const style = useStyle();
+  return (
+    <View
+      role="group"
+      aria-label={title}
+      style={[style.box, mark && style.marked]}
+    >
+      <View style={style.top}>
+        <Text bold>{title}</Text>
+        {mark && (
+          <Text bold tone="accent">
+            {mark}
+          </Text>
+        )}
+        {onDelete && (
+          <IconButton
+            icon={Trash}
+            size={20}
+            tone="quiet"
+            label={`Delete ${title}`}
+            style={style.delete}
+            onPress={onDelete}
+          />
+        )}
+      </View>
+      {children}
+    </View>
+  );
+};

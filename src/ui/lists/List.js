@@ -1,0 +1,30 @@
+import { FlatList, StyleSheet, View } from "react-native";
+import { SCROLLING } from "../frame/scrolling";
+import { useColumn } from "../frame/useColumn";
+import { GAP } from "../theme";
+
+const style = StyleSheet.create({
+  content: { paddingBottom: GAP * 2 },
+  spaced: { gap: GAP, paddingTop: GAP },
+  footer: { gap: 8 },
+});
+
+/** A long list in the column of a `bare` screen, which draws only the rows in sight. `pinned` stays above it. */
+export const List = ({ pinned, spaced, ...props }) => {
+  const { padding } = useColumn();
+  return (
+    <>
+      {pinned && <View style={padding}>{pinned}</View>}
+      <FlatList
+        {...SCROLLING}
+        windowSize={5}
+        maxToRenderPerBatch={4}
+        // Android would take the focus from a field that scrolls out of sight.
+        removeClippedSubviews={false}
+        contentContainerStyle={[style.content, spaced && style.spaced, padding]}
+        ListFooterComponentStyle={style.footer}
+        {...props}
+      />
+    </>
+  );
+};
