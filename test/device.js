@@ -1,8 +1,21 @@
+/** What expo-localization reports of a language tag, such as "de-DE". */
+export const localeOf = (languageTag) => {
+  const { language, region } = new Intl.Locale(languageTag);
+  const parts = new Intl.NumberFormat(languageTag).formatToParts(1234567.5);
+  const mark = (name) => parts.find(({ type }) => type === name).value;
+  return {
+    languageTag,
+    languageCode: language,
+    regionCode: region ?? null,
+    decimalSeparator: mark("decimal"),
+    digitGroupingSeparator: mark("group"),
+  };
+};
+
 const DEFAULTS = {
+  ...localeOf("en-US"),
   timeZone: "Europe/London",
   uses24hourClock: true,
-  decimalSeparator: ".",
-  regionCode: "US",
   isConnected: true,
   clipboard: "",
 };
@@ -10,4 +23,14 @@ const DEFAULTS = {
 /** What the stand-ins for the native modules report. Tests change it. */
 export const device = { ...DEFAULTS };
 
-export const resetDevice = () => Object.assign(device, DEFAULTS);
+export const localeListeners = new Set();
+
+const changeDevice = (patch) => {
+  Object.assign(device, patch);
+  localeListeners.forEach((listener) => listener());
+};
+
+/** Changes the device's language and region. While the app is open, call it in `act`. */
+export const setLocale = (languageTag) => changeDevice(localeOf(languageTag));
+
+export const resetDevice = () => changeDevice(DEFAULTS);

@@ -10,6 +10,11 @@ jest.mock("expo-localization", () => {
   return { getLocales: () => [device], getCalendars: () => [device] };
 });
 
+jest.mock("expo-localization/build/ExpoLocalization", () => {
+  const { localeListeners } = require("./device");
+  return { addLocaleListener: (listener) => localeListeners.add(listener) };
+});
+
 jest.mock("@react-native-community/netinfo", () => {
   const { device } = require("./device");
   return {

@@ -1,7 +1,3 @@
-import { getLocales } from "expo-localization";
+import { deviceMarks } from "./marks";
 
-let mark;
-
-/** The device's decimal mark: "," or ".". */
-export const decimalMark = () =>
-  (mark ??= getLocales()[0].decimalSeparator === "," ? "," : ".");
+export const decimalMark = () => deviceMarks().point;

@@ -1,3 +1,4 @@
+import { deviceMarks } from "./marks";
 import { divideRounded, powerOfTen } from "./round";
 
 export const NO_RESULT = "—";
@@ -5,16 +6,19 @@ export const NO_RESULT = "—";
 /**
  * How each kind of figure is shown while Decimal places is on Auto: at most
  * `places`; at least `cents` unless it is whole; and, with `neverZero`, four
- * significant digits where it would round to 0. `fixed` ignores the setting.
+ * significant digits where it would round to 0. A `precise` one always has
+ * four, even past its places. `fixed` ignores the setting.
  */
 export const KINDS = {
   sum: { places: 10, neverZero: true },
   measure: { places: 6, neverZero: true },
   money: { places: 2, cents: 2 },
   share: { places: 2, cents: 2, fixed: true },
-  piece: { places: 4 },
+  piece: { places: 4, cents: 2, precise: true },
+  rate: { places: 6, precise: true, fixed: true },
   average: { places: 2 },
-  body: { places: 1 },
+  energy: { places: 1 },
+  bmi: { places: 1, fixed: true },
 };
 
 const SMALL_DIGITS = 4;
@@ -22,12 +26,29 @@ const LARGE_DIGITS = 11;
 const SMALLEST_PLAIN_EXPONENT = -9;
 const LARGEST_PLAIN_DIGITS = 21;
 
-const groupDigits = (whole, separator) => {
-  let grouped = whole.slice(0, whole.length % 3 || 3);
-  for (let at = grouped.length; at < whole.length; at += 3) {
-    grouped += separator + whole.slice(at, at + 3);
+/** Whether a separator follows the digit that has `after` more in a whole part of `length`. */
+export const isGroupEnd = (after, length, { groupSize = 3, groupsFrom = 4 }) =>
+  length >= groupsFrom && after >= 3 && (after - 3) % groupSize === 0;
+
+const groupDigits = (whole, format) => {
+  if (!format.separator) return whole;
+  let grouped = "";
+  let start = 0;
+  for (let end = 1; end <= whole.length - 3; end++) {
+    if (!isGroupEnd(whole.length - end, whole.length, format)) continue;
+    grouped += whole.slice(start, end) + format.separator;
+    start = end;
   }
-  return grouped;
+  return grouped + whole.slice(start);
+};
+
+/** Writes plain digits, such as "-1234.50" or "1.5e21", with a format's marks. */
+export const formatDigits = (digits, format) => {
+  const sign = digits[0] === "-" ? "-" : "";
+  const [whole, rest] = digits.slice(sign.length).split(".");
+  if (whole.includes("e")) return digits;
+  const decimals = rest === undefined ? "" : (format.point ?? ".") + rest;
+  return sign + groupDigits(whole, format) + decimals;
 };
 
 /** The whole part and the decimals, without trailing zeros, of a size rounded to `places`. */
@@ -67,31 +88,40 @@ const small = ({ digits, exponent }) =>
 export const placesFor = (kind, decimals) =>
   kind.fixed ? kind.places : (decimals ?? kind.places);
 
-/** Writes a fraction for people to read. `decimals` is the setting: null for Auto. */
-export const formatNumber = (
-  value,
-  kind,
-  { decimals = null, separator = "" } = {},
-) => {
-  if (!value) return NO_RESULT;
-  const sign = value.s < 0n ? "-" : "";
+const roundedSize = (value, kind, decimals) => {
   const places = placesFor(kind, decimals);
+  const isAuto = decimals === null || kind.fixed;
   const [whole, fraction] = toPlaces(value, places);
-
   if (whole.length > LARGEST_PLAIN_DIGITS) {
-    return sign + scientific(toSignificant(value, LARGE_DIGITS));
+    return scientific(toSignificant(value, LARGE_DIGITS));
   }
-  if (whole === "0" && fraction === "") {
-    const showsSmall = kind.neverZero && decimals === null && value.n !== 0n;
-    return showsSmall ? sign + small(toSignificant(value, SMALL_DIGITS)) : "0";
-  }
+  const isTooRough =
+    whole === "0" &&
+    (kind.precise
+      ? value.n * powerOfTen(places) < value.d * powerOfTen(SMALL_DIGITS - 1)
+      : kind.neverZero && fraction === "");
+  const size =
+    isAuto && isTooRough && value.n !== 0n
+      ? small(toSignificant(value, SMALL_DIGITS))
+      : whole + (fraction && `.${fraction}`);
+  const point = size.indexOf(".");
   const cents = Math.min(kind.cents ?? 0, places);
-  return (
-    sign +
-    groupDigits(whole, separator) +
-    (fraction && `.${fraction.padEnd(cents, "0")}`)
-  );
+  return point < 0 ? size : size.padEnd(point + 1 + cents, "0");
 };
+
+/**
+ * Writes a fraction for people to read. The format has the device's marks, and
+ * the `decimals` setting, which is null for Auto. Without one: 1234.5.
+ */
+export const formatNumber = (value, kind, format = {}) => {
+  if (!value) return NO_RESULT;
+  const size = roundedSize(value, kind, format.decimals ?? null);
+  const isNegative = value.s < 0n && size !== "0";
+  return formatDigits(isNegative ? `-${size}` : size, format);
+};
+
+/** The format for the clipboard: the device's decimal mark, and no separators. */
+export const forCopying = (format) => ({ ...format, separator: "" });
 
 /** A fraction's size in digits, if at most `places` decimals hold it exactly. */
 export const exactDigits = (value, places) =>
@@ -99,4 +129,5 @@ export const exactDigits = (value, places) =>
     ? toPlaces(value, places).filter(Boolean).join(".")
     : undefined;
 
-export const withoutSeparators = (shown) => shown.replace(/[,\u202f]/g, "");
+export const withoutSeparators = (shown) =>
+  shown.replaceAll(deviceMarks().separator, "");

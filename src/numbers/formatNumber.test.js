@@ -1,5 +1,7 @@
 import { Fraction } from "fraction.js";
-import { KINDS, formatNumber } from "./formatNumber";
+import { localeOf, setLocale } from "../../test/device";
+import { KINDS, forCopying, formatNumber } from "./formatNumber";
+import { deviceMarks, marksOf } from "./marks";
 
 test.each([
   ["1.005", "money", null, "1.01"],
@@ -11,6 +13,16 @@ test.each([
   ["9.999", "money", null, "10"],
   ["-0.001", "money", null, "0"],
   ["33.34", "share", 0, "33.34"],
+  ["2.5", "piece", null, "2.50"],
+  ["199/200000", "piece", null, "0.000995"],
+  ["289/300000", "piece", null, "0.0009633"],
+  ["1/30", "piece", null, "0.03333"],
+  ["0.099999", "piece", null, "0.10"],
+  ["1/30", "piece", 2, "0.03"],
+  ["0", "piece", null, "0"],
+  ["0.00000064123", "rate", 2, "0.0000006412"],
+  ["1/3", "rate", 2, "0.333333"],
+  ["24.98", "bmi", 2, "25"],
   ["1/3", "measure", null, "0.333333"],
   ["1/3", "sum", 2, "0.33"],
   ["0.000000123456", "measure", null, "0.0000001235"],
@@ -32,4 +44,31 @@ test.each([
 
 test("no value shows as a dash", () => {
   expect(formatNumber(undefined, KINDS.money)).toBe("—");
+});
+
+test.each([
+  ["en-US", "-1,234,567.5", "1,234"],
+  ["de-DE", "-1.234.567,5", "1.234"],
+  ["fr-FR", "-1\u202f234\u202f567,5", "1\u202f234"],
+  ["en-IN", "-12,34,567.5", "1,234"],
+  ["es-ES", "-1.234.567,5", "1234"],
+  ["es-MX", "-1,234,567.5", "1,234"],
+  ["ar-EG", "-1,234,567.5", "1,234"],
+  ["ar-LB", "-1.234.567,5", "1.234"],
+])("%s writes %s and %s", (tag, ...shown) => {
+  const marks = marksOf(localeOf(tag));
+  expect(
+    ["-1234567.5", "1234"].map((value) =>
+      formatNumber(new Fraction(value), KINDS.sum, marks),
+    ),
+  ).toEqual(shown);
+});
+
+test("a copy keeps the decimal mark, drops the separators and follows the region", () => {
+  const copied = (value) =>
+    formatNumber(new Fraction(value), KINDS.money, forCopying(deviceMarks()));
+  expect(copied("1212.5")).toBe("1212.50");
+  setLocale("de-DE");
+  expect(copied("1212.5")).toBe("1212,50");
+  expect(copied(`15${"0".repeat(21)}`)).toBe("1,5e22");
 });

@@ -1,5 +1,4 @@
-import { useMemo } from "react";
-import { decimalMark } from "../numbers/decimalMark";
+import { deviceMarks, useDeviceMarks } from "../numbers/marks";
 import { currencyCode, flag, oneOf, orNull, recordOf } from "./shapes";
 import { createStored } from "./storage";
 
@@ -33,12 +32,20 @@ export const settings = createStored({
 export const changeSettings = (patch) =>
   settings.update((current) => ({ ...current, ...patch }));
 
-/** The options of `formatNumber`, as the settings and the device have them. */
-export const useNumberFormat = () => {
-  const { decimals, thousandsSep } = settings.useValue();
-  return useMemo(() => {
-    // Where the comma is the decimal mark, 1,234 would read back as 1.234.
-    const separator = decimalMark() === "," ? "\u202f" : ",";
-    return { decimals, separator: thousandsSep ? separator : "" };
-  }, [decimals, thousandsSep]);
+let latest = {};
+
+const formatOf = (marks, { decimals, thousandsSep }) => {
+  const separator = thousandsSep ? marks.separator : "";
+  const isSame =
+    latest.marks === marks &&
+    latest.format.decimals === decimals &&
+    latest.format.separator === separator;
+  if (!isSame) latest = { marks, format: { ...marks, separator, decimals } };
+  return latest.format;
 };
+
+/** The format for `formatNumber`: the same object until a setting or the region changes it. */
+export const getNumberFormat = () => formatOf(deviceMarks(), settings.get());
+
+export const useNumberFormat = () =>
+  formatOf(useDeviceMarks(), settings.useValue());

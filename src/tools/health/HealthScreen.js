@@ -49,19 +49,19 @@ export const HealthScreen = () => {
       </Row>
       <ChoiceField label="Activity level" field={fields.activity} />
       <Results>
-        <Result name="bmi" label="BMI" value={bmi} kind={KINDS.body} main />
+        <Result name="bmi" label="BMI" value={bmi} kind={KINDS.bmi} main />
         <Result name="category" label="Category" text={category} />
         <Result
           name="bmr"
           label="BMR (kcal a day)"
           value={bmr}
-          kind={KINDS.body}
+          kind={KINDS.energy}
         />
         <Result
           name="daily-need"
           label="Daily need (kcal)"
           value={dailyNeed}
-          kind={KINDS.body}
+          kind={KINDS.energy}
         />
       </Results>
       {fields.age.value?.lt(ADULT_AGE) && (

@@ -2,8 +2,8 @@ import { View } from "react-native";
 import {
   KINDS,
   NO_RESULT,
+  forCopying,
   formatNumber,
-  withoutSeparators,
 } from "../../numbers/formatNumber";
 import { useNumberFormat } from "../../state/settings";
 import { Touchable } from "../Button";
@@ -61,7 +61,10 @@ export const Result = ({
         isMissing ? `${label}: no result` : `${label}: ${shown}, copy`
       }
       style={stacked ? style.stacked : style.row}
-      onPress={() => !isMissing && copy(withoutSeparators(shown))}
+      onPress={() =>
+        !isMissing &&
+        copy(text ?? formatNumber(value, kind, forCopying(format)))
+      }
     >
       <Text
         small={stacked}

@@ -54,7 +54,8 @@ const isShownAs = (text, value, deviceMark) => {
 };
 
 /** Reads pasted text, which may end in "= its answer", as `{ cells }` or `{ refusal }`. */
-export const readPaste = (pasted, deviceMark) => {
+export const readPaste = (pasted, marks) => {
+  const deviceMark = marks.point ?? marks;
   if (pasted.length > LONGEST_TEXT) return { refusal: TOO_LONG };
   const text = toAscii(pasted).replace(/≈|^=/g, "");
   if (text === "") return { refusal: NOTHING_TO_PASTE };

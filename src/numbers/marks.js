@@ -1,0 +1,59 @@
+// The one place that knows how the device writes numbers.
+import { getLocales } from "expo-localization";
+// The event behind useLocales, which would ask the device anew for each caller.
+import { addLocaleListener } from "expo-localization/build/ExpoLocalization";
+import { useSyncExternalStore } from "react";
+import habits from "./data/habits.json";
+
+const LATIN_POINT = /^[.,]$/;
+const LATIN_SEPARATOR = /^[.,'’\u00a0\u202f]$/;
+
+/**
+ * The marks for Latin digits in one of expo-localization's locales.
+ *
+ * The last group has three digits and the others `groupSize`, in a whole part of
+ * `groupsFrom` digits or more. `pointGroups` is whether 1.299 may be thousands.
+ */
+export const marksOf = (locale) => {
+  const { languageCode, regionCode, decimalSeparator } = locale;
+  const {
+    latinPoint = ".",
+    groupSize = 3,
+    groupsFrom = 4,
+    pointGroups = false,
+  } = habits.byLocale[`${languageCode}-${regionCode}`] ??
+  habits.byLocale[languageCode] ??
+  {};
+  const point = LATIN_POINT.test(decimalSeparator)
+    ? decimalSeparator
+    : latinPoint;
+  const reported = locale.digitGroupingSeparator?.replace(" ", "\u00a0");
+  const otherMark = point === "." ? "," : ".";
+  const separator =
+    LATIN_SEPARATOR.test(reported) && reported !== point ? reported : otherMark;
+  return {
+    point,
+    separator,
+    groupSize,
+    groupsFrom,
+    pointGroups: separator === "." || (pointGroups && point === ","),
+  };
+};
+
+let marks;
+const watchers = new Set();
+
+addLocaleListener(() => {
+  marks = undefined;
+  watchers.forEach((watcher) => watcher());
+});
+
+const watch = (watcher) => {
+  watchers.add(watcher);
+  return () => watchers.delete(watcher);
+};
+
+/** The device's marks: the same object until its region changes. */
+export const deviceMarks = () => (marks ??= marksOf(getLocales()[0]));
+
+export const useDeviceMarks = () => useSyncExternalStore(watch, deviceMarks);

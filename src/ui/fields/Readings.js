@@ -1,0 +1,45 @@
+// The question that a number such as 1.299 raises where it reads two ways:
+// `{ written, thousands, decimal }`, each reading with the `text` that says only it.
+import { StyleSheet, View } from "react-native";
+import { Button } from "../Button";
+import { Dialog } from "../feedback/Dialog";
+
+const style = StyleSheet.create({
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  button: { flexGrow: 1, paddingHorizontal: 4 },
+});
+
+export const formatQuestion = ({ written }) => `Which is ${written}?`;
+
+/** The two readings as buttons. `onChoose` gets the one that is tapped. */
+export const Readings = ({ question, onChoose }) => (
+  <View style={style.buttons}>
+    {["thousands", "decimal"].map((name) => (
+      <Button
+        key={name}
+        testID={`reading-${name}`}
+        look="outlined"
+        label={question[name].text}
+        aria-label={`${question[name].text}, as ${name}`}
+        style={style.button}
+        onPress={() => onChoose(question[name])}
+      />
+    ))}
+  </View>
+);
+
+export const ReadingsDialog = ({ question, onChoose, onClose }) => (
+  <Dialog
+    title={formatQuestion(question)}
+    onClose={onClose}
+    buttons={<Button testID="cancel" label="Cancel" onPress={onClose} />}
+  >
+    <Readings
+      question={question}
+      onChoose={(reading) => {
+        onClose();
+        onChoose(reading);
+      }}
+    />
+  </Dialog>
+);
