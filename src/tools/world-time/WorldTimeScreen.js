@@ -19,9 +19,11 @@ import { useClock } from "../../ui/useClock";
 import { clockFace } from "./clockFace";
 import { ComparePanel } from "./ComparePanel";
 import { cityIn, currentName } from "./rules/zoneNames";
-import { moveZone, savedZones, spotlight, useSpotlight } from "./savedZones";
+import { savedZones } from "./savedZones";
 import { showMoment } from "./shownMoment";
+import { spotlight, useSpotlight } from "./spotlight";
 import { useStyle } from "./WorldTimeScreen.style";
+import { moveZone } from "./zoneActions";
 import { ZoneRow } from "./ZoneRow";
 
 const FIRST_ROWS = 8;

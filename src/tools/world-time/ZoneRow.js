@@ -9,8 +9,9 @@ import { Note, Text } from "../../ui/Text";
 import { useColors } from "../../ui/theme";
 import { clockFace } from "./clockFace";
 import { timelineOf } from "./rules/zoneRules";
-import { deleteZone, useSpotlight } from "./savedZones";
 import { useIsAsleep, useMomentAt } from "./shownMoment";
+import { useSpotlight } from "./spotlight";
+import { deleteZone } from "./zoneActions";
 import { useStyle } from "./ZoneRow.style";
 
 export const UNKNOWN_ZONE = "This device does not know this time zone.";

@@ -10,13 +10,8 @@ import { Text } from "../../ui/Text";
 import { useClock } from "../../ui/useClock";
 import { clockFace, formatNextChange } from "./clockFace";
 import { timelineOf } from "./rules/zoneRules";
-import {
-  deleteZone,
-  moveZone,
-  renameZone,
-  savedZones,
-  toZoneList,
-} from "./savedZones";
+import { savedZones } from "./savedZones";
+import { deleteZone, moveZone, renameZone, toZoneList } from "./zoneActions";
 import { MAX_LABEL_LENGTH } from "./zoneList";
 import { UNKNOWN_ZONE } from "./ZoneRow";
 

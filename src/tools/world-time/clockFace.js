@@ -1,5 +1,10 @@
 import { remembered } from "../../memo/remembered";
 import {
+  formatDifference,
+  formatLength,
+  formatUtcOffset,
+} from "../../time/offsets";
+import {
   DAY,
   dayNumber,
   MINUTE,
@@ -18,28 +23,6 @@ const RELATIVE_DAYS = {
   1: "Tomorrow",
   2: "2 days ahead",
 };
-
-const signOf = (minutes) => (minutes < 0 ? "−" : "+");
-
-const split = (minutes) => [
-  Math.floor(Math.abs(minutes) / 60),
-  Math.abs(minutes) % 60,
-];
-
-const formatLength = (minutes) => {
-  const [hours, rest] = split(minutes);
-  return [hours && `${hours}h`, rest && `${rest}m`].filter(Boolean).join(" ");
-};
-
-const formatDifference = remembered((minutes) =>
-  minutes === 0 ? "Same time" : signOf(minutes) + formatLength(minutes),
-);
-
-export const formatUtcOffset = remembered((minutes) => {
-  const [hours, rest] = split(minutes);
-  const size = rest ? `${hours}:${String(rest).padStart(2, "0")}` : hours;
-  return minutes === 0 ? "UTC" : `UTC${signOf(minutes)}${size}`;
-});
 
 const formatDay = remembered((day) => formatShortDate(day * DAY));
 

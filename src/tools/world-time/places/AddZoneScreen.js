@@ -1,13 +1,14 @@
 import { Keyboard } from "react-native";
 import { newId } from "../../../state/records";
+import { formatUtcOffset } from "../../../time/offsets";
 import { formatTime } from "../../../time/wallTime";
 import { Screen } from "../../../ui/frame/Screen";
 import { Option, SearchList } from "../../../ui/lists/SearchList";
 import { LOAD_FAILED, loadOnce } from "../../../ui/platform/loadOnce";
 import { useClock } from "../../../ui/useClock";
-import { formatUtcOffset } from "../clockFace";
 import { timelineOf } from "../rules/zoneRules";
-import { addZone, savedZones, toZoneList } from "../savedZones";
+import { savedZones } from "../savedZones";
+import { addZone, toZoneList } from "../zoneActions";
 import { holderOf, MAX_LABEL_LENGTH } from "../zoneList";
 
 // The list of places is large, so it is loaded only here.
