@@ -31,6 +31,7 @@ export const PLACES = data.places.map(
 
 /** Every zone, the most populous first, with the place that it is named after. */
 export const ZONES = data.zones.map(([zone, namesake, ...offsets]) => ({
+  zone,
   place: PLACES[namesake],
   offsets,
   keys: allNames(zone).map(searchKey),
