@@ -4,7 +4,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
 import { AppState, Platform } from "react-native";
-import { readAgain } from "../src/state/storage";
+import { clearAllData, readAgain } from "../src/state/storage";
 import { disk } from "./disk";
 
 export const wait = (milliseconds = 50) =>
@@ -20,9 +20,13 @@ export const openApp = async (route, stored = {}) => {
   await wait();
 };
 
+/** Ends the app, with all that it holds in memory, and starts it from what it has written. */
 export const restartApp = async (route) => {
   await wait();
   screen.unmount();
+  const written = [...disk];
+  await clearAllData();
+  written.forEach((entry) => disk.set(...entry));
   await openApp(route);
 };
 

@@ -1,5 +1,11 @@
 // The storage rules, proved for each entity that the app stores.
-import fullStore from "../../test/fixtures/store-v1.json";
+import { readdirSync } from "node:fs";
+
+/** A full store of each released format, the oldest first. */
+const FIXTURES = readdirSync("test/fixtures")
+  .sort((a, b) => a.localeCompare(b, "en", { numeric: true }))
+  .map((file) => [file, require(`../../test/fixtures/${file}`)]);
+const [, fullStore] = FIXTURES.at(-1);
 
 const ENTITIES = {
   settings: [
@@ -13,7 +19,7 @@ const ENTITIES = {
     (order) => ({ ...order, lastUsedToolId: "vat" }),
   ],
   history: [
-    "../tools/calculator/history",
+    "../tools/calculator/history/history",
     "history",
     withRecord({ id: "new" }),
   ],
@@ -55,7 +61,7 @@ function withRecord(record) {
 }
 
 jest.mock("expo-router", () => ({}));
-jest.mock("../ui/feedback/toast", () => ({}));
+jest.mock("react-native", () => ({}));
 jest.mock("./catalog", () => ({ TOOLS: [] }));
 
 beforeEach(() => {
@@ -63,7 +69,7 @@ beforeEach(() => {
   jest.useFakeTimers();
 });
 
-test("the fixture holds every entity", () => {
+test("the latest fixture holds every entity", () => {
   expect(Object.keys(fullStore).sort()).toEqual(
     Object.keys(ENTITIES)
       .map((name) => `calculators/${name}`)
@@ -75,13 +81,15 @@ describe.each(Object.entries(ENTITIES))(
   "%s",
   (name, [path, exported, change]) => {
     const key = `calculators/${name}`;
-    const { data } = fullStore[key];
+    const { version, data } = fullStore[key];
     const good = JSON.stringify(fullStore[key]);
 
     /** Starts the app afresh on a stored text. `prepare` may make the storage fail first. */
     const launch = (text, prepare) => {
       const { disk, storage, storedData } = require("../../test/disk");
       disk.set(key, text);
+      // An entity may bring the drafts along, whose read must not take its fault.
+      if (name !== "tool-drafts") require("../state/drafts");
       prepare?.(storage);
       const {
         useStorageHealth,
@@ -108,14 +116,22 @@ describe.each(Object.entries(ENTITIES))(
       };
     };
 
-    test("the first released format opens whole, and is not rewritten", async () => {
+    test.each(FIXTURES)(
+      "%s opens whole, and is not rewritten",
+      async (file, store) => {
+        const text = JSON.stringify(store[key]);
+        const app = launch(text);
+        await app.store.settled();
+        expect(app.store.get()).toMatchObject(store[key].data);
+        expect([app.told(), app.disk.get(key)]).toEqual([[], text]);
+      },
+    );
+
+    test("the latest fixture is in the format that is written", async () => {
       const app = launch(good);
+      app.store.update(structuredClone);
       await app.store.settled();
-      expect([app.store.get(), app.told(), app.disk.get(key)]).toEqual([
-        data,
-        [],
-        good,
-      ]);
+      expect(JSON.parse(app.disk.get(key))).toEqual({ version, data });
     });
 
     test.each([
@@ -147,7 +163,7 @@ describe.each(Object.entries(ENTITIES))(
         const spoiled = isList
           ? spoil(data)
           : { ...data, [last]: hasRows ? spoil(data[last]) : {} };
-        const text = JSON.stringify({ version: 1, data: spoiled });
+        const text = JSON.stringify({ version, data: spoiled });
         const app = launch(text);
         await app.store.settled();
         const kept =
@@ -173,7 +189,7 @@ describe.each(Object.entries(ENTITIES))(
     });
 
     test("a newer format is left untouched", async () => {
-      const text = JSON.stringify({ version: 2, data });
+      const text = JSON.stringify({ version: version + 1, data });
       const app = launch(text);
       app.store.update(change);
       await app.store.settled();
@@ -213,21 +229,41 @@ describe.each(Object.entries(ENTITIES))(
       },
     );
 
-    test("a refused write is reported, and made good by the next change", async () => {
+    test("a refused write is tried again, and reported until it works", async () => {
+      const app = launch(good);
+      await app.store.settled();
+      const refusal = jest
+        .spyOn(app.storage, "setItem")
+        .mockRejectedValue(new Error("Full"));
+      app.store.update(change);
+      await jest.advanceTimersByTimeAsync(60_000);
+      expect([app.stored(), app.told()]).toEqual([
+        data,
+        ["Couldn't save changes."],
+      ]);
+      refusal.mockRestore();
+      await jest.advanceTimersByTimeAsync(3000);
+      expect([app.stored(), app.told(), jest.getTimerCount()]).toEqual([
+        change(data),
+        [],
+        0,
+      ]);
+    });
+
+    test("a retried write does not outlive Clear all data", async () => {
       const app = launch(good);
       await app.store.settled();
       jest
         .spyOn(app.storage, "setItem")
         .mockRejectedValueOnce(new Error("Full"));
+      jest.spyOn(app.storage, "multiRemove").mockImplementationOnce(() => {
+        app.disk.clear();
+        return new Promise((resolve) => setTimeout(resolve, 5000));
+      });
       app.store.update(change);
-      await app.store.settled();
-      expect([app.stored(), app.told()]).toEqual([
-        data,
-        ["Couldn't save changes."],
-      ]);
-      app.store.update(structuredClone);
-      await app.store.settled();
-      expect(app.stored()).toEqual(change(data));
+      app.clearAllData();
+      await jest.advanceTimersByTimeAsync(10_000);
+      expect([app.disk.size, app.told()]).toEqual([0, []]);
     });
 
     test("a change is written with no timer to outlive, and after another tab's", async () => {

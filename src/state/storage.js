@@ -1,34 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
+import { decode, encode } from "./envelope";
 import { NOTICES, notify, setUnsaved, UNSAVED } from "./storageHealth";
 
 const PREFIX = "calculators/";
-const FORMAT_VERSION = 1;
 const RETRY_DELAY = 3000;
 
 const opened = new Map();
-
-const parseEnvelope = (text) => {
-  try {
-    return JSON.parse(text) ?? {};
-  } catch {
-    return {};
-  }
-};
-
-const decode = (text, shape, initial) => {
-  if (text === null) return { value: initial };
-  const { version, data } = parseEnvelope(text);
-  if (version > FORMAT_VERSION) return { isNewer: true };
-  let isDamaged = false;
-  const value =
-    version === FORMAT_VERSION
-      ? shape(data, () => (isDamaged = true))
-      : undefined;
-  return value === undefined
-    ? { value: initial, isDamaged: true }
-    : { value, isDamaged };
-};
+const clearListeners = new Set();
 
 /**
  * One stored entity, in memory and under its own AsyncStorage key.
@@ -36,9 +15,13 @@ const decode = (text, shape, initial) => {
  * `update` takes a pure function of the value. It shows at once, and is kept
  * until it is on disk: a read that lands meanwhile has it applied again, so
  * neither what was stored nor what the user did is lost.
+ *
+ * Each of `migrations` takes the data of one format version to the next, from
+ * version 1 on, so adding one is what raises this entity's version.
  */
-export const createStored = ({ name, initial, shape }) => {
+export const createStored = ({ name, initial, shape, migrations = [] }) => {
   const key = PREFIX + name;
+  const format = { initial, shape, migrations };
   const useMemory = create(() => ({ value: initial, isLoading: true }));
   let unsavedChanges = [];
   let isWritable = false;
@@ -47,6 +30,11 @@ export const createStored = ({ name, initial, shape }) => {
   // Reads and writes of a key take turns. No job rejects.
   let queue = Promise.resolve();
   const inTurn = (job) => (queue = queue.then(job));
+
+  const retry = (job) => {
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(() => inTurn(job), RETRY_DELAY);
+  };
 
   const settle = (reasonUnsaved, state) => {
     isWritable = !reasonUnsaved;
@@ -58,14 +46,13 @@ export const createStored = ({ name, initial, shape }) => {
     const count = unsavedChanges.length;
     if (!isWritable || count === 0) return;
     try {
-      const data = useMemory.getState().value;
-      await AsyncStorage.setItem(
-        key,
-        JSON.stringify({ version: FORMAT_VERSION, data }),
-      );
+      const { value } = useMemory.getState();
+      await AsyncStorage.setItem(key, encode(value, format));
       unsavedChanges = unsavedChanges.slice(count);
+      setUnsaved(key, undefined);
     } catch {
-      notify(NOTICES.writeFailed);
+      setUnsaved(key, UNSAVED.writeFailed);
+      retry(write);
     }
   };
 
@@ -73,7 +60,7 @@ export const createStored = ({ name, initial, shape }) => {
     clearTimeout(retryTimer);
     try {
       const text = await AsyncStorage.getItem(key);
-      const { value, isNewer, isDamaged } = decode(text, shape, initial);
+      const { value, isNewer, isDamaged } = decode(text, format);
       if (isNewer) return settle(UNSAVED.newerFormat);
       if (isDamaged) {
         await AsyncStorage.setItem(`${key}/set-aside/${Date.now()}`, text);
@@ -86,7 +73,7 @@ export const createStored = ({ name, initial, shape }) => {
       });
     } catch {
       settle(UNSAVED.readFailed);
-      retryTimer = setTimeout(() => inTurn(read), RETRY_DELAY);
+      retry(read);
     }
     return write();
   };
@@ -100,6 +87,7 @@ export const createStored = ({ name, initial, shape }) => {
   opened.set(key, {
     readAgain: () => inTurn(read),
     settled: () => queue,
+    inTurn,
     forget,
   });
   inTurn(read);
@@ -130,13 +118,24 @@ export const readAgain = (changedKey) =>
       .map(([, store]) => store.readAgain()),
   );
 
-/** Empties disk and memory, with set-aside copies and stores that were never opened. */
-export const clearAllData = async () => {
-  const stores = [...opened.values()];
+/** Calls a listener after each `clearAllData`, for what is held outside the stores. */
+export const onDataCleared = (listener) => void clearListeners.add(listener);
+
+const removeAll = async (stores) => {
   await Promise.all(stores.map((store) => store.settled()));
   const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
     key.startsWith(PREFIX),
   );
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
   stores.forEach((store) => store.forget());
+  clearListeners.forEach((listener) => listener());
+};
+
+/** Empties disk and memory, with set-aside copies and stores that were never opened. */
+export const clearAllData = () => {
+  const stores = [...opened.values()];
+  const removal = removeAll(stores);
+  // A retried write must not put the old data back meanwhile.
+  stores.forEach((store) => store.inTurn(() => removal.catch(() => {})));
+  return removal;
 };

@@ -7,12 +7,12 @@ import { create } from "zustand";
 export const useStorageHealth = create(() => ({ notice: null, unsaved: {} }));
 
 export const NOTICES = {
-  writeFailed: "Couldn't save changes.",
   setAside:
     "Some saved data couldn't be read. It was set aside, and the rest was kept.",
 };
 
 export const UNSAVED = {
+  writeFailed: "Couldn't save changes.",
   readFailed: "Saved data couldn't be read, so changes are not being saved.",
   newerFormat:
     "Your data is from a newer version of this app, so changes are not being saved.",
@@ -22,6 +22,8 @@ export const notify = (message) =>
   useStorageHealth.setState({ notice: { message } });
 
 export const setUnsaved = (key, reason) =>
-  useStorageHealth.setState(({ unsaved }) => ({
-    unsaved: { ...unsaved, [key]: reason },
-  }));
+  useStorageHealth.setState((health) =>
+    health.unsaved[key] === reason
+      ? health
+      : { unsaved: { ...health.unsaved, [key]: reason } },
+  );
