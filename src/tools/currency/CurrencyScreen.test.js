@@ -25,7 +25,7 @@ const pick = async (side, query) => {
   await tap(screen.getAllByTestId("currency-option")[0]);
 };
 
-test("check 7: offline, the cache converts, and the banner gives its date", async () => {
+test("offline, the cache converts, and the banner gives its date", async () => {
   device.isConnected = false;
   await openApp("/currency", { "rate-cache": CACHE });
   await fill("amount", "100");

@@ -63,6 +63,13 @@ test("the cache is renewed after 12 hours, or by hand", async () => {
 
 test.each([
   ["is too slow", () => {}],
+  [
+    "never finishes its answer",
+    (response) => {
+      const drip = setInterval(() => response.write(" "), 50);
+      response.on("close", () => clearInterval(drip));
+    },
+  ],
   ["refuses", (response) => response.writeHead(503).end()],
   ["hangs up", (response) => response.destroy()],
   ["sends a page", send("<html>Sign in to the Wi-Fi</html>")],
