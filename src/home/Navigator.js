@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import { useEffect } from "react";
 import { readAgain } from "../state/storage";
 import { refreshRates } from "../tools/currency/rateCache";
+import { ErrorScreen } from "../ui/frame/ErrorScreen";
 import { preloadGestures } from "../ui/gestures";
 import { onStorageChangedElsewhere } from "../ui/platform/host";
 import { useColors } from "../ui/theme";
@@ -31,6 +32,7 @@ export const Navigator = () => {
     <Stack
       // The stack itself must not wait: mounted late, it forgets a deep link.
       screenLayout={({ children }) => (isReady ? children : null)}
+      unstable_screenErrorBoundary={ErrorScreen}
       screenListeners={listeners}
       screenOptions={{
         headerShown: false,
