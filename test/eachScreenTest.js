@@ -15,7 +15,7 @@ beforeEach(async () => {
 
 // Any other warning fails its test. The last of these is for the mocked ScrollView.
 const FROM_LIBRARIES =
-  /SafeAreaView has been deprecated|is deprecated in StrictMode|animatedRef is not initialized/;
+  /is deprecated in StrictMode|animatedRef is not initialized/;
 const warnings = [];
 console.warn = console.error = (...parts) => warnings.push(parts.join(" "));
 

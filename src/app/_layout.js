@@ -2,7 +2,8 @@ import { StatusBar } from "expo-status-bar";
 import { StrictMode } from "react";
 import { Platform } from "react-native";
 import { Navigator } from "../home/Navigator";
-import { Toasts } from "../ui/feedback/Toasts";
+import { Notices } from "../ui/feedback/Notices";
+import { TapShield } from "../ui/feedback/TapShield";
 import { ThemeProvider } from "../ui/ThemeProvider";
 
 // A screen that a link opens has Home under it, for Android's back button and
@@ -14,11 +15,11 @@ export const unstable_settings = Platform.select({
 const Layout = () => (
   <StrictMode>
     <ThemeProvider>
-      <Toasts>
-        {/* The bar behind it is violet in both themes. */}
-        <StatusBar style="light" />
-        <Navigator />
-      </Toasts>
+      {/* The bar behind it is violet in both themes. */}
+      <StatusBar style="light" />
+      <Navigator />
+      <Notices />
+      <TapShield />
     </ThemeProvider>
   </StrictMode>
 );

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { changeSettings, DECIMAL_CHOICES, settings } from "../state/settings";
 import { clearAllData } from "../state/storage";
 import { currencyOf, useDefaultCurrency } from "../tools/currency/currencies";
+import { refreshRates } from "../tools/currency/rateCache";
 import { Button } from "../ui/Button";
 import { ConfirmDialog } from "../ui/feedback/Dialog";
 import { showToast } from "../ui/feedback/toast";
@@ -22,7 +23,11 @@ const DECIMALS = [
 
 const clear = () =>
   clearAllData().then(
-    () => showToast("All data cleared"),
+    () => {
+      showToast("All data cleared");
+      // As after a first launch, so that Currency works offline.
+      refreshRates();
+    },
     () => showToast("Couldn't clear the data."),
   );
 

@@ -4,6 +4,7 @@ import {
   fill,
   fillAll,
   openApp,
+  restartApp,
   tap,
   tapButton,
   textsOf,
@@ -60,7 +61,7 @@ test("the theme, the default currency and the analytics switch are applied and s
   ]);
 });
 
-test("Clear all data asks first", async () => {
+test("Clear all data asks first, and leaves only new rates", async () => {
   await openApp("/settings", {
     "cycle-input": { lastStart: "2027-03-01", cycleLength: "30" },
   });
@@ -69,13 +70,37 @@ test("Clear all data asks first", async () => {
   expect(disk.size).toBe(1);
   await tapButton("Clear all data");
   await tap(screen.getByTestId("confirm"));
-  expect(disk.size).toBe(0);
+  expect([...disk.keys()]).toEqual(["calculators/rate-cache"]);
 });
 
-test("a refused write is shown", async () => {
+test("a refused write is shown until it is made good, and then outlives a restart", async () => {
   await openApp("/settings");
-  jest.spyOn(storage, "setItem").mockRejectedValueOnce(new Error("Disk full"));
+  const refusal = jest
+    .spyOn(storage, "setItem")
+    .mockRejectedValue(new Error("Disk full"));
   await fill("theme", "dark");
-  await wait();
+  await wait(20_000);
   expect(screen.getByText("Couldn't save changes.")).toBeOnTheScreen();
+  refusal.mockRestore();
+  await wait(3000);
+  expect(screen.queryByText("Couldn't save changes.")).toBeNull();
+  await restartApp("/settings");
+  expect(screen.getByTestId("field-theme-dark")).toBeChecked();
+});
+
+test("what was never written is gone after a restart", async () => {
+  await openApp("/settings");
+  const loss = jest.spyOn(storage, "setItem").mockResolvedValue();
+  await fill("theme", "dark");
+  await restartApp("/settings");
+  loss.mockRestore();
+  expect(screen.getByTestId("field-theme-system")).toBeChecked();
+});
+
+test("a screen reader is told what a switch is for", async () => {
+  await openApp("/settings");
+  expect(screen.getByTestId("field-thousands")).toHaveProp(
+    "accessibilityLabel",
+    "Thousands separator",
+  );
 });

@@ -1,4 +1,5 @@
 import { Pressable } from "react-native";
+import { isSecondTap, shieldSpot } from "./feedback/TapShield";
 import { Text } from "./Text";
 import { GAP, RADIUS, themed, TOUCH, useColors } from "./theme";
 
@@ -29,13 +30,30 @@ const useStyle = themed((colors) => ({
   filledLabel: { color: colors.onAccent },
 }));
 
-/** Anything that can be tapped: it has a role and shows that it is pressed. */
-export const Touchable = ({ style: own, pressedStyle, ...props }) => {
+/**
+ * Anything that can be tapped: it has a role and shows that it is pressed. A
+ * double tap is one press, unless it `repeats`, as a step or a toggle does.
+ */
+export const Touchable = ({
+  style: own,
+  pressedStyle,
+  repeats,
+  onPress,
+  ...props
+}) => {
   const style = useStyle();
+
+  const pressOnce = (event) => {
+    if (isSecondTap(event)) return;
+    shieldSpot(event);
+    onPress?.(event);
+  };
+
   return (
     <Pressable
       role="button"
       {...props}
+      onPress={repeats ? onPress : pressOnce}
       style={({ pressed }) => [
         own,
         pressed && (pressedStyle ?? style.pressed),

@@ -24,6 +24,8 @@ export const Text = ({ bold, small, figures, tone, style: own, ...props }) => {
   return (
     <NativeText
       {...props}
+      // On a phone, only a View translates this.
+      accessibilityLiveRegion={props["aria-live"]}
       style={[
         style.base,
         bold && style.bold,

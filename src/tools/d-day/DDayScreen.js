@@ -3,21 +3,25 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Trash from "lucide-react-native/icons/trash";
 import { memo } from "react";
 import { View } from "react-native";
+import { useDraft } from "../../state/drafts";
 import { Button, IconButton, Touchable } from "../../ui/Button";
 import { EmptyState } from "../../ui/feedback/EmptyState";
+import { offerUndo } from "../../ui/feedback/undo";
 import { Screen } from "../../ui/frame/Screen";
 import { List } from "../../ui/lists/List";
 import { Note, Text } from "../../ui/Text";
 import { useClock } from "../../ui/useClock";
 import { dayCount, nearestFirst } from "./dayCount";
 import { useStyle } from "./DDayScreen.style";
-import { deleteEvent, events } from "./events";
+import { unsavedChanges } from "./eventFields";
+import { deleteEvent, draftIdOf, events } from "./events";
 
 const openForm = (params) =>
   router.navigate({ pathname: "/d-day/event", params });
 
 const EventRow = memo(function EventRow({ event, today }) {
   const style = useStyle();
+  const draft = useDraft(draftIdOf(event));
   return (
     <View style={style.row}>
       <Touchable
@@ -30,6 +34,9 @@ const EventRow = memo(function EventRow({ event, today }) {
             {event.title}
           </Text>
           <Note>{event.targetDate}</Note>
+          {unsavedChanges({ event, draft }).length > 0 && (
+            <Note tone="accent">Unsaved changes</Note>
+          )}
         </View>
         <Text
           testID="result-count"
@@ -45,7 +52,7 @@ const EventRow = memo(function EventRow({ event, today }) {
         size={20}
         tone="quiet"
         label={`Delete ${event.title}`}
-        onPress={() => deleteEvent(event)}
+        onPress={() => offerUndo(`Deleted ${event.title}`, deleteEvent(event))}
       />
     </View>
   );

@@ -1,8 +1,10 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
-import { discardDraft } from "../../state/drafts";
+import { discardDraft, useDraft } from "../../state/drafts";
 import { newId } from "../../state/records";
 import { Button } from "../../ui/Button";
+import { offerUndo } from "../../ui/feedback/undo";
+import { UnsavedChanges } from "../../ui/feedback/UnsavedChanges";
 import { DateField } from "../../ui/fields/DateField";
 import { resultsOf, useForm } from "../../ui/fields/form";
 import { Result } from "../../ui/fields/Result";
@@ -12,21 +14,37 @@ import { Screen } from "../../ui/frame/Screen";
 import { Text } from "../../ui/Text";
 import { useClock } from "../../ui/useClock";
 import { dayCount } from "./dayCount";
-import { deleteEvent, events, MAX_TITLE_LENGTH, saveEvent } from "./events";
+import { fieldsOf, unsavedChanges } from "./eventFields";
+import {
+  deleteEvent,
+  draftIdOf,
+  events,
+  MAX_TITLE_LENGTH,
+  saveEvent,
+} from "./events";
+
+const toEventList = () => router.dismissTo("/d-day");
 
 /** Edits `event`, or a new one. What is typed is a draft until it is saved, so going back loses nothing. */
 const EventForm = ({ event }) => {
   const { today } = useClock();
-  const draftId = event ? `d-day/${event.id}` : "d-day";
+  const draftId = draftIdOf(event);
   const form = useForm(draftId);
   const [identity] = useState(
     () => event ?? { id: newId(), createdAt: new Date().toISOString() },
   );
   const [wasRefused, setWasRefused] = useState(false);
 
-  const title = form.text("title", event?.title);
-  const date = form.date("date", event?.targetDate ?? today);
-  const countStart = form.text("count-start", String(event?.countStartAsOne));
+  const saved = event ?? {
+    title: "",
+    targetDate: today,
+    countStartAsOne: false,
+  };
+  const changes = unsavedChanges({ event: saved, draft: useDraft(draftId) });
+  const initial = fieldsOf(saved);
+  const title = form.text("title", initial.title);
+  const date = form.date("date", initial.date);
+  const countStart = form.text("count-start", initial["count-start"]);
   const countStartAsOne = countStart.text === "true";
   const { count } = resultsOf(
     dayCount,
@@ -37,9 +55,8 @@ const EventForm = ({ event }) => {
   const titleError = title.text.trim() ? undefined : "Enter a title.";
   const dateError = date.value ? undefined : (date.error ?? "Choose a date.");
 
-  const finish = () => {
+  const discard = () => {
     setWasRefused(false);
-    router.dismissTo("/d-day");
     discardDraft(draftId);
   };
   const save = () => {
@@ -50,11 +67,12 @@ const EventForm = ({ event }) => {
       targetDate: date.value,
       countStartAsOne,
     });
-    return finish();
+    toEventList();
+    return discard();
   };
   const remove = () => {
-    finish();
-    deleteEvent(event);
+    toEventList();
+    offerUndo(`Deleted ${event.title}`, deleteEvent(event));
   };
 
   return (
@@ -76,6 +94,7 @@ const EventForm = ({ event }) => {
         onChange={(isOn) => countStart.onChange(String(isOn))}
       />
       <Result name="preview" label="Today is" text={count} main />
+      <UnsavedChanges changes={changes} onDiscard={discard} />
       <Button look="filled" label="Save" onPress={save} />
       {event && (
         <Button look="outlined" tone="danger" label="Delete" onPress={remove} />

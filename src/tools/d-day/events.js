@@ -1,3 +1,4 @@
+import { discardDraft, editDraft, getDraft } from "../../state/drafts";
 import { without } from "../../state/records";
 import {
   flag,
@@ -9,7 +10,6 @@ import {
 } from "../../state/shapes";
 import { createStored } from "../../state/storage";
 import { isDay } from "../../time/days";
-import { offerUndo } from "../../ui/feedback/toast";
 
 export const MAX_TITLE_LENGTH = 40;
 
@@ -35,7 +35,17 @@ export const saveEvent = (event) =>
     ),
   );
 
+/** The draft that holds an event's unsaved changes, or a new event. */
+export const draftIdOf = (event) => (event ? `d-day/${event.id}` : "d-day");
+
+/** Deletes an event with its draft, and returns a function that puts both back. */
 export const deleteEvent = (event) => {
+  const draftId = draftIdOf(event);
+  const draft = getDraft(draftId);
   events.update((all) => without(all, event.id));
-  offerUndo(`Deleted ${event.title}`, () => saveEvent(event));
+  discardDraft(draftId);
+  return () => {
+    saveEvent(event);
+    if (Object.keys(draft).length > 0) editDraft(draftId, draft);
+  };
 };

@@ -3,7 +3,7 @@ import { memo } from "react";
 import { KINDS } from "../../numbers/formatNumber";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/feedback/EmptyState";
-import { offerUndo } from "../../ui/feedback/toast";
+import { offerUndo } from "../../ui/feedback/undo";
 import { ChoiceField } from "../../ui/fields/ChoiceField";
 import { Row } from "../../ui/fields/Field";
 import { formOver, useStoredForm } from "../../ui/fields/form";

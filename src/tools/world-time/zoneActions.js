@@ -1,7 +1,8 @@
 // What the user can do to the list, with the replies that they get.
 import { router } from "expo-router";
 import { patched } from "../../state/records";
-import { offerUndo, showToast } from "../../ui/feedback/toast";
+import { showToast } from "../../ui/feedback/toast";
+import { offerUndo } from "../../ui/feedback/undo";
 import { savedZones } from "./savedZones";
 import { spotlight } from "./spotlight";
 import { refusalOf, withoutZone, withZone, withZoneMoved } from "./zoneList";

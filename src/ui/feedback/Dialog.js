@@ -1,7 +1,9 @@
 import { Modal, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../Button";
 import { Text } from "../Text";
 import { GAP, RADIUS, themed } from "../theme";
+import { TapShield } from "./TapShield";
 
 const useStyle = themed((colors) => ({
   scrim: {
@@ -33,6 +35,7 @@ const useStyle = themed((colors) => ({
 /** A box over the screen, for as long as it is rendered. */
 export const Dialog = ({ title, buttons, onClose, children }) => {
   const style = useStyle();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -43,7 +46,11 @@ export const Dialog = ({ title, buttons, onClose, children }) => {
       onRequestClose={onClose}
     >
       <View style={style.scrim} onAccessibilityEscape={onClose}>
-        <ScrollView style={style.dialog} contentContainerStyle={style.content}>
+        <ScrollView
+          style={[style.dialog, { marginTop: top, marginBottom: bottom }]}
+          contentContainerStyle={style.content}
+          keyboardShouldPersistTaps="handled"
+        >
           <Text role="heading" bold style={style.title}>
             {title}
           </Text>
@@ -51,6 +58,8 @@ export const Dialog = ({ title, buttons, onClose, children }) => {
           <View style={style.buttons}>{buttons}</View>
         </ScrollView>
       </View>
+      {/* A modal lies over the app's own. */}
+      <TapShield />
     </Modal>
   );
 };

@@ -1,113 +1,102 @@
-import { useEffect } from "react";
-import { Platform, View } from "react-native";
+import { useIsFocused } from "expo-router";
+import { useSyncExternalStore } from "react";
+import { Keyboard, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ToastProvider, useToast } from "react-native-toast-notifications";
+// The library's toast without its containers, which lie over the whole app and
+// take touches even while they are empty.
+import Toast from "react-native-toast-notifications/lib/commonjs/toast";
 import { useStorageHealth } from "../../state/storageHealth";
 import { Touchable } from "../Button";
-import { onNewVersion } from "../platform/host";
 import { Text } from "../Text";
-import { GAP, RADIUS, themed, TOUCH } from "../theme";
-import { showToast } from "./toast";
+import { expireToast, hideToast, useToasts } from "./toast";
+import { useStyle } from "./ToastArea.style";
 
-const BELOW_TITLE = 72;
+const MAX_TEXT_SCALE = 1.4;
 
-const useStyle = themed((colors) => ({
-  toast: {
-    flexDirection: "row",
-    alignItems: "center",
-    maxWidth: "90%",
-    marginVertical: 4,
-    borderRadius: RADIUS,
-    backgroundColor: colors.toast,
-  },
-  words: { flexShrink: 1, paddingHorizontal: GAP, paddingVertical: 12 },
-  message: { color: colors.onToast },
-  action: {
-    minHeight: TOUCH,
-    justifyContent: "center",
-    paddingLeft: 4,
-    paddingRight: GAP,
-  },
-  actionPressed: { opacity: 0.6 },
-  actionLabel: { color: colors.toastAction },
-}));
+const onKeyboardChange = (notify) => {
+  const subscriptions = ["keyboardDidShow", "keyboardDidHide"].map((type) =>
+    Keyboard.addListener(type, notify),
+  );
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+};
 
-const ToastView = ({ message, data: { detail, action }, open, onHide }) => {
+// Elsewhere the screen shrinks for the keyboard.
+const coveredByKeyboard = () =>
+  Platform.OS === "ios" ? (Keyboard.metrics()?.height ?? 0) : 0;
+
+const Words = (props) => (
+  <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />
+);
+
+const ToastView = ({ id, message, detail, action }) => {
   const style = useStyle();
   return (
     <View role="alert" style={style.toast}>
       <View style={style.words}>
-        <Text style={style.message}>{message}</Text>
+        <Words style={style.message}>{message}</Words>
         {detail && (
-          <Text small style={style.message}>
+          <Words small style={style.message}>
             {detail}
-          </Text>
+          </Words>
         )}
       </View>
       {action && (
         <Touchable
           style={style.action}
           pressedStyle={style.actionPressed}
-          disabled={!open}
           onPress={() => {
-            onHide();
+            hideToast(id);
             action.onPress();
           }}
         >
-          <Text bold style={style.actionLabel}>
+          <Words bold style={style.actionLabel}>
             {action.label}
-          </Text>
+          </Words>
         </Touchable>
       )}
     </View>
   );
 };
 
-/** The toasts that no tap asked for. They wait for the provider, which is empty at first. */
-const Notices = () => {
-  const isReady = Boolean(useToast().show);
-  const notice = useStorageHealth((health) => health.notice);
+const Messages = ({ toasts, warning, atTop, style: own }) => {
+  const style = useStyle();
+  const isFocused = useIsFocused();
+  const covered = useSyncExternalStore(onKeyboardChange, coveredByKeyboard);
+  const lift = Math.max(covered - useSafeAreaInsets().bottom, 0);
+  if (!isFocused) return null;
 
-  useEffect(() => {
-    if (!isReady || !notice) return;
-    showToast(notice.message, {
-      slot: "storage",
-      placement: "top",
-      duration: 6000,
-    });
-    useStorageHealth.setState({ notice: null });
-  }, [isReady, notice]);
-
-  useEffect(
-    () =>
-      onNewVersion((restart) =>
-        showToast("A new version is ready.", {
-          slot: "version",
-          placement: "top",
-          action: { label: "Restart", onPress: restart },
-        }),
-      ),
-    [],
+  return (
+    <View style={[style.area, atTop ? style.atTop : { bottom: lift }, own]}>
+      {toasts.map((toast) => (
+        <Toast
+          key={toast.id}
+          open
+          placement={atTop ? "top" : "bottom"}
+          duration={toast.duration}
+          animationDuration={120}
+          onDestroy={() => expireToast(toast.id)}
+          renderToast={() => <ToastView {...toast} />}
+        />
+      ))}
+      {warning && (
+        <Words role="alert" small tone="danger" style={style.warning}>
+          {warning}
+        </Words>
+      )}
+    </View>
   );
-
-  return null;
 };
 
-export const Toasts = ({ children }) => {
-  const insets = useSafeAreaInsets();
-  // The library keeps clear of the system's bars on iOS only.
-  const { top, bottom } =
-    Platform.OS === "android" ? insets : { top: 0, bottom: 0 };
-  return (
-    <ToastProvider
-      offsetTop={top + BELOW_TITLE}
-      offsetBottom={bottom + GAP}
-      animationDuration={120}
-      swipeEnabled={false}
-      renderToast={(toast) => <ToastView {...toast} />}
-    >
-      {children}
-      <Notices />
-    </ToastProvider>
+/**
+ * Where a screen shows its toasts and, for as long as changes are not being
+ * saved, says so. It takes its room in the layout, so that it covers no
+ * control. It stands under what gives up that room, or `atTop` of it.
+ */
+export const ToastArea = (props) => {
+  const toasts = useToasts();
+  const warning = useStorageHealth(({ unsaved }) =>
+    Object.values(unsaved).find(Boolean),
   );
+  if (toasts.length === 0 && !warning) return null;
+  return <Messages toasts={toasts} warning={warning} {...props} />;
 };

@@ -1,10 +1,8 @@
 import { setStringAsync } from "expo-clipboard";
 import { showToast } from "./toast";
 
-export const copy = async (text, toastOptions) => {
+export const copy = async (text) => {
   const isCopied = await setStringAsync(text).catch(() => false);
-  showToast(isCopied ? "Copied" : "Couldn't copy.", {
-    duration: 1500,
-    ...toastOptions,
-  });
+  if (isCopied) showToast("Copied", { duration: 1500 });
+  else showToast("Couldn't copy.");
 };

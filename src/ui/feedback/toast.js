@@ -1,31 +1,56 @@
-import { AccessibilityInfo, Keyboard } from "react-native";
-import { Toast } from "react-native-toast-notifications";
+import { AccessibilityInfo } from "react-native";
+import { create } from "zustand";
+import { onDataCleared } from "../../state/storage";
 
 const READING_TIME = 3500;
 const DECIDING_TIME = 8000;
 
-const showing = {};
+/** Each slot shows one toast. Undo is last, so that no other toast moves it. */
+const SLOTS = ["version", "storage", "reply", "undo"];
+
+let lastId = 0;
+
+/** The toasts that show, in the order of their slots. */
+export const useToasts = create(() => []);
+
+const setToasts = (change) => useToasts.setState(change, true);
+
+export const hideToast = (id) =>
+  setToasts((toasts) => toasts.filter((toast) => toast.id !== id));
 
 /**
- * Shows and speaks a message, in place of the last one in its `slot`.
- * `detail` is a second line, and `action` a button: `{ label, onPress }`.
+ * Shows and speaks a message in place of the last one in its `slot`, and
+ * returns its id. `detail` is a second line, and `action` a button:
+ * `{ label, onPress }`. `onExpire` is called if its `duration` runs out.
  */
 export const showToast = (
   message,
-  { detail, action, slot = "reply", ...options } = {},
+  { detail, action, slot = "reply", duration, onExpire } = {},
 ) => {
-  Toast.hide(showing[slot]);
-  showing[slot] = Toast.show(message, {
-    duration: action ? DECIDING_TIME : READING_TIME,
-    // On Android the keyboard would cover it.
-    placement: Keyboard.isVisible() ? "top" : "bottom",
-    data: { detail, action },
-    ...options,
-  });
+  const toast = {
+    id: String(++lastId),
+    slot,
+    message,
+    detail,
+    action,
+    duration: duration ?? (action ? DECIDING_TIME : READING_TIME),
+    onExpire,
+  };
+  setToasts((toasts) =>
+    SLOTS.flatMap((each) =>
+      each === slot ? toast : toasts.filter((other) => other.slot === each),
+    ),
+  );
   AccessibilityInfo.announceForAccessibility(
     [message, detail].filter(Boolean).join(" "),
   );
+  return toast.id;
 };
 
-export const offerUndo = (message, undo, options) =>
-  showToast(message, { action: { label: "Undo", onPress: undo }, ...options });
+export const expireToast = (id) => {
+  const toast = useToasts.getState().find((shown) => shown.id === id);
+  hideToast(id);
+  toast?.onExpire?.();
+};
+
+onDataCleared(() => setToasts([]));

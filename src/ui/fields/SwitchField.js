@@ -17,7 +17,8 @@ export const SwitchField = ({ name, label, value, onChange }) => {
       </Text>
       <Switch
         testID={`field-${name}`}
-        aria-label={label}
+        // On a phone, a Switch does not translate aria-label.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         hitSlop={12}

@@ -3,38 +3,26 @@ import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { useCallback } from "react";
 import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useStorageHealth } from "../../state/storageHealth";
 import { IconButton } from "../Button";
+import { ToastArea } from "../feedback/ToastArea";
 import { setWindowTitle } from "../platform/host";
 import { Text } from "../Text";
 import { BAR_HEIGHT, useStyle } from "./Screen.style";
 import { SCROLLING } from "./scrolling";
 import { useColumn } from "./useColumn";
 
-const UnsavedWarning = () => {
-  const style = useStyle();
-  const reason = useStorageHealth(({ unsaved }) =>
-    Object.values(unsaved).find(Boolean),
-  );
-  return (
-    reason && (
-      <Text role="alert" small tone="danger" style={style.warning}>
-        {reason}
-      </Text>
-    )
-  );
-};
-
 /**
  * The frame of every screen. `parent` is where Back leads when the screen was
  * opened directly, or null for no Back. The children scroll in the column,
- * unless the screen is `bare` and lays itself out.
+ * unless the screen is `bare` and lays itself out. Toasts stand at the foot,
+ * unless the screen has controls there and `placesToasts` in a ToastArea of its own.
  */
 export const Screen = ({
   title,
   parent = "/",
   actions,
   bare,
+  placesToasts,
   maxWidth,
   children,
 }) => {
@@ -80,7 +68,6 @@ export const Screen = ({
           </View>
           <View style={style.actions}>{actions}</View>
         </View>
-        <UnsavedWarning />
       </View>
       <View style={[style.body, { marginBottom: insets.bottom }]}>
         {bare ? (
@@ -93,6 +80,7 @@ export const Screen = ({
             {children}
           </ScrollView>
         )}
+        {!placesToasts && <ToastArea style={padding} />}
       </View>
     </KeyboardAvoidingView>
   );

@@ -28,7 +28,6 @@ export const useStyle = themed((colors) => ({
   },
   smallTitle: { fontSize: 24, letterSpacing: -0.5 },
   actions: { flexDirection: "row", marginLeft: "auto", marginRight: -10 },
-  warning: { paddingBottom: 8 },
   body: { flex: 1 },
   form: { gap: GAP, paddingBottom: GAP * 2 },
 }));

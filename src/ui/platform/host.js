@@ -2,11 +2,8 @@
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { Appearance, BackHandler, LogBox } from "react-native";
 
-// The toast and gesture libraries cause these in development.
-LogBox.ignoreLogs([
-  "SafeAreaView has been deprecated",
-  "findNodeHandle is deprecated in StrictMode",
-]);
+// The gesture library causes this in development.
+LogBox.ignoreLogs(["findNodeHandle is deprecated in StrictMode"]);
 
 /** Themes what the system draws: pickers, the keyboard, the ground behind a rotation. */
 export const applyTheme = (setting, colors) => {

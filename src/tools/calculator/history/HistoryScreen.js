@@ -9,7 +9,7 @@ import { dayNumber, formatLongDate, formatTime } from "../../../time/wallTime";
 import { Button, IconButton } from "../../../ui/Button";
 import { ConfirmDialog } from "../../../ui/feedback/Dialog";
 import { EmptyState } from "../../../ui/feedback/EmptyState";
-import { offerUndo } from "../../../ui/feedback/toast";
+import { offerUndo } from "../../../ui/feedback/undo";
 import { Screen } from "../../../ui/frame/Screen";
 import { GestureArea, SwipeRow } from "../../../ui/gestures";
 import { List } from "../../../ui/lists/List";

@@ -5,7 +5,8 @@ import { decimalMark } from "../../../numbers/decimalMark";
 import { KINDS, formatNumber } from "../../../numbers/formatNumber";
 import { editDraft, getDraft, useDraft } from "../../../state/drafts";
 import { settings } from "../../../state/settings";
-import { offerUndo, showToast } from "../../../ui/feedback/toast";
+import { showToast } from "../../../ui/feedback/toast";
+import { offerUndo } from "../../../ui/feedback/undo";
 import { history, resultOf, saveEntry } from "../history/history";
 import { fromStored, isExpression, toStored } from "./cells";
 import {

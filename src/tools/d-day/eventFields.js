@@ -1,0 +1,19 @@
+// An event as the text of its form's fields, which is also what its draft holds.
+
+const NAMES = {
+  title: "title",
+  date: "date",
+  "count-start": "way of counting",
+};
+
+export const fieldsOf = ({ title, targetDate, countStartAsOne }) => ({
+  title,
+  date: targetDate,
+  "count-start": String(countStartAsOne),
+});
+
+/** The names of what a draft changes in an event. */
+export const unsavedChanges = ({ event, draft }) =>
+  Object.entries(fieldsOf(event))
+    .filter(([name, saved]) => name in draft && draft[name] !== saved)
+    .map(([name]) => NAMES[name]);
