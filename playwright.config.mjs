@@ -18,7 +18,7 @@ export default defineConfig({
   use: {
     baseURL: `http://127.0.0.1:${PORT}`,
     launchOptions: launchOptions(),
-    viewport: { width: 390, height: 844 },
+    viewport: { width: 393, height: 852 },
     hasTouch: true,
     locale: "en-GB",
     timezoneId: "Europe/London",

@@ -4,8 +4,21 @@ import { NOW, seed } from "./stores.mjs";
 
 export { expect };
 
+/** The default phone, on its side. */
+export const SIDEWAYS = {
+  viewport: { width: 852, height: 393 },
+  insets: { left: 59, right: 59, bottom: 21 },
+};
+
 /** `open(route, stored, now)` starts the app on a running clock. Any error in the page fails the test. */
 export const test = base.extend({
+  /** The safe area: by default, a notch and a home bar. */
+  insets: [{ top: 59, bottom: 34 }, { option: true }],
+  page: async ({ page, insets }, provide) => {
+    const session = await page.context().newCDPSession(page);
+    await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+    await provide(page);
+  },
   open: async ({ page }, provide) => {
     const errors = [];
     page.on("pageerror", (error) => errors.push(error.message));

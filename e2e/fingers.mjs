@@ -1,5 +1,7 @@
 // Real touches, sent through the browser's own input pipeline.
 
+const DOUBLE_TAP_GAP = 150;
+
 export const centreOf = async (locator) => {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
@@ -33,7 +35,21 @@ export const fingersOn = async (page) => {
     await up();
   };
 
-  return { down, move, up, drag };
+  /** Two taps on a locator's centre, or on a point. The page's clock stands still, so that a slow machine cannot stretch the gap. */
+  const doubleTap = async (target) => {
+    if (target.waitFor) await target.tap({ trial: true });
+    const point = target.waitFor ? await centreOf(target) : target;
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 1000);
+    for (const gap of [DOUBLE_TAP_GAP, 0]) {
+      await down(point);
+      await up();
+      await page.clock.runFor(gap);
+      await page.waitForTimeout(DOUBLE_TAP_GAP);
+    }
+    await page.clock.resume();
+  };
+
+  return { down, move, up, drag, doubleTap };
 };
 
 export const dragByMouse = async (page, locator, dx, dy) => {

@@ -1,5 +1,6 @@
 // Stored data for the end-to-end tests, the benchmarks and the screenshots.
-import { require } from "../scripts/files.mjs";
+import { readdirSync, readFileSync } from "node:fs";
+import { inProject, require } from "../scripts/files.mjs";
 
 export const NOW = "2027-03-10T17:30:00Z";
 
@@ -10,21 +11,24 @@ export const EVERYDAY = Object.fromEntries(
   ),
 );
 
-const { zones, places } = require("../src/tools/world-time/data/places.json");
+const ZONES =
+  `Asia/Shanghai Asia/Kolkata America/Sao_Paulo Asia/Tokyo America/New_York
+  Asia/Jakarta Europe/Moscow Africa/Lagos America/Mexico_City Asia/Karachi Europe/Istanbul
+  Asia/Seoul Asia/Tehran America/Chicago Europe/London America/Los_Angeles Asia/Manila
+  Africa/Cairo America/Bogota Europe/Berlin Asia/Dhaka Africa/Johannesburg Europe/Madrid
+  America/Toronto Australia/Sydney America/Santiago Asia/Kathmandu Europe/Paris
+  Pacific/Auckland Asia/Dubai`.split(/\s+/);
 
 const times = (count, make) =>
   Array.from({ length: count }, (_, index) => make(index));
 
 export const zonesOf = (count) =>
-  times(count, (position) => {
-    const [ianaZone, namesake] = zones[position];
-    return {
-      id: `z${position}`,
-      ianaZone,
-      label: places[namesake][0],
-      position,
-    };
-  });
+  ZONES.slice(0, count).map((ianaZone, position) => ({
+    id: `z${position}`,
+    ianaZone,
+    label: ianaZone.split("/")[1].replace("_", " "),
+    position,
+  }));
 
 /** Every list at its limit, or far past everyday use. */
 export const FULL = {
@@ -82,16 +86,20 @@ export const seed = (page, entities) =>
     }
   }, entities);
 
-export const TOOL_IDS = EVERYDAY["tool-order"].toolIds;
+/** The catalog's tools, in its order. Node cannot import it, with its icons. */
+export const TOOL_IDS = readFileSync(
+  inProject("src/home/catalog.js"),
+  "utf8",
+).match(/(?<=\bid: ")[^"]+/g);
 
-export const ROUTES = [
-  "",
-  ...TOOL_IDS,
-  "settings",
-  "settings/currency",
-  "world-time/add",
-  "world-time/zone?id=z1",
-  "currency/pick",
-  "loan/schedule",
-  "d-day/event?id=e1",
-];
+// What makes these screens show a record of EVERYDAY.
+const QUERIES = { "world-time/zone": "?id=z1", "d-day/event": "?id=e1" };
+
+const routeFiles = readdirSync(inProject("src/app"), { recursive: true })
+  .filter((file) => /^[a-z].*\.js$/.test(file))
+  .map((file) => file.replaceAll("\\", "/").replace(/(\/?index)?\.js$/, ""));
+
+/** Home, every tool of the catalog, and every other route that there is a file for. */
+export const ROUTES = [...new Set(["", ...TOOL_IDS, ...routeFiles])].map(
+  (route) => route + (QUERIES[route] ?? ""),
+);

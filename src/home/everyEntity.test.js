@@ -88,8 +88,6 @@ describe.each(Object.entries(ENTITIES))(
     const launch = (text, prepare) => {
       const { disk, storage, storedData } = require("../../test/disk");
       disk.set(key, text);
-      // An entity may bring the drafts along, whose read must not take its fault.
-      if (name !== "tool-drafts") require("../state/drafts");
       prepare?.(storage);
       const {
         useStorageHealth,
@@ -214,9 +212,13 @@ describe.each(Object.entries(ENTITIES))(
     ])(
       "a change during a %s first read shows at once, and joins what was stored",
       async (fault, read, warning) => {
-        const app = launch(good, (storage) =>
-          jest.spyOn(storage, "getItem").mockImplementationOnce(read),
-        );
+        const app = launch(good, (storage) => {
+          // An entity may open other stores too, whose reads must not take its fault.
+          const { getItem } = storage;
+          const readOwn = jest.fn(getItem).mockImplementationOnce(read);
+          storage.getItem = (asked) =>
+            (asked === key ? readOwn : getItem)(asked);
+        });
         app.store.update(change);
         await jest.advanceTimersByTimeAsync(2000);
         expect([app.store.get(), app.disk.get(key), app.told()]).toEqual([
