@@ -1,16 +1,18 @@
-import { Modal, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../Button";
 import { Text } from "../Text";
 import { GAP, RADIUS, themed } from "../theme";
 import { TapShield } from "./TapShield";
 
+const MARGIN = 8;
+
 const useStyle = themed((colors) => ({
   scrim: {
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
-    padding: 8,
+    paddingHorizontal: MARGIN,
     backgroundColor: "#000000a0",
   },
   dialog: {
@@ -45,9 +47,16 @@ export const Dialog = ({ title, buttons, onClose, children }) => {
       supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
       onRequestClose={onClose}
     >
-      <View style={style.scrim} onAccessibilityEscape={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={style.scrim}
+        onAccessibilityEscape={onClose}
+      >
         <ScrollView
-          style={[style.dialog, { marginTop: top, marginBottom: bottom }]}
+          style={[
+            style.dialog,
+            { marginTop: top + MARGIN, marginBottom: bottom + MARGIN },
+          ]}
           contentContainerStyle={style.content}
           keyboardShouldPersistTaps="handled"
         >
@@ -57,7 +66,7 @@ export const Dialog = ({ title, buttons, onClose, children }) => {
           {children}
           <View style={style.buttons}>{buttons}</View>
         </ScrollView>
-      </View>
+      </KeyboardAvoidingView>
       {/* A modal lies over the app's own. */}
       <TapShield />
     </Modal>
