@@ -31,7 +31,7 @@ const Words = (props) => (
 const ToastView = ({ id, message, detail, action }) => {
   const style = useStyle();
   return (
-    <View role="alert" style={style.toast}>
+    <View role="alert" style={[style.toast, action && style.withAction]}>
       <View style={style.words}>
         <Words style={style.message}>{message}</Words>
         {detail && (

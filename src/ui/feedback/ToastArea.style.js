@@ -10,7 +10,14 @@ export const useStyle = themed((colors) => ({
     borderRadius: RADIUS,
     backgroundColor: colors.toast,
   },
-  words: { flexShrink: 1, paddingHorizontal: GAP, paddingVertical: 11 },
+  // Undo stays under the finger from one offer to the next.
+  withAction: { width: "100%" },
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: GAP,
+    paddingVertical: 11,
+  },
   message: { color: colors.onToast },
   action: {
     minHeight: TOUCH,
