@@ -1,54 +1,93 @@
 import { router } from "expo-router";
 import Settings from "lucide-react-native/icons/settings";
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 import { Button, IconButton } from "../ui/Button";
 import { Screen } from "../ui/frame/Screen";
+import { DragHandle, SortableList } from "../ui/gestures";
 import { useStyle } from "./HomeScreen.style";
-import { Tile, useTileGrid } from "./Tile";
-import { TileSorter } from "./TileSorter";
-import { toolOrder, toolsInOrder } from "./toolOrder";
+import { Tile, useTileSize } from "./Tile";
+import { TileMover } from "./TileMover";
+import { moveTool, toolOrder, toolsInOrder } from "./toolOrder";
 import { useWarmUp } from "./useWarmUp";
+
+const LONG_PRESS = 400;
+// In reorder mode a hold need only differ from a scroll.
+const SHORT_HOLD = 150;
 
 export const HomeScreen = () => {
   const style = useStyle();
-  const { size } = useTileGrid();
+  const size = useTileSize();
   const { toolIds, lastUsedToolId } = toolOrder.useValue();
   const tools = useMemo(() => toolsInOrder(toolIds), [toolIds]);
-  const [movingId, setMovingId] = useState(null);
+  // In reorder mode: the chosen tile, and whether the grid should scroll to it.
+  const [chosen, setChosen] = useState(null);
+  const choose = (id) => setChosen({ id });
+  const follow = (id) => setChosen({ id, isFollowed: true });
+  const leave = useCallback(() => setChosen(null), []);
 
   useWarmUp();
 
-  if (movingId)
-    return (
-      <TileSorter tools={tools} chosenId={movingId} onChoose={setMovingId} />
-    );
+  const [markedId, mark] = chosen
+    ? [chosen.id, "Moving"]
+    : [lastUsedToolId, "Last used"];
+
+  const renderTile = ({ item: tool }) => (
+    <DragHandle holdTime={chosen ? SHORT_HOLD : LONG_PRESS}>
+      <Tile
+        tool={tool}
+        size={size}
+        mark={tool.id === markedId ? mark : undefined}
+        onPress={() =>
+          chosen ? choose(tool.id) : router.navigate(`/${tool.id}`)
+        }
+      />
+    </DragHandle>
+  );
 
   return (
     <Screen
-      title="Calculators"
+      title={chosen ? "Reorder" : "Calculators"}
       parent={null}
+      bare
       actions={
-        <IconButton
-          icon={Settings}
-          label="Settings"
-          onPress={() => router.navigate("/settings")}
-        />
+        chosen ? (
+          <Button label="Done" onPress={leave} />
+        ) : (
+          <IconButton
+            icon={Settings}
+            label="Settings"
+            onPress={() => router.navigate("/settings")}
+          />
+        )
       }
     >
-      <View style={style.grid}>
-        {tools.map((tool) => (
-          <Tile
-            key={tool.id}
-            tool={tool}
-            size={size}
-            mark={tool.id === lastUsedToolId ? "Last used" : undefined}
-            onPress={() => router.navigate(`/${tool.id}`)}
-            onLongPress={() => setMovingId(tool.id)}
-          />
-        ))}
-      </View>
-      <Button label="Reorder tiles" onPress={() => setMovingId(tools[0].id)} />
+      <SortableList
+        data={tools}
+        renderItem={renderTile}
+        itemsStyle={style.grid}
+        revealId={chosen?.isFollowed ? chosen.id : undefined}
+        onLift={choose}
+        onMove={moveTool}
+        footer={
+          <View style={style.footer}>
+            {!chosen && (
+              <Button
+                label="Reorder tiles"
+                onPress={() => follow(tools[0].id)}
+              />
+            )}
+          </View>
+        }
+      />
+      {chosen && (
+        <TileMover
+          tools={tools}
+          chosenId={chosen.id}
+          onMoved={() => follow(chosen.id)}
+          onLeave={leave}
+        />
+      )}
     </Screen>
   );
 };

@@ -1,4 +1,4 @@
-import { RADIUS, themed } from "../ui/theme";
+import { GAP, RADIUS, themed, TOUCH } from "../ui/theme";
 
 export const TILE_GAP = 8;
 
@@ -17,11 +17,15 @@ export const useStyle = themed((colors) => ({
   marked: { borderColor: colors.accent, backgroundColor: colors.tint },
   name: { textAlign: "center", userSelect: "none" },
   mark: { fontSize: 12, userSelect: "none" },
+  // It keeps its height in reorder mode, or a scrolled grid would jump.
+  footer: { minHeight: TOUCH, marginTop: GAP },
   mover: {
     flexDirection: "row",
     alignItems: "center",
     gap: TILE_GAP,
-    paddingBottom: TILE_GAP,
+    paddingVertical: 4,
+    borderTopWidth: 1,
+    borderColor: colors.line,
   },
   hint: { flex: 1 },
 }));

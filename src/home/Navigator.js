@@ -3,7 +3,6 @@ import { useEffect } from "react";
 import { readAgain } from "../state/storage";
 import { refreshRates } from "../tools/currency/rateCache";
 import { ErrorScreen } from "../ui/frame/ErrorScreen";
-import { preloadGestures } from "../ui/gestures";
 import { onStorageChangedElsewhere } from "../ui/platform/host";
 import { useColors } from "../ui/theme";
 import { markUsed } from "./toolOrder";
@@ -19,12 +18,9 @@ export const Navigator = () => {
 
   useEffect(() => onStorageChangedElsewhere(readAgain), []);
 
-  // Soon after launch, so that someone who is offline by the time they open a tool has all it needs.
+  // Soon after launch, so that someone who is offline by the time they open Currency has fresh rates.
   useEffect(() => {
-    const timer = setTimeout(() => {
-      preloadGestures();
-      refreshRates();
-    }, AFTER_LAUNCH);
+    const timer = setTimeout(() => refreshRates(), AFTER_LAUNCH);
     return () => clearTimeout(timer);
   }, []);
 

@@ -6,8 +6,8 @@ import { TILE_GAP, useStyle } from "./HomeScreen.style";
 
 const NARROWEST = 88;
 
-/** How many tiles stand in a row, and the size of each. Larger text makes them larger. */
-export const useTileGrid = () => {
+/** The size of a tile: three fill a row, or six on a phone on its side. Larger text makes them larger. */
+export const useTileSize = () => {
   const { width, isLow, fontScale } = useColumn();
   const scale = Math.max(fontScale, 1);
   const fitting = Math.floor(
@@ -15,11 +15,8 @@ export const useTileGrid = () => {
   );
   const columns = Math.max(Math.min(fitting, isLow ? 6 : 3), 1);
   return {
-    columns,
-    size: {
-      width: Math.floor((width - (columns - 1) * TILE_GAP) / columns),
-      height: 50 + 52 * scale,
-    },
+    width: Math.floor((width - (columns - 1) * TILE_GAP) / columns),
+    height: 50 + 52 * scale,
   };
 };
 

@@ -1,12 +1,11 @@
 import { useFocusEffect } from "expo-router";
-import { decimalMark } from "../numbers/decimalMark";
+import { deviceMarks } from "../numbers/marks";
 import { deviceClock } from "../time/deviceClock";
-import { GESTURE_WARM_UP } from "../ui/gestures";
 
 const PAUSE = 120;
 
 // What is slow the first time, in steps short enough not to hold up a tap.
-const steps = [() => decimalMark(), () => deviceClock(), ...GESTURE_WARM_UP];
+const steps = [() => deviceMarks(), () => deviceClock()];
 
 const warmUp = () => {
   let isStopped = false;

@@ -1,95 +1,111 @@
 import { useIsFocused } from "expo-router";
-import { useEffect, useImperativeHandle, useRef, useState } from "react";
-import { Platform } from "react-native";
-import Animated, { useAnimatedRef } from "react-native-reanimated";
-import Sortable from "react-native-sortables";
+import {
+  createContext,
+  memo,
+  use,
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 import { useColumn } from "../frame/useColumn";
 import { GAP } from "../theme";
+import { hasCopy, HeldCopy, PassedCopies } from "./Copies";
+import { GestureArea, Pan } from "./Pan";
+import { createSorter } from "./sorter";
 
-export const DragHandle = Sortable.Handle;
+const style = StyleSheet.create({
+  // The held item is drawn over whatever follows the list.
+  area: { flex: 1, zIndex: 1 },
+  // A browser would otherwise scroll after a row that changes its place.
+  content: { paddingBottom: GAP, overflowAnchor: "none" },
+  copied: { opacity: 0 },
+});
 
-const BATCH = 4;
+const PanContext = createContext(null);
+
+/** The view that an item is dragged by: at once, or after a hold of `holdTime`. */
+export const DragHandle = ({ holdTime, ...props }) => {
+  const pan = use(PanContext);
+  return pan ? (
+    <Pan {...props} {...pan} holdTime={holdTime} />
+  ) : (
+    <View {...props} />
+  );
+};
+
+const Cell = memo(function Cell({ item, renderItem, sorter }) {
+  const { id } = item;
+  const isCopied = useStore(sorter.store, (drag) => hasCopy(drag, id));
+  const [{ ref, pan }] = useState(() => ({
+    ref: sorter.cellRef(id),
+    pan: sorter.panOf(id),
+  }));
+  const drawn = useMemo(() => renderItem({ item }), [renderItem, item]);
+  return (
+    <View ref={ref} collapsable={false} style={isCopied && style.copied}>
+      <PanContext value={pan}>{drawn}</PanContext>
+    </View>
+  );
+});
 
 /**
- * A scrolling list or grid of `{ id }` items that can be dragged, and that
- * scrolls when one is held at an edge. `onMove(id, index)` reports a drop.
- * The first `firstCount` items are drawn at once, and the rest soon after.
- *
- * The ref's `reveal(id)` scrolls to an item, and `inSight()` gives the first
- * and last index on screen. Both take the items to be about equally high.
+ * A scrolling list of `{ id }` items, each with a DragHandle in it; `itemsStyle`
+ * can make it a grid, and `contentStyle` replaces the column's padding.
+ * `onLift(id)` and `onMove(id, index)` report a drag's start
+ * and its drop. The item `revealId` is kept in sight. The first `firstCount`
+ * items are drawn at once, and the rest straight after.
  */
 export const SortableList = ({
   data,
-  firstCount = data.length,
+  renderItem,
+  firstCount,
+  revealId,
+  onLift,
   onMove,
-  ref,
-  ...gridProps
+  header,
+  footer,
+  contentStyle,
+  itemsStyle,
 }) => {
   const { padding } = useColumn();
-  const scroller = useAnimatedRef();
-  const view = useRef({ content: 0, height: 0, top: 0 });
   const isFocused = useIsFocused();
-  const [hasDragged, setHasDragged] = useState(false);
-  const [count, setCount] = useState(firstCount);
+  const [sorter] = useState(createSorter);
+  const items = data.slice(0, useDeferredValue(Infinity, firstCount));
+  const order = data.map(({ id }) => id).join();
 
-  useEffect(() => {
-    if (count === Infinity) return undefined;
-    const timer = setTimeout(
-      () => setCount(count + BATCH < data.length ? count + BATCH : Infinity),
-      40,
-    );
-    return () => clearTimeout(timer);
-  }, [count, data.length]);
-
-  useImperativeHandle(ref, () => {
-    const itemHeight = () =>
-      view.current.content / Math.min(count, data.length);
-    return {
-      reveal: (id) => {
-        const { content, height } = view.current;
-        const middle =
-          (data.findIndex((item) => item.id === id) + 0.5) * itemHeight();
-        scroller.current.scrollTo({
-          y: Math.max(Math.min(middle - height / 2, content - height), 0),
-        });
-      },
-      inSight: () => {
-        const { top, height } = view.current;
-        return [top, top + height].map((y) => Math.floor(y / itemHeight()));
-      },
-    };
-  });
+  useLayoutEffect(() => sorter.describe({ items, revealId, onLift, onMove }));
+  // A drag does not outlive the order that it began in, nor its screen.
+  useLayoutEffect(() => sorter.cancel, [sorter, order, isFocused]);
+  useEffect(() => sorter.reveal(), [sorter, revealId, order, isFocused]);
 
   return (
-    <Animated.ScrollView
-      ref={scroller}
-      contentContainerStyle={[padding, { paddingBottom: GAP }]}
-      onLayout={({ nativeEvent }) =>
-        (view.current.height = nativeEvent.layout.height)
-      }
-      onContentSizeChange={(width, height) => (view.current.content = height)}
-      onScroll={({ nativeEvent }) =>
-        (view.current.top = nativeEvent.contentOffset.y)
-      }
-    >
-      <Sortable.Grid
-        data={count < data.length ? data.slice(0, count) : data}
-        scrollableRef={scroller}
-        // Once this is on, the library runs a callback every frame until a first
-        // drop. In a browser that is on the main thread, so it waits for a drag.
-        autoScrollEnabled={isFocused && (hasDragged || Platform.OS !== "web")}
-        autoScrollMaxOverscroll={0}
-        enableActiveItemSnap={false}
-        activationAnimationDuration={120}
-        dropAnimationDuration={150}
-        inactiveItemOpacity={1}
-        itemsLayoutTransitionMode="reorder"
-        itemEntering={null}
-        itemExiting={null}
-        onDragStart={() => setHasDragged(true)}
-        onDragEnd={({ key, toIndex }) => onMove(key, toIndex)}
-        {...gridProps}
-      />
-    </Animated.ScrollView>
+    <GestureArea style={style.area}>
+      <ScrollView {...sorter.scrollerProps} scrollEventThrottle={16}>
+        <View
+          {...sorter.contentProps}
+          collapsable={false}
+          style={[style.content, contentStyle ?? padding]}
+        >
+          {header}
+          <View style={itemsStyle}>
+            {items.map((item) => (
+              <Cell
+                key={item.id}
+                item={item}
+                renderItem={renderItem}
+                sorter={sorter}
+              />
+            ))}
+          </View>
+          {footer}
+          <PassedCopies store={sorter.store} renderItem={renderItem} />
+        </View>
+      </ScrollView>
+      <HeldCopy store={sorter.store} renderItem={renderItem} />
+    </GestureArea>
   );
 };

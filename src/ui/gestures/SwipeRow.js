@@ -1,18 +1,12 @@
 import Trash from "lucide-react-native/icons/trash";
-import { useState } from "react";
+import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
 import { Touchable } from "../Button";
 import { themed, useColors } from "../theme";
+import { Pan } from "./Pan";
 
-const SLOP = 12;
 const DELETE_DISTANCE = 72;
+const DELETE = { name: "delete", label: "Delete" };
 
 const useStyle = themed((colors) => ({
   row: { flexGrow: 1, flexShrink: 1, overflow: "hidden" },
@@ -31,62 +25,87 @@ const useStyle = themed((colors) => ({
   },
 }));
 
-/**
- * A row that opens with a tap and is deleted with a swipe to the left. `after`
- * holds its buttons. Gesture Handler's own Swipeable mounts too slowly for a list.
- */
-export const SwipeRow = ({
-  onPress,
-  onDelete,
-  after,
-  style: own,
-  ...props
-}) => {
+/** The part that slides. It is a plain view: an animated one in every row slows a list's opening. */
+const Face = ({ ref, children }) => {
   const style = useStyle();
   const colors = useColors();
-  const [isSwiped, setIsSwiped] = useState(false);
-  const shift = useSharedValue(0);
-  const shifted = useAnimatedStyle(() => ({
-    transform: [{ translateX: shift.get() }],
-  }));
+  const [shift, setShift] = useState(0);
+  const [isHeld, setIsHeld] = useState(false);
 
-  const swipe = Gesture.Pan()
-    .activeOffsetX([-SLOP, SLOP])
-    .failOffsetY([-SLOP, SLOP])
-    .onStart(() => scheduleOnRN(setIsSwiped, true))
-    .onUpdate(({ translationX }) => shift.set(Math.min(translationX, 0)))
-    .onEnd(({ translationX }, isReleased) => {
-      if (isReleased && translationX < -DELETE_DISTANCE) scheduleOnRN(onDelete);
-      else
-        shift.set(
-          withTiming(0, { duration: 150 }, () =>
-            scheduleOnRN(setIsSwiped, false),
-          ),
-        );
-    });
+  useImperativeHandle(ref, () => ({ setShift, setIsHeld }), []);
+
+  useEffect(() => {
+    if (isHeld || shift === 0) return undefined;
+    const frame = requestAnimationFrame(() =>
+      setShift(Math.trunc(shift * 0.6)),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, [isHeld, shift]);
 
   return (
-    <View style={style.row}>
-      {isSwiped && (
+    <>
+      {shift < 0 && (
         <View aria-hidden style={style.behind}>
           <Trash color={colors.page} />
         </View>
       )}
-      <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={[style.face, shifted]}>
-          <Touchable
-            {...props}
-            style={[style.main, own]}
-            accessibilityActions={[{ name: "delete", label: "Delete" }]}
-            onAccessibilityAction={({ nativeEvent }) =>
-              nativeEvent.actionName === "delete" && onDelete()
-            }
-            // A mouse ends its swipe with a click, which is no tap.
-            onPress={(event) => !isSwiped && onPress(event)}
-          />
-          {after}
-        </Animated.View>
-      </GestureDetector>
-    </View>
+      <View
+        // Else a phone would move the children into this view as it starts to slide.
+        collapsable={false}
+        style={[
+          style.face,
+          shift < 0 && { transform: [{ translateX: shift }] },
+        ]}
+      >
+        {children}
+      </View>
+    </>
+  );
+};
+
+/** A row that opens with a tap and is deleted with a swipe to the left. `after` holds its buttons. */
+export const SwipeRow = ({
+  onDelete,
+  after,
+  accessibilityActions = [],
+  onAccessibilityAction,
+  style: own,
+  ...props
+}) => {
+  const style = useStyle();
+  const face = useRef(null);
+  const distance = useRef(0);
+
+  return (
+    <Pan
+      sideways
+      style={style.row}
+      onStart={() => {
+        distance.current = 0;
+        face.current.setIsHeld(true);
+      }}
+      onMove={({ x }) => {
+        distance.current = Math.max(-x, 0);
+        face.current.setShift(-distance.current);
+      }}
+      onEnd={(isLifted) => {
+        face.current?.setIsHeld(false);
+        if (isLifted && distance.current > DELETE_DISTANCE) onDelete();
+      }}
+    >
+      <Face ref={face}>
+        <Touchable
+          {...props}
+          style={[style.main, own]}
+          accessibilityActions={[...accessibilityActions, DELETE]}
+          onAccessibilityAction={(event) =>
+            event.nativeEvent.actionName === DELETE.name
+              ? onDelete()
+              : onAccessibilityAction?.(event)
+          }
+        />
+        {after}
+      </Face>
+    </Pan>
   );
 };

@@ -1,0 +1,46 @@
+import { useFocusEffect } from "expo-router";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useCallback } from "react";
+import { AccessibilityInfo, View } from "react-native";
+import { IconButton } from "../ui/Button";
+import { useColumn } from "../ui/frame/useColumn";
+import { interceptBack } from "../ui/platform/host";
+import { Note } from "../ui/Text";
+import { useStyle } from "./HomeScreen.style";
+import { moveTool } from "./toolOrder";
+
+/** The bar of reorder mode, whose arrows move the chosen tile. It stands under the grid, so that no tile shifts as it appears. */
+export const TileMover = ({ tools, chosenId, onMoved, onLeave }) => {
+  const style = useStyle();
+  const { padding } = useColumn();
+  const index = tools.findIndex(({ id }) => id === chosenId);
+
+  useFocusEffect(useCallback(() => interceptBack(onLeave), [onLeave]));
+
+  const arrow = (icon, direction, step) => (
+    <IconButton
+      icon={icon}
+      label={`Move ${tools[index].name} ${direction}`}
+      repeats
+      disabled={!tools[index + step]}
+      onPress={() => {
+        moveTool(chosenId, index + step);
+        onMoved();
+        AccessibilityInfo.announceForAccessibility(
+          `Position ${index + step + 1}`,
+        );
+      }}
+    />
+  );
+
+  return (
+    <View style={[style.mover, padding]}>
+      <Note style={style.hint}>
+        Hold and drag a tile, or tap it and use the arrows.
+      </Note>
+      {arrow(ChevronLeft, "earlier", -1)}
+      {arrow(ChevronRight, "later", 1)}
+    </View>
+  );
+};

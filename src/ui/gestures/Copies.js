@@ -1,0 +1,87 @@
+// What moves in a drag is a copy, drawn over an item that keeps its place unseen.
+// So the items are plain views, and none is mounted anew under a finger.
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { RADIUS, themed } from "../theme";
+import { Glider } from "./Glider";
+import { GLIDE_TIME } from "./sorter";
+import { placesAfter } from "./sorting";
+
+const useStyle = themed((colors) => ({
+  copy: { position: "absolute", pointerEvents: "none" },
+  outline: {
+    ...StyleSheet.absoluteFill,
+    borderWidth: 2,
+    borderRadius: RADIUS,
+    borderColor: colors.accent,
+  },
+}));
+
+const passedItems = ({ items, passed: [first, last] }) =>
+  items.slice(first, last + 1);
+
+export const hasCopy = (drag, id) =>
+  drag !== null && passedItems(drag).some((item) => item.id === id);
+
+const Item = memo(function Item({ item, renderItem }) {
+  return renderItem({ item });
+});
+
+const Copy = memo(function Copy({ item, renderItem, frame, isHeld, ...glide }) {
+  const style = useStyle();
+  const { x: left, y: top, width, height } = frame;
+  return (
+    <Glider
+      {...glide}
+      aria-hidden
+      style={[style.copy, { left, top, width, height }]}
+    >
+      <Item item={item} renderItem={renderItem} />
+      {isHeld && <View style={style.outline} />}
+    </Glider>
+  );
+});
+
+/** The items that have made way. They scroll with the content. */
+export const PassedCopies = ({ store, renderItem }) => {
+  const drag = useStore(store);
+  if (!drag) return null;
+  const places = placesAfter(drag.frames, drag.from, drag.to);
+  return passedItems(drag).map((item, count) => {
+    const index = drag.passed[0] + count;
+    const frame = drag.frames[index];
+    return (
+      index !== drag.from && (
+        <Copy
+          key={`${drag.number} ${item.id}`}
+          item={item}
+          renderItem={renderItem}
+          frame={frame}
+          x={places[index].x - frame.x}
+          y={places[index].y - frame.y}
+          duration={GLIDE_TIME}
+        />
+      )
+    );
+  });
+};
+
+/** The item under the finger. It lies over the view, so scrolling does not move it. */
+export const HeldCopy = ({ store, renderItem }) => {
+  const drag = useStore(store);
+  return (
+    drag && (
+      <Copy
+        key={drag.number}
+        testID="held-item"
+        item={drag.items[drag.from]}
+        renderItem={renderItem}
+        frame={drag.origin}
+        isHeld={!drag.isLanding}
+        {...drag.shift}
+        duration={drag.isLanding ? GLIDE_TIME : 0}
+      />
+    )
+  );
+};

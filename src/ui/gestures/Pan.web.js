@@ -1,0 +1,121 @@
+// Pointer events do in a browser what Gesture Handler does in Pan.js, and add nothing to the start.
+import { useLayoutEffect, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { listen } from "../platform/listen";
+
+const SLOP = 12;
+
+const style = StyleSheet.create({
+  area: { flex: 1 },
+  atOnce: { userSelect: "none", touchAction: "none" },
+  later: { userSelect: "none", touchAction: "pan-y pinch-zoom" },
+});
+
+export const GestureArea = (props) => <View style={style.area} {...props} />;
+
+/** The browser ends a pan with a click, which is no tap. */
+const swallowClick = () => {
+  const stop = listen(
+    window,
+    {
+      // A key or a screen reader clicks with a count of 0.
+      click: (event) => event.detail > 0 && event.stopPropagation(),
+      pointerdown: () => stop(),
+    },
+    true,
+  );
+};
+
+/** Follows the pointer that went `down`, until it ends or turns out to be no pan. */
+const follow = (down, props) => {
+  const { sideways, holdTime } = props.current;
+  let isPanning = false;
+
+  const start = () => {
+    isPanning = true;
+    clearTimeout(timer);
+    swallowClick();
+    props.current.onStart?.();
+  };
+  const end = (isLifted) => {
+    clearTimeout(timer);
+    stopListening();
+    if (isPanning) props.current.onEnd(isLifted);
+    isPanning = false;
+  };
+  const move = ({ clientX, clientY }) => {
+    const [x, y] = [clientX - down.clientX, clientY - down.clientY];
+    if (!isPanning && Math.hypot(x, y) > SLOP) {
+      // A mouse does not scroll by dragging, so it need not rest first.
+      const isMeant = sideways
+        ? Math.abs(x) > Math.abs(y)
+        : down.pointerType === "mouse";
+      if (isMeant) start();
+      else end(false);
+    }
+    if (isPanning) props.current.onMove({ x, y });
+  };
+  const ifSame = (handle) => (event) =>
+    event.pointerId === down.pointerId && handle(event);
+
+  const timer = holdTime && setTimeout(start, holdTime);
+  const stopListening = listen(
+    window,
+    {
+      pointermove: ifSame(move),
+      pointerup: ifSame(() => end(true)),
+      pointercancel: ifSame(() => end(false)),
+      contextmenu: (event) => isPanning && event.preventDefault(),
+    },
+    true,
+  );
+  if (!sideways && !holdTime) start();
+
+  return { cancel: () => end(false), isPanning: () => isPanning };
+};
+
+export const Pan = ({
+  sideways,
+  holdTime,
+  onStart,
+  onMove,
+  onEnd,
+  style: own,
+  ...props
+}) => {
+  const view = useRef(null);
+  const latest = useRef(null);
+  const isHeld = Boolean(holdTime);
+
+  useLayoutEffect(() => {
+    latest.current = { sideways, holdTime, onStart, onMove, onEnd };
+  });
+
+  useLayoutEffect(() => {
+    let pointer;
+    const stopListening = listen(view.current, {
+      pointerdown: (event) => {
+        if (event.button !== 0 || pointer?.isPanning()) return;
+        pointer?.cancel();
+        pointer = follow(event, latest);
+      },
+      // Scrolling can be refused only by a listener that was there before the touch.
+      ...(isHeld && {
+        touchmove: (event) =>
+          pointer?.isPanning() && event.cancelable && event.preventDefault(),
+      }),
+    });
+    return () => {
+      stopListening();
+      pointer?.cancel();
+    };
+  }, [isHeld]);
+
+  return (
+    <View
+      {...props}
+      ref={view}
+      style={[sideways || isHeld ? style.later : style.atOnce, own]}
+    />
+  );
+};

@@ -1,0 +1,116 @@
+import { createStore } from "zustand";
+import {
+  aimed,
+  landed,
+  lifted,
+  reachable,
+  scrollSpeed,
+  topToShow,
+} from "./sorting";
+
+export const GLIDE_TIME = 150;
+
+/**
+ * What a SortableList does between renders: it measures the items, scrolls,
+ * and keeps the drag in `store`, which holds null while there is none.
+ */
+export const createSorter = () => {
+  const store = createStore(() => null);
+  const view = { top: 0, height: 0, contentHeight: 0 };
+  const cells = new Map();
+  let scroller, content, list, frameRequest, landing;
+  let dragCount = 0;
+
+  const publish = (drag) => store.setState(drag, true);
+  const heldDrag = () =>
+    store.getState()?.isLanding ? null : store.getState();
+
+  const frameOf = (id) => {
+    const corner = content.getBoundingClientRect();
+    const { x, y, width, height } = cells.get(id).getBoundingClientRect();
+    return { x: x - corner.x, y: y - corner.y, width, height };
+  };
+  const measure = () => ({
+    items: list.items,
+    frames: list.items.map(({ id }) => frameOf(id)),
+  });
+
+  const aim = (change) =>
+    heldDrag() && publish(aimed({ ...heldDrag(), ...change }, view));
+
+  // A phone reports a scroll a few frames late, so this counts its own way.
+  const scrollAtEdges = (top, lastTime) => {
+    frameRequest = requestAnimationFrame((time) => {
+      const speed = scrollSpeed(heldDrag(), view);
+      if (speed === 0) return scrollAtEdges(undefined, time);
+      const seconds = Math.min(time - (lastTime ?? time), 50) / 1000;
+      const y = reachable((top ?? view.top) + speed * seconds, view);
+      scroller.scrollTo({ y, animated: false });
+      return scrollAtEdges(y, time);
+    });
+  };
+
+  const release = (isDropped) => {
+    const drag = heldDrag();
+    if (!drag) return;
+    const to = isDropped ? drag.to : drag.from;
+    cancelAnimationFrame(frameRequest);
+    publish(landed(drag, to, view));
+    landing = setTimeout(() => publish(null), GLIDE_TIME);
+    if (to !== drag.from) list.onMove(drag.id, to);
+  };
+
+  const reveal = () => {
+    if (heldDrag() || view.height === 0 || !cells.has(list.revealId)) return;
+    const y = topToShow(frameOf(list.revealId), view);
+    scroller.scrollTo({ y, animated: false });
+  };
+
+  const resize = (change) => {
+    Object.assign(view, change);
+    if (heldDrag()) aim(measure());
+    else reveal();
+  };
+
+  return {
+    store,
+    reveal,
+    cancel: () => release(false),
+    /** Takes `{ items, revealId, onLift, onMove }` after each render. */
+    describe: (latest) => void (list = latest),
+
+    scrollerProps: {
+      ref: (node) => void (scroller = node),
+      onLayout: ({ nativeEvent }) =>
+        resize({ height: nativeEvent.layout.height }),
+      onContentSizeChange: (width, contentHeight) => resize({ contentHeight }),
+      onScroll: ({ nativeEvent }) => {
+        view.top = nativeEvent.contentOffset.y;
+        aim();
+      },
+    },
+    contentProps: { ref: (node) => void (content = node) },
+    cellRef: (id) => (node) =>
+      void (node ? cells.set(id, node) : cells.delete(id)),
+
+    /** The handlers of an item's Pan. While one item is held, the others are deaf. */
+    panOf: (id) => ({
+      onStart: () => {
+        if (heldDrag()) return;
+        const { items, frames } = measure();
+        const from = items.findIndex((item) => item.id === id);
+        clearTimeout(landing);
+        publish({
+          number: ++dragCount,
+          id,
+          items,
+          ...lifted(frames, from, view),
+        });
+        scrollAtEdges();
+        list.onLift?.(id);
+      },
+      onMove: (way) => heldDrag()?.id === id && aim({ way }),
+      onEnd: (isLifted) => heldDrag()?.id === id && release(isLifted),
+    }),
+  };
+};
