@@ -30,7 +30,7 @@ const zones = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(["dist", "build", ".expo", "android", "ios"]),
+  globalIgnores(["dist", "**/build", ".expo", "android", "ios"]),
   expo,
   {
     rules: {

@@ -35,13 +35,14 @@ export const bundleOf = (platform, output = PHONE_BUILD) => {
 };
 
 /** Compiles as a release build does, with React Native's own compiler. Resolves to the bytecode's path. */
-export const compile = async (source) => {
+export const compile = async (source, ...flags) => {
   const compilers = createRequire(require.resolve("react-native")).resolve(
     "hermes-compiler/package.json",
   );
   const bytecode = source.replace(/\.js$/, ".hbc");
   await promisify(execFile)(join(dirname(compilers), "hermesc", COMPILER), [
     ...["-O", "-w", "-emit-binary", "-out", bytecode],
+    ...flags,
     source,
   ]);
   return bytecode;
