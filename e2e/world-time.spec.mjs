@@ -2,37 +2,13 @@ import { require } from "../scripts/files.mjs";
 import { expect, test } from "./app.mjs";
 import { centreOf, dragByMouse } from "./fingers.mjs";
 import { EVERYDAY, zonesOf } from "./stores.mjs";
+import { only, search } from "./zones.mjs";
 
 const FIVE = { "world-zones": EVERYDAY["world-zones"] };
 const LABELS = ["New York", "Mumbai", "Sydney", "Avó Inês", "Honolulu"];
 const THIRTY = { "world-zones": zonesOf(30) };
 
-const only = (...zones) => ({
-  "world-zones": zones.map((ianaZone, position) => ({
-    id: ianaZone,
-    ianaZone,
-    label: ianaZone,
-    position,
-  })),
-});
-
-const search = async (id, query) => {
-  await id("zone-add").tap();
-  await id("zone-search").fill(query);
-  return id("zone-option").first();
-};
-
-/** The list measures its rows before they can be dragged. */
-const settled = async (page) => {
-  await page.waitForFunction(() =>
-    [...document.querySelectorAll("[data-testid=zone-row]")]
-      .at(-1)
-      ?.closest("[style*='position: absolute']"),
-  );
-  await page.waitForTimeout(700);
-};
-
-test("check 12: a zone is refused the second time, and its row is shown", async ({
+test("a zone is refused the second time, and its row is shown", async ({
   page,
   open,
   id,
@@ -55,9 +31,13 @@ test("check 12: a zone is refused the second time, and its row is shown", async 
   }
 });
 
-test("a double tap adds one row and opens nothing", async ({ open, id }) => {
+test("a double tap adds one row and opens nothing", async ({
+  open,
+  id,
+  fingers,
+}) => {
   await open("world-time", FIVE);
-  await (await search(id, "oslo")).dblclick({ delay: 60 });
+  await fingers.doubleTap(await search(id, "oslo"));
   await expect(id("zone-label")).toHaveText([...LABELS, "Oslo"]);
   await (await search(id, "berlin")).click();
   await expect(id("zone-label")).toHaveCount(7);
@@ -88,12 +68,10 @@ test("a swipe deletes, and Undo restores unless the zone is back", async ({
   fingers,
 }) => {
   await open("world-time", FIVE);
-  await settled(page);
   await fingers.drag(id("zone-row").nth(3), -130, 0);
   await expect(id("zone-label")).toHaveCount(4);
   await button("Undo").tap();
   await expect(id("zone-label")).toHaveText(LABELS);
-  await settled(page);
 
   await dragByMouse(page, id("zone-row").nth(1), -130, 0);
   await (await search(id, "delhi")).tap();
@@ -105,14 +83,13 @@ test("a swipe deletes, and Undo restores unless the zone is back", async ({
   ]);
 });
 
-test("a handle drags by touch and mouse, through a tick, and the order is kept", async ({
+test("a handle drags at once, by touch and mouse, through a tick, and the order is kept", async ({
   page,
   open,
   id,
   fingers,
 }) => {
   await open("world-time", FIVE);
-  await settled(page);
   await fingers.down(await centreOf(id("zone-handle").nth(1)));
   await fingers.move(-10, 60);
   await page.clock.fastForward(60_000);
@@ -126,7 +103,6 @@ test("a handle drags by touch and mouse, through a tick, and the order is kept",
     "Mumbai",
     "Honolulu",
   ]);
-  await settled(page);
 
   await dragByMouse(page, id("zone-handle").last(), 0, -330);
   const order = ["Honolulu", "New York", "Sydney", "Avó Inês", "Mumbai"];
@@ -143,20 +119,17 @@ test("with 30 rows, scrolling moves nothing, and a drag scrolls at the edge", as
 }) => {
   const labels = THIRTY["world-zones"].map(({ label }) => label);
   await open("world-time", THIRTY);
-  await settled(page);
-  await fingers.drag(id("zone-row").nth(6), -12, -300);
+  await fingers.drag(id("zone-row").nth(3), -12, -250);
   await expect(id("zone-row").first()).not.toBeInViewport();
   await expect(id("zone-label")).toHaveText(labels);
 
   await page.reload();
-  await settled(page);
   await fingers.down(await centreOf(id("zone-handle").first()));
   await fingers.move(0, 620);
-  await expect(id("zone-row").last()).toBeInViewport({
-    ratio: 0.9,
+  await expect(id("zone-row").nth(29)).toBeInViewport({
+    ratio: 0.99,
     timeout: 30_000,
   });
-  await settled(page);
   await fingers.up();
   await expect(id("zone-label")).toHaveText([...labels.slice(1), labels[0]]);
 });
@@ -179,7 +152,6 @@ test("details rename and move a row", async ({
     "<b>Mum</b>",
     ...LABELS.slice(2),
   ]);
-  await settled(page);
   const tops = await id("zone-row").evaluateAll((rows) =>
     rows.map((row) => row.getBoundingClientRect().top),
   );
@@ -238,32 +210,8 @@ test.describe("on an American device", () => {
   });
 });
 
-test("another time is compared by date, touch and keyboard, on a day of 25 hours", async ({
-  page,
-  open,
-  id,
-  button,
-  fill,
-  fingers,
-}) => {
-  await open("world-time", only("UTC"));
-  await fill({ date: "2027-10-31" });
-  await expect(page.getByText("Not now")).toBeVisible();
-  const slider = page.getByRole("slider");
-  await expect(slider).toHaveAttribute("aria-valuemax", "99");
-  await fingers.drag(slider, -185, 0);
-  await expect(id("zone-time")).toHaveText("23:00");
-  for (const key of ["PageUp", "PageUp", "ArrowLeft"]) await slider.press(key);
-  await expect(id("device-time")).toContainText("01:45 · UTC+1");
-  await slider.press("ArrowRight");
-  await expect(id("device-time")).toHaveText(/01:00 · UTC$/);
-  await button("Now").tap();
-  await expect(id("zone-time")).toHaveText("17:30");
-});
-
 test("no timer runs while the screen is hidden", async ({ page, open, id }) => {
   await open("world-time", FIVE);
-  await settled(page);
   await page.evaluate(() => {
     Object.defineProperty(document, "visibilityState", { value: "hidden" });
     document.dispatchEvent(new Event("visibilitychange"));
@@ -281,21 +229,76 @@ test("no timer runs while the screen is hidden", async ({ page, open, id }) => {
   await expect(id("zone-time").first()).toHaveText("12:30");
 });
 
-test("rows out of sight catch up when the slider is let go", async ({
+test("a long name with no spaces stays within its row", async ({
+  open,
+  id,
+}) => {
+  const [zone] = only("Asia/Tokyo")["world-zones"];
+  await open("world-time", {
+    "world-zones": [{ ...zone, label: "W".repeat(40) }],
+  });
+  const end = await id("zone-label").evaluate(
+    (label) => label.getBoundingClientRect().left + label.scrollWidth,
+  );
+  expect(end).toBeLessThan((await id("zone-time").boundingBox()).x);
+});
+
+test("on a slow device, a city that was just added is shown whole", async ({
   page,
   open,
   id,
+}) => {
+  await open("world-time", { "world-zones": zonesOf(29) });
+  const option = await search(id, "reykjavik");
+  const session = await page.context().newCDPSession(page);
+  await session.send("Emulation.setCPUThrottlingRate", { rate: 10 });
+  await option.tap();
+  await expect(id("zone-row").nth(29)).toBeInViewport({
+    ratio: 0.99,
+    timeout: 60_000,
+  });
+});
+
+test("several deleted rows are undone into their places, by a toast clear of the panel", async ({
+  page,
+  open,
+  id,
+  button,
   fingers,
 }) => {
-  await open("world-time", {
-    "world-zones": [
-      ...zonesOf(29),
-      { id: "utc", ianaZone: "UTC", label: "UTC", position: 29 },
-    ],
-  });
-  await expect(id("zone-row")).toHaveCount(30);
-  await fingers.drag(page.getByRole("slider"), -185, 0);
-  await expect(id("zone-time").nth(29)).toHaveText("00:00");
+  await open("world-time", FIVE);
+  for (const row of [3, 0, 1])
+    await fingers.drag(id("zone-row").nth(row), -130, 0);
+  await expect(id("zone-label")).toHaveText(["Mumbai", "Honolulu"]);
+  const panel = await id("field-zone").boundingBox();
+  await expect
+    .poll(async () => {
+      const { y, height } = await page.getByRole("alert").boundingBox();
+      return y + height;
+    })
+    .toBeLessThan(panel.y);
+  for (const count of [3, 4, 5]) {
+    await button("Undo").tap();
+    await expect(id("zone-label")).toHaveCount(count);
+  }
+  await expect(id("zone-label")).toHaveText(LABELS);
+});
+
+test("a name backspaced to nothing is kept, and Move down counts each tap", async ({
+  page,
+  open,
+  id,
+  button,
+  fingers,
+}) => {
+  await open("world-time", FIVE);
+  await id("zone-label").nth(1).tap();
+  await id("field-label").press("End");
+  for (let count = 0; count < "Mumbai".length; count++)
+    await page.keyboard.press("Backspace");
+  await fingers.doubleTap(button("Move down"));
+  await button("Done").tap();
+  await expect(id("zone-label").nth(3)).toHaveText("Mumbai");
 });
 
 test("the picker draws more places as it is scrolled", async ({

@@ -1,35 +1,12 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import {
-  fill,
-  openApp,
-  restartApp,
-  setAppState,
-  tap,
-  tapButton,
-  textOf,
-  textsOf,
-  wait,
-} from "./app";
+import { screen } from "@testing-library/react-native";
+import { fill, setAppState, tap, tapButton, textsOf, wait } from "./app";
 import { device } from "./device";
+import { add, deviceRow, openWith, pick } from "./worldTime";
 
-const zonesOf = (...names) =>
-  names.map((ianaZone, position) => ({
-    id: ianaZone,
-    ianaZone,
-    label: ianaZone.split("/")[1],
-    position,
-  }));
-
-const add = async (query) => {
-  await tap(screen.getByTestId("zone-add"));
-  fireEvent.changeText(screen.getByTestId("zone-search"), query);
-  await tap(screen.getAllByTestId("zone-option")[0]);
-};
-
-/** The world clock's screen tests, which run once for each kind of Intl. */
+/** The world clock's screen tests that depend on Intl, which run once for each kind of it. */
 export const testWorldTime = () => {
-  test("check 12: a zone is added once, under the city's name", async () => {
-    await openApp("/world-time");
+  test("a zone is added once, under the city's name", async () => {
+    await openWith();
     expect(screen.getByText("Add a city to compare times.")).toBeOnTheScreen();
     await add("Mumbai");
     expect(textsOf("zone-row")).toEqual([
@@ -46,9 +23,7 @@ export const testWorldTime = () => {
 
   test("rows turn on the minute, and follow the device's zone and clock on resume", async () => {
     jest.setSystemTime(Date.parse("2027-03-10T14:59:58Z"));
-    await openApp("/world-time", {
-      "world-zones": zonesOf("Asia/Seoul", "Europe/Kyiv", "Etc/GMT+12"),
-    });
+    await openWith("Asia/Seoul", "Europe/Kyiv", "Etc/GMT+12");
     expect(textsOf("zone-time")).toEqual(["23:59", "16:59", "02:59"]);
     await wait(2000);
     expect(textsOf("zone-time")).toEqual(["00:00", "17:00", "03:00"]);
@@ -66,53 +41,35 @@ export const testWorldTime = () => {
       "12:02 AM",
       "+3h 30m",
     ]);
-    expect(textOf(screen.getByTestId("device-time"))).toBe(
-      "Here (Kolkata): Wed 10 Mar, 8:32 PM · UTC+5:30",
-    );
+    expect(deviceRow()).toBe("Here (Kolkata)8:32 PMUTC+5:30Wed 10 Mar");
   });
 
-  test("details rename, move and delete a row, and Undo puts it back", async () => {
-    await openApp("/world-time", {
-      "world-zones": zonesOf("Asia/Seoul", "America/New_York", "Europe/Oslo"),
-    });
-    await tap(screen.getAllByTestId("zone-label")[1]);
-    expect(
-      screen.getByText("Clocks go forward 1h on 14 March 2027 at 02:00"),
-    ).toBeOnTheScreen();
-    await fill("label", "Office");
-    await fill("label", "x".repeat(41));
-    expect(screen.getByText("At most 40 characters.")).toBeOnTheScreen();
-    await tapButton("Move up");
-    await tapButton("Delete");
-    expect(textsOf("zone-label")).toEqual(["Seoul", "Oslo"]);
-    await tapButton("Undo");
-    await restartApp("/world-time");
-    expect(textsOf("zone-label")).toEqual(["Office", "Seoul", "Oslo"]);
-  });
+  test("in Sydney, 10:00 on 14 January in Los Angeles is 05:00 on the 15th, and is copied", async () => {
+    device.timeZone = "Australia/Sydney";
+    await openWith("America/Los_Angeles", "Asia/Kolkata", "Mars/Olympus");
+    await fill("zone", "America/Los_Angeles");
+    expect(await pick("date", "2027-01-14")).toBe("2027-03-10");
+    expect(await pick("time", "10:00")).toBe("09:30");
+    expect(deviceRow()).toBe("Here (Sydney)05:00UTC+11 · DSTFri 15 Jan");
+    expect(textsOf("zone-date")[0]).toBe("Previous day, Thu 14 Jan");
 
-  test("the date field and the slider compare another time, and Now returns", async () => {
-    await openApp("/world-time", {
-      "world-zones": zonesOf("America/New_York"),
-    });
-    await fill("date", "2027-03-14");
-    expect([textsOf("zone-time"), textsOf("zone-offset")]).toEqual([
-      ["13:30"],
-      ["−4h"],
+    await tap(screen.getByTestId("zone-copy"));
+    expect(device.clipboard.split("\n")).toEqual([
+      "Here (Sydney): Fri 15 Jan 2027, 05:00 (UTC+11)",
+      "Los Angeles: Thu 14 Jan 2027, 10:00 (UTC−8)",
+      "Kolkata: Thu 14 Jan 2027, 23:30 (UTC+5:30)",
     ]);
-    fireEvent(screen.getByTestId("compare-slider"), "valueChange", 27);
-    expect(textsOf("zone-time")).toEqual(["01:45"]);
-    expect(screen.getByText("Not now")).toBeOnTheScreen();
-    await tapButton("Now");
-    expect(textsOf("zone-time")).toEqual(["12:30"]);
   });
 
   test("a zone that the engine does not know stays, and says so", async () => {
-    await openApp("/world-time", {
-      "world-zones": zonesOf("Mars/Olympus", "Asia/Seoul"),
-    });
+    await openWith("Mars/Olympus", "Asia/Seoul");
     expect(textsOf("zone-row")[0]).toBe(
       "OlympusThis device does not know this time zone.",
     );
+    await fill("zone", "Mars/Olympus");
+    expect(
+      screen.getByRole("button", { name: "Time, 17:30" }),
+    ).toBeOnTheScreen();
     expect(textsOf("zone-time")).toEqual(["02:30"]);
   });
 };

@@ -16,9 +16,9 @@ export const isDay = (text) =>
   isExists(...partsOf(text));
 
 /** Local noon, which no clock change moves into another day. */
-export const toDate = (day) => new Date(...partsOf(day), 12);
+const toDate = (day) => new Date(...partsOf(day), 12);
 
-export const toDay = (date) => lightFormat(date, "yyyy-MM-dd");
+const toDay = (date) => lightFormat(date, "yyyy-MM-dd");
 
 export const daysLater = (day, count) => toDay(addDays(toDate(day), count));
 

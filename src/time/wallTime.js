@@ -19,10 +19,17 @@ export const dayNumber = (wall) => Math.floor(wall / DAY);
 export const minuteOfDay = (wall) =>
   Math.floor((wall - dayNumber(wall) * DAY) / MINUTE);
 
+export const startOfDay = (wall) => dayNumber(wall) * DAY;
+
 /** The calendar day, as yyyy-MM-dd. */
 export const dayOf = (wall) => new Date(wall).toISOString().slice(0, 10);
 
-export const midnightOf = (day) => Date.parse(`${day}T00:00:00Z`);
+/** The wall time of a day, yyyy-MM-dd, and a time, HH:mm. */
+export const wallOf = (day, time) => Date.parse(`${day}T${time}:00Z`);
+
+export const midnightOf = (day) => wallOf(day, "00:00");
+
+export const isTime = (text) => /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
 
 /** "17:30" or "5:30 PM". */
 export const formatTime = (wall, uses24Hours) => {
@@ -33,6 +40,9 @@ export const formatTime = (wall, uses24Hours) => {
     ? `${twoDigits(hour)}:${minute}`
     : `${hour % 12 || 12}:${minute} ${hour < 12 ? "AM" : "PM"}`;
 };
+
+/** The time of day, as HH:mm. */
+export const timeOf = (wall) => formatTime(wall, true);
 
 /** "Wed 10 Mar". */
 export const formatShortDate = (wall) => {

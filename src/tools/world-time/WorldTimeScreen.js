@@ -1,153 +1,132 @@
-import { router, useFocusEffect } from "expo-router";
+import { router } from "expo-router";
 import Globe from "lucide-react-native/icons/globe";
-import {
-  memo,
-  useCallback,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from "react";
-import { View } from "react-native";
+import { memo, useCallback, useMemo } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/feedback/EmptyState";
+import { ToastArea } from "../../ui/feedback/ToastArea";
 import { Screen } from "../../ui/frame/Screen";
 import { useColumn } from "../../ui/frame/useColumn";
-import { GestureArea, SortableList } from "../../ui/gestures";
-import { Note, Text } from "../../ui/Text";
-import { useClock } from "../../ui/useClock";
-import { clockFace } from "./clockFace";
-import { ComparePanel } from "./ComparePanel";
-import { cityIn, currentName } from "./rules/zoneNames";
+import { SortableList } from "../../ui/gestures";
+import { ComparePanel } from "./compare/ComparePanel";
+import { useComparison } from "./compare/useComparison";
+import { MomentContext } from "./rows/ClockLines";
+import { StripKey } from "./rows/DayStrip";
+import { DeviceRow } from "./rows/DeviceRow";
+import { ZoneRow } from "./rows/ZoneRow";
 import { savedZones } from "./savedZones";
-import { showMoment } from "./shownMoment";
-import { spotlight, useSpotlight } from "./spotlight";
-import { useStyle } from "./WorldTimeScreen.style";
+import { layoutIn } from "./screenLayout";
+import { useLitId } from "./spotlight";
 import { moveZone } from "./zoneActions";
-import { ZoneRow } from "./ZoneRow";
 
+// These fill a tall phone.
 const FIRST_ROWS = 8;
-const SETTLING_TIME = 250;
-const SPOTLIGHT_TIME = 2500;
+const WIDEST_SIDEWAYS = 900;
 
 const openPicker = () => router.navigate("/world-time/add");
 
-const renderZone = ({ item }) => <ZoneRow zone={item} />;
+const NoZones = () => (
+  <EmptyState icon={Globe} message="Add a city to compare times.">
+    <Button look="outlined" label="Choose a city" onPress={openPicker} />
+  </EmptyState>
+);
 
-const ZoneList = memo(function ZoneList({ zones, list }) {
-  const lit = useSpotlight();
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!lit) return undefined;
-      const timers = [
-        setTimeout(() => list.current?.reveal(lit.id), SETTLING_TIME),
-        setTimeout(() => spotlight(null), SPOTLIGHT_TIME),
-      ];
-      return () => timers.forEach(clearTimeout);
-    }, [lit, list]),
-  );
-
-  return (
-    <GestureArea>
-      <SortableList
-        firstCount={lit ? zones.length : FIRST_ROWS}
-        ref={list}
-        data={zones}
-        renderItem={renderZone}
-        customHandle
-        dragActivationDelay={0}
-        dragActivationFailOffset={200}
-        overDrag="vertical"
-        activeItemScale={1.02}
-        onMove={moveZone}
-      />
-    </GestureArea>
-  );
-});
-
-const DeviceTime = ({ moment: { instant, device, isNow } }) => {
-  const style = useStyle();
-  const { date, time, utcOffset } = clockFace({
-    timeline: device.timeline,
-    instant,
-    device,
-  });
-  // Such a name says nothing, or has its sign reversed.
-  const hasCity = /^(?!Etc\/).+\//.test(currentName(device.zone));
-  const place = hasCity ? ` (${cityIn(currentName(device.zone))})` : "";
-  return (
-    <View style={style.here}>
-      {!isNow && (
-        <Text bold small style={style.badge}>
-          Not now
-        </Text>
-      )}
-      <Note testID="device-time" style={style.hereText}>
-        {`Here${place}: `}
-        <Text bold small>{`${date}, ${time}`}</Text>
-        {` · ${utcOffset}`}
-      </Note>
-    </View>
-  );
-};
-
-const Clocks = () => {
-  const { padding } = useColumn();
-  const zones = savedZones.useValue();
+const ZoneList = memo(function ZoneList({
+  zones,
+  device,
+  isComparing,
+  onChoose,
+  layout,
+}) {
   const isLoading = savedZones.useIsLoading();
-  const { now, device } = useClock();
-  const [chosen, setCompared] = useState(null);
-  // With no rows there is no panel, and so no way back to now.
-  const compared = zones.length > 0 ? chosen : null;
-  const moment = useMemo(
-    () => ({ instant: compared ?? now, device, isNow: compared === null }),
-    [compared, now, device],
+  const litId = useLitId();
+  const renderZone = useCallback(
+    ({ item }) => (
+      <ZoneRow zone={item} isLit={item.id === litId} onChoose={onChoose} />
+    ),
+    [litId, onChoose],
   );
-  const list = useRef(null);
-  const [isSliding, setIsSliding] = useState(false);
-
-  useLayoutEffect(
-    () => showMoment(moment, isSliding ? list.current?.inSight() : undefined),
-    [moment, isSliding],
+  const isEmpty = zones.length === 0;
+  const head = (
+    <>
+      {isComparing && <StripKey uses24Hours={device.uses24Hours} />}
+      <DeviceRow device={device} onChoose={isEmpty ? undefined : onChoose} />
+    </>
   );
 
   return (
     <>
-      <View style={padding}>
-        <DeviceTime moment={moment} />
-        {zones.length === 0 && !isLoading && (
-          <EmptyState icon={Globe} message="Add a city to compare times.">
-            <Button
-              look="outlined"
-              label="Choose a city"
-              onPress={openPicker}
-            />
-          </EmptyState>
-        )}
-      </View>
-      {zones.length > 0 && (
-        <>
-          <ZoneList zones={zones} list={list} />
-          <View style={padding}>
-            <ComparePanel
-              moment={moment}
-              onChange={setCompared}
-              onSliding={setIsSliding}
-            />
-          </View>
-        </>
-      )}
+      {layout.pinsDevice && <View style={layout.list}>{head}</View>}
+      <SortableList
+        data={zones}
+        renderItem={renderZone}
+        firstCount={FIRST_ROWS}
+        revealId={litId}
+        onMove={moveZone}
+        header={!layout.pinsDevice && head}
+        footer={isEmpty && !isLoading && <NoZones />}
+        contentStyle={layout.list}
+      />
     </>
+  );
+});
+
+const Clocks = ({ maxWidth }) => {
+  const zones = savedZones.useValue();
+  const comparison = useComparison(zones);
+  const { moment, chooseZone } = comparison;
+  const hasPanel = zones.length > 0;
+  const { width, padding, isLow, fontScale } = useColumn(maxWidth);
+  const { height } = useWindowDimensions();
+  const side = padding.paddingHorizontal;
+  const layout = useMemo(
+    () =>
+      layoutIn({ width, side, height, fontScale, isBeside: isLow && hasPanel }),
+    [width, side, height, fontScale, isLow, hasPanel],
+  );
+
+  return (
+    <View style={layout.body}>
+      <View style={layout.listColumn}>
+        <MomentContext value={moment}>
+          <ZoneList
+            zones={zones}
+            device={moment.device}
+            isComparing={moment.isComparing}
+            onChoose={chooseZone}
+            layout={layout}
+          />
+        </MomentContext>
+        <ToastArea />
+      </View>
+      {hasPanel && (
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={layout.panelScroller}
+          contentContainerStyle={layout.panel}
+        >
+          <ComparePanel
+            zones={zones}
+            comparison={comparison}
+            isNarrow={layout.isPanelNarrow}
+          />
+        </ScrollView>
+      )}
+    </View>
   );
 };
 
-export const WorldTimeScreen = () => (
-  <Screen
-    title="World time"
-    bare
-    actions={<Button testID="zone-add" label="Add" onPress={openPicker} />}
-  >
-    <Clocks />
-  </Screen>
-);
+export const WorldTimeScreen = () => {
+  const maxWidth = useColumn().isLow ? WIDEST_SIDEWAYS : undefined;
+  return (
+    <Screen
+      title="World time"
+      bare
+      placesToasts
+      maxWidth={maxWidth}
+      actions={<Button testID="zone-add" label="Add" onPress={openPicker} />}
+    >
+      <Clocks maxWidth={maxWidth} />
+    </Screen>
+  );
+};

@@ -8,12 +8,11 @@ import { TextField } from "../../ui/fields/TextField";
 import { Screen } from "../../ui/frame/Screen";
 import { Text } from "../../ui/Text";
 import { useClock } from "../../ui/useClock";
-import { clockFace, formatNextChange } from "./clockFace";
+import { clockFace, formatNextChange, UNKNOWN_ZONE } from "./clockFace";
 import { timelineOf } from "./rules/zoneRules";
 import { savedZones } from "./savedZones";
 import { deleteZone, moveZone, renameZone, toZoneList } from "./zoneActions";
 import { MAX_LABEL_LENGTH } from "./zoneList";
-import { UNKNOWN_ZONE } from "./ZoneRow";
 
 const ZoneFacts = ({ timeline }) => {
   const { now, device } = useClock();
@@ -32,10 +31,11 @@ const ZoneDetails = ({ zone, count }) => {
   const { id, ianaZone, position } = zone;
   const timeline = timelineOf(ianaZone);
   const [name, setName] = useState(zone.label);
+  const [oldName] = useState(zone.label);
 
   const rename = (text) => {
     setName(text);
-    if (text.trim()) renameZone(id, text.trim());
+    renameZone(id, text.trim() || oldName);
   };
   const remove = () => {
     toZoneList();
@@ -51,7 +51,7 @@ const ZoneDetails = ({ zone, count }) => {
           name: "label",
           text: name,
           onChange: rename,
-          error: name.trim() ? undefined : "Enter a name.",
+          error: name.trim() ? undefined : `Enter a name, or it stays “${oldName}”.`,
         }}
       />
       <Fact label="Time zone">{ianaZone}</Fact>
@@ -68,12 +68,14 @@ const ZoneDetails = ({ zone, count }) => {
         <Button
           look="outlined"
           label="Move up"
+ repeats
           disabled={position === 0}
           onPress={() => moveZone(id, position - 1)}
         />
         <Button
           look="outlined"
           label="Move down"
+ repeats
           disabled={position === count - 1}
           onPress={() => moveZone(id, position + 1)}
         />

@@ -7,61 +7,55 @@ import {
 import {
   DAY,
   dayNumber,
-  MINUTE,
-  minuteOfDay,
   formatLongDate,
   formatShortDate,
   formatTime,
+  MINUTE,
+  minuteOfDay,
 } from "../../time/wallTime";
+
+export const UNKNOWN_ZONE = "This device does not know this time zone.";
 
 const NOTICE_DAYS = 14;
 const [DAWN, DUSK] = [6 * 60, 18 * 60];
 
-const RELATIVE_DAYS = {
+const FROM_TODAY = {
   "-2": "2 days behind",
   "-1": "Yesterday",
   1: "Tomorrow",
   2: "2 days ahead",
 };
+const FROM_ANOTHER_DAY = { ...FROM_TODAY, "-1": "Previous day", 1: "Next day" };
 
 const formatDay = remembered((day) => formatShortDate(day * DAY));
 
-const describeChange = ({ at, before, after }) => {
-  const wall = at + before * MINUTE;
-  const direction = after > before ? "forward" : "back";
-  return {
-    wall,
-    text: `Clocks go ${direction} ${formatLength(after - before)} on ${formatLongDate(wall)}`,
-  };
-};
+const formatChange = ({ before, after, wallTo }) =>
+  `Clocks go ${after > before ? "forward" : "back"} ${formatLength(after - before)} on ${formatLongDate(wallTo(DAY))}`;
 
 const formatNotice = remembered(
-  (change) => change && describeChange(change).text.replace(/ \d+$/, ""),
+  (change) => change && formatChange(change).replace(/ \d+$/, ""),
 );
 
 /** The next clock change within a year, in full. */
 export const formatNextChange = ({ timeline, instant, device }) => {
   const change = timeline.nextChange(instant, 366);
-  if (!change) return "None in the next 12 months";
-  const { wall, text } = describeChange(change);
-  return `${text} at ${formatTime(wall, device.uses24Hours)}`;
+  return change
+    ? `${formatChange(change)} at ${formatTime(change.wallTo(MINUTE), device.uses24Hours)}`
+    : "None in the next 12 months";
 };
 
-/** All that a row says about a zone at an instant. */
-export const clockFace = ({ timeline, instant, device }) => {
+/** All that a row says about a zone at an instant, which is now unless it `isComparing`. */
+export const clockFace = ({ timeline, instant, device, isComparing }) => {
   const offset = timeline.offsetAt(instant);
   const deviceOffset = device.timeline.offsetAt(instant);
   const wall = instant + offset * MINUTE;
   const day = dayNumber(wall);
   const daysAhead = day - dayNumber(instant + deviceOffset * MINUTE);
+  const relation = (isComparing ? FROM_ANOTHER_DAY : FROM_TODAY)[daysAhead];
   const minute = minuteOfDay(wall);
-
   return {
     time: formatTime(wall, device.uses24Hours),
-    date:
-      daysAhead === 0
-        ? formatDay(day)
-        : `${RELATIVE_DAYS[daysAhead]}, ${formatDay(day)}`,
+    date: relation ? `${relation}, ${formatDay(day)}` : formatDay(day),
     isDaytime: minute >= DAWN && minute < DUSK,
     utcOffset: formatUtcOffset(offset),
     difference: formatDifference(offset - deviceOffset),

@@ -3,10 +3,13 @@ import { Field } from "./Field";
 
 /**
  * A calendar day, as yyyy-MM-dd or blank, for a `field`: `{ name, text, error,
- * onChange }`. A `compact` one is smaller, and its label is only spoken.
+ * onChange }`. With `mode="time"` it is a time of day, as HH:mm, which a phone
+ * writes as `field.shown`. A `compact` one is smaller, and its label is only spoken.
+ *
+ * In a browser, `onChange(text, isTyped)` also comes for each key, until `onBlur`.
  */
-export const DateField = ({ label, field, compact }) => (
+export const DateField = ({ label, field, mode = "date", compact }) => (
   <Field label={compact ? undefined : label} error={field.error}>
-    <DateInput label={label} field={field} compact={compact} />
+    <DateInput label={label} field={field} mode={mode} compact={compact} />
   </Field>
 );

@@ -3,38 +3,55 @@ import DateTimePicker, {
 } from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { Platform } from "react-native";
-import { isDay, toDate, toDay } from "../../time/days";
+import { isDay } from "../../time/days";
 import { readClock } from "../../time/deviceClock";
+import { dayOf, timeOf, wallOf } from "../../time/wallTime";
 import { Button } from "../Button";
 import { Dialog } from "../feedback/Dialog";
 import { useColors } from "../theme";
 import { Opener } from "./Field";
 import { useStyle } from "./Field.style";
 
+// The pickers work in UTC, which skips and repeats no time; in the device's zone
+// they would apply its clock changes. It is named because iOS ignores an offset of 0.
+const NO_CLOCK_CHANGES = { timeZoneName: "UTC" };
+
+const MODES = {
+  date: {
+    toWall: (text) => wallOf(isDay(text) ? text : readClock().today, "12:00"),
+    toText: dayOf,
+  },
+  time: { toWall: (text) => wallOf("2001-01-01", text), toText: timeOf },
+};
+
 export const DateInput = ({
   label,
-  field: { name, text, error, onChange },
+  field: { name, text, shown = text, error, onChange },
+  mode,
   compact,
 }) => {
   const style = useStyle();
   const colors = useColors();
-  // The date under the iOS wheels, which counts only once it is confirmed.
+  const { toWall, toText } = MODES[mode];
+  // What is under the iOS wheels, which counts only once it is confirmed.
   const [turnedTo, setTurnedTo] = useState(null);
   const close = () => setTurnedTo(null);
+  const choose = (date) => onChange(toText(date.getTime()));
 
   const open = () => {
-    const value = toDate(isDay(text) ? text : readClock().today);
+    const value = new Date(toWall(text));
     if (Platform.OS === "ios") setTurnedTo(value);
     else
       DateTimePickerAndroid.open({
-        mode: "date",
+        ...NO_CLOCK_CHANGES,
+        mode,
         value,
-        onValueChange: (event, date) => onChange(toDay(date)),
+        onValueChange: (event, date) => choose(date),
       });
   };
 
   const confirm = () => {
-    onChange(toDay(turnedTo));
+    choose(turnedTo);
     close();
   };
 
@@ -43,7 +60,7 @@ export const DateInput = ({
       <Opener
         testID={`field-${name}`}
         label={label}
-        text={text || "Choose"}
+        text={shown || "Choose"}
         style={[compact && style.compact, error && style.invalid]}
         onPress={open}
       />
@@ -59,8 +76,9 @@ export const DateInput = ({
           }
         >
           <DateTimePicker
+            {...NO_CLOCK_CHANGES}
             testID="date-wheels"
-            mode="date"
+            mode={mode}
             display="spinner"
             value={turnedTo}
             themeVariant={colors.scheme}

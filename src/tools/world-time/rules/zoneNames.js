@@ -19,3 +19,9 @@ export const allNames = (name) => {
 };
 
 export const cityIn = (name) => name.split("/").at(-1).replace(/_/g, " ");
+
+/** "Here (Kolkata)". A name such as Etc/GMT+5 is left out: it has no city, and its sign is reversed. */
+export const hereLabel = (deviceZone) => {
+  const zone = currentName(deviceZone);
+  return /^(?!Etc\/).+\//.test(zone) ? `Here (${cityIn(zone)})` : "Here";
+};

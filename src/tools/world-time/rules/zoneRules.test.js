@@ -1,11 +1,13 @@
+import * as fc from "fast-check";
+import { holds } from "../../../../test/property";
+import { changesOf, offsetIn } from "../../../../test/zoneTruth";
 import moment from "moment-timezone";
 import newRules from "../../../../test/cases/world-time-new-rules.json";
 import cases from "../../../../test/cases/world-time.json";
 import { device } from "../../../../test/device";
 import { deviceClock } from "../../../time/deviceClock";
-import { DAY, dayOf, HOUR, MINUTE, formatTime } from "../../../time/wallTime";
+import { DAY, dayOf, HOUR, MINUTE } from "../../../time/wallTime";
 import { clockFace, formatNextChange } from "../clockFace";
-import { daySteps, sameTimeOn, STEP } from "../daySteps";
 import { ZONES } from "../places/placeIndex";
 import { RULE_CHANGES } from "./ruleChanges";
 import { loadTimeline, timelineOf } from "./zoneRules";
@@ -192,27 +194,57 @@ test("the next change is named in full", () => {
 });
 
 test.each([
-  ["America/New_York", "2027-03-14", 92, "00:00", "23:45"],
-  ["America/New_York", "2027-11-07", 100, "00:00", "23:45"],
-  ["Australia/Lord_Howe", "2027-04-04", 98, "00:00", "23:45"],
-  ["America/Santiago", "2027-09-05", 92, "01:00", "23:45"],
-  ["America/Santiago", "2027-04-03", 100, "00:00", "23:45"],
-  ["America/Nuuk", "2027-03-27", 92, "00:00", "22:45"],
-  ["Asia/Kathmandu", "2027-01-06", 96, "00:00", "23:45"],
-])("in %s, %s has %i steps, from %s to %s", (zone, day, count, first, last) => {
-  const timeline = timelineOf(zone);
-  const late = timeline.instantAt(Date.parse("2027-01-01T23:50Z"));
-  const steps = daySteps({
-    timeline,
-    instant: sameTimeOn({ timeline, instant: late, day }),
-  });
-  const timeAt = (step) =>
-    formatTime(timeline.wallAt(steps.start + step * STEP), true);
-  expect([
-    steps.day,
-    steps.count,
-    timeAt(0),
-    timeAt(count - 1),
-    timeAt(steps.step),
-  ]).toEqual([day, count, first, last, last]);
+  ["Asia/Tokyo", "UTC", "Next day, Sat 1 Jan"],
+  ["UTC", "Asia/Tokyo", "Previous day, Fri 31 Dec"],
+])("while comparing, %s seen from %s is on the %s", (zone, timeZone, date) => {
+  const at = momentOf(zone, "2027-12-31T15:00Z", timeZone);
+  expect(clockFace({ ...at, isComparing: true }).date).toBe(date);
 });
+
+test("every zone's offset, DST mark and notice agree with moment-timezone, whenever it is first asked", () => {
+  const minutes = (from, to) => fc.integer({ min: from / MINUTE, max: to / MINUTE }).map((minute) => minute * MINUTE);
+  holds(
+    [
+      fc.constantFrom(...ZONES),
+      minutes(Date.UTC(2027, 0), Date.UTC(2036, 0)),
+      fc.array(minutes(0, 400 * DAY), { maxLength: 20 }),
+    ],
+    ({ zone }, first, waits) => {
+      const timeline = loadTimeline(zone);
+      for (const instant of [first, ...waits.map((wait) => first + wait)]) {
+        const within = (days) => changesOf(zone).filter(({ at }) => at > instant && at <= instant + days * DAY);
+        const offset = offsetIn(zone, instant);
+        const [soon] = within(14);
+        const change = timeline.nextChange(instant, 14);
+        expect([
+          timeline.offsetAt(instant),
+          timeline.isDaylightAt(instant),
+          change && dayOf(change.wallTo(DAY)),
+        ]).toEqual([
+          offset,
+          within(366).some(({ after }) => after < offset),
+          soon && dayOf(soon.at + offset * MINUTE),
+        ]);
+      }
+    },
+  );
+});
+
+test.each(["2027-01-06T12:00Z", "2027-03-10T17:30Z", "2027-03-20T09:00Z", "2027-10-24T12:00Z"])(
+  "the 30 largest zones and the device's take at most 200 calls to Intl at %s",
+  (now) => {
+    let calls = 0;
+    const { DateTimeFormat } = Intl;
+    const spy = jest.spyOn(Intl, "DateTimeFormat").mockImplementation((...options) => {
+      const { format } = new DateTimeFormat(...options);
+      calls++;
+      return { format: (instant) => ++calls && format(instant) };
+    });
+    const timelines = ["Europe/London", ...ZONES.slice(0, 30).map(({ zone }) => zone)].map(loadTimeline);
+    const here = { timeline: timelines[0] };
+    for (const timeline of timelines) clockFace({ timeline, instant: Date.parse(now), device: here });
+    spy.mockRestore();
+    expect(calls).toBeGreaterThan(timelines.length);
+    expect(calls).toBeLessThanOrEqual(200);
+  },
+);

@@ -1,0 +1,28 @@
+import { RADIUS, themed, TOUCH } from "../../../ui/theme";
+
+const SPACE = 6;
+
+export const useStyle = themed((colors) => ({
+  panel: {
+    paddingTop: SPACE,
+    paddingHorizontal: SPACE,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.tint,
+    backgroundColor: colors.tint,
+  },
+  comparing: { borderColor: colors.accent },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    marginBottom: SPACE,
+  },
+  remark: { flexGrow: 1, flexBasis: 140, paddingHorizontal: 4 },
+  zone: { flexGrow: 1, flexShrink: 1 },
+  buttons: { flexDirection: "row", marginLeft: "auto" },
+  fields: { flexDirection: "row", flexWrap: "wrap", gap: SPACE },
+  field: { flexGrow: 1, flexShrink: 1 },
+  // The library keeps its last width until it is measured again.
+  slider: { height: TOUCH, overflow: "hidden", touchAction: "none" },
+}));

@@ -1,0 +1,66 @@
+import Slider from "@react-native-community/slider";
+import { View } from "react-native";
+import { useColors } from "../../../ui/theme";
+import { useStyle } from "./ComparePanel.style";
+import { daySteps, STEP } from "./daySteps";
+
+const STEPS_BY_KEY = {
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  ArrowRight: 1,
+  ArrowUp: 1,
+  PageDown: -4,
+  PageUp: 4,
+  Home: -Infinity,
+  End: Infinity,
+};
+const STEPS_BY_ACTION = { decrement: -1, increment: 1 };
+const ACTIONS = Object.keys(STEPS_BY_ACTION).map((name) => ({ name }));
+
+/**
+ * Slides an instant through a day. The view around the library's slider speaks
+ * for it, since that has no label on iOS, and no keys or value in a browser.
+ */
+export const DaySlider = ({ moment, spoken, onChange }) => {
+  const style = useStyle();
+  const colors = useColors();
+  const { last, step } = daySteps(moment);
+
+  const moveBy = (steps) =>
+    steps &&
+    onChange(moment.start + Math.min(Math.max(step + steps, 0), last) * STEP);
+
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label="Compare another time"
+      aria-valuemin={0}
+      aria-valuemax={last}
+      aria-valuenow={step}
+      aria-valuetext={spoken}
+      tabIndex={0}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        moveBy(STEPS_BY_ACTION[nativeEvent.actionName])
+      }
+      onKeyDown={({ key }) => moveBy(STEPS_BY_KEY[key])}
+    >
+      <Slider
+        testID="compare-slider"
+        aria-hidden
+        importantForAccessibility="no"
+        style={style.slider}
+        tapToSeek
+        step={1}
+        maximumValue={last}
+        value={step}
+        // After a cancelled touch, a browser's slider reports back each value that it is given.
+        onValueChange={(next) => moveBy(next - step)}
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.quiet}
+        thumbTintColor={colors.accent}
+      />
+    </View>
+  );
+};

@@ -1,0 +1,74 @@
+import { memo } from "react";
+import { View } from "react-native";
+import { Note, Text } from "../../../ui/Text";
+import { dayBands, HOURS, phaseAt } from "./dayBands";
+import { useStyle } from "./DayStrip.style";
+
+const PHASE_NAMES = { night: "Night", awake: "Awake", working: "Working" };
+
+const percentOf = (length, { start, end }) =>
+  `${Math.min((100 * length) / (end - start), 100)}%`;
+
+const Bands = memo(function Bands(day) {
+  const style = useStyle();
+  return (
+    <View style={style.bands}>
+      <View style={style.night} />
+      {dayBands(day).map(({ phase, from, to }) => (
+        <View
+          key={phase + from}
+          testID={`band-${phase}`}
+          style={[
+            style[phase],
+            style.band,
+            {
+              left: percentOf(from - day.start, day),
+              width: percentOf(to - from, day),
+            },
+          ]}
+        />
+      ))}
+    </View>
+  );
+});
+
+/** A zone's night, waking and working hours through the slider's day, with the chosen moment on them. */
+export const DayStrip = ({ timeline, moment }) => {
+  const style = useStyle();
+  const { instant, start, end } = moment;
+  return (
+    <View
+      testID="day-strip"
+      role="img"
+      aria-label={PHASE_NAMES[phaseAt(timeline.wallAt(instant))]}
+      style={style.strip}
+    >
+      <Bands timeline={timeline} start={start} end={end} />
+      <View
+        testID="day-mark"
+        style={[style.mark, { left: percentOf(instant - start, moment) }]}
+      />
+    </View>
+  );
+};
+
+/** Says that the list is not at now, and what the strips' three heights mean. */
+export const StripKey = ({ uses24Hours }) => {
+  const style = useStyle();
+  const hours = HOURS.working.map((hour) => (uses24Hours ? hour : hour % 12));
+  return (
+    <View style={style.key}>
+      <Text bold small style={style.badge}>
+        Not now
+      </Text>
+      {Object.entries(PHASE_NAMES).map(([phase, name]) => (
+        <View key={phase} style={style.keyEntry}>
+          <View style={[style[phase], style.sample]} />
+          <Note style={style.keyName}>
+            {phase === "working" ? `Work ${hours.join("–")}` : name}
+          </Note>
+        </View>
+      ))}
+    </View>
+  );
+};

@@ -1,0 +1,40 @@
+import { StyleSheet } from "react-native";
+import { RADIUS, themed } from "../../../ui/theme";
+
+// Halfway from the page to the accent.
+const WAKING = { light: "#bba3f4", dark: "#65578c" };
+
+// The phases differ in height as well as in shade.
+export const useStyle = themed((colors) => ({
+  strip: { height: 18, marginTop: 2 },
+  bands: { ...StyleSheet.absoluteFill, justifyContent: "center" },
+  band: { position: "absolute" },
+  night: { height: 1, backgroundColor: colors.quiet, opacity: 0.6 },
+  awake: { height: 5, borderRadius: 2, backgroundColor: WAKING[colors.scheme] },
+  working: { height: 10, borderRadius: 3, backgroundColor: colors.accent },
+  mark: {
+    position: "absolute",
+    width: 3,
+    height: "100%",
+    marginLeft: -1.5,
+    borderRadius: 1.5,
+    backgroundColor: colors.text,
+  },
+  key: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 10,
+  },
+  badge: {
+    marginRight: "auto",
+    paddingHorizontal: 6,
+    borderRadius: RADIUS,
+    overflow: "hidden",
+    color: colors.onAccent,
+    backgroundColor: colors.accent,
+  },
+  keyEntry: { flexDirection: "row", alignItems: "center", gap: 4 },
+  keyName: { fontSize: 12 },
+  sample: { width: 14 },
+}));
