@@ -1,4 +1,5 @@
 // Writes the bundled exchange rates, and the names of the currencies in use.
+import { currencyTerms } from "./currency-terms.mjs";
 import { require, writeData } from "./files.mjs";
 
 const {
@@ -27,7 +28,6 @@ const byRegion = Object.entries(region)
   .filter(([, codes]) => codes.length > 0);
 
 const codes = [...new Set(byRegion.flatMap(([, inUse]) => inUse))].sort();
-const regionNames = new Intl.DisplayNames("en", { type: "region" });
 
 writeData("src/tools/currency/data/rates.json", {
   base: "USD",
@@ -43,12 +43,13 @@ writeData("src/tools/currency/data/currencies.json", {
     code,
     name: names[code].displayName,
     minorUnit: Number((fractions[code] ?? fractions.DEFAULT)._digits),
-    usedIn: byRegion
-      .filter(([, inUse]) => inUse.includes(code))
-      .map(([name]) => regionNames.of(name))
-      .join(", "),
   })),
   byRegion: Object.fromEntries(byRegion.map(([name, [code]]) => [name, code])),
 });
+
+writeData(
+  "src/tools/currency/data/currencyTerms.json",
+  currencyTerms(codes, byRegion),
+);
 
 console.log(`${codes.length} currencies, dated ${date}`);

@@ -1,12 +1,13 @@
 import { useLocalSearchParams, router } from "expo-router";
 import { Screen } from "../../ui/frame/Screen";
 import { Option, SearchList } from "../../ui/lists/SearchList";
-import { searchCurrencies } from "./currencies";
-import { setPair, usePair } from "./pair";
+import { currencyOf } from "./currencies";
+import { setPair, usePair, withCurrency } from "./pair";
+import { searchCurrencies } from "./searchCurrencies";
 
 /** A screen that finds a currency, hands its code to `onChoose`, and returns to `parent`. */
 export const CurrencyPicker = ({ title, parent, chosen, onChoose }) => {
-  const choose = ({ code }) => {
+  const choose = (code) => {
     onChoose(code);
     router.dismissTo(parent);
   };
@@ -19,13 +20,13 @@ export const CurrencyPicker = ({ title, parent, chosen, onChoose }) => {
         search={searchCurrencies}
         onChoose={choose}
         emptyMessage="No currency matches. Try its code or its country."
-        renderOption={(currency) => (
+        renderOption={(code) => (
           <Option
             testID="currency-option"
-            item={currency}
-            title={currency.code}
-            detail={currency.name}
-            mark={currency.code === chosen ? "Chosen" : undefined}
+            item={code}
+            title={code}
+            detail={currencyOf(code).name}
+            mark={code === chosen ? "Chosen" : undefined}
             onChoose={choose}
           />
         )}
@@ -42,7 +43,7 @@ export const PickCurrencyScreen = () => {
       title={`Convert ${side}`}
       parent="/currency"
       chosen={pair[side]}
-      onChoose={(code) => setPair({ ...pair, [side]: code })}
+      onChoose={(code) => setPair(withCurrency(pair, side, code))}
     />
   );
 };

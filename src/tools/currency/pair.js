@@ -13,4 +13,10 @@ export const usePair = () => {
 
 export const setPair = (pair) => editDraft("currency", pair);
 
+/** The pair with a currency on one side. Choosing the other side's currency swaps the two. */
+export const withCurrency = ({ from, to }, side, code) =>
+  side === "from"
+    ? { from: code, to: code === to ? from : to }
+    : { from: code === from ? to : from, to: code };
+
 export const followDefaultCurrency = () => setPair({ from: "" });

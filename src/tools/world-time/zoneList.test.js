@@ -10,7 +10,7 @@ import {
   withZoneMoved,
 } from "./zoneList";
 
-const NAMES = ZONES.slice(0, 45).map(({ place }) => place.zone);
+const NAMES = ZONES.slice(0, 45).map(({ zone }) => zone);
 const listOf = (names) =>
   names.reduce(
     (zones, ianaZone) => withZone(zones, { id: ianaZone, ianaZone }),

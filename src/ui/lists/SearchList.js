@@ -1,6 +1,6 @@
 import { Fragment, memo, useRef, useState } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
-import { Touchable } from "../Button";
+import { ScrollView, View } from "react-native";
+import { Button, Touchable } from "../Button";
 import { TextField } from "../fields/TextField";
 import { SCROLLING } from "../frame/scrolling";
 import { useColumn } from "../frame/useColumn";
@@ -8,22 +8,23 @@ import { Note, Text } from "../Text";
 import { GAP, themed } from "../theme";
 
 const LONGEST_QUERY = 80;
-const OPTION_HEIGHT = 64;
-// The least that the title and the search box take.
-const ABOVE_LIST = 120;
+// A keystroke draws only about as many rows as a keyboard leaves in sight.
+const FIRST_ROWS = 8;
+const MORE_ROWS = 50;
 
 const useStyle = themed((colors) => ({
   option: {
     flexDirection: "row",
     alignItems: "center",
     gap: 12,
-    minHeight: OPTION_HEIGHT,
+    minHeight: 64,
     paddingVertical: 8,
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
   words: { flex: 1 },
-  empty: { paddingVertical: GAP },
+  status: { paddingTop: GAP },
+  more: { marginVertical: 8 },
 }));
 
 export const Option = memo(function Option({
@@ -53,8 +54,8 @@ export const Option = memo(function Option({
 });
 
 /**
- * A search box over what `search(query, limit)` returns. Enter chooses the first
- * match. A keystroke draws one screenful, and scrolling draws more.
+ * A search box over `search(query, limit)`, which gives `{ matches, areGuesses }`.
+ * Enter chooses the first match, but never a guess.
  */
 export const SearchList = ({
   testID,
@@ -66,30 +67,15 @@ export const SearchList = ({
 }) => {
   const style = useStyle();
   const { padding } = useColumn();
-  const screenful =
-    Math.ceil((useWindowDimensions().height - ABOVE_LIST) / OPTION_HEIGHT) + 1;
   const scroller = useRef(null);
-  const isScrolled = useRef(false);
   const [query, setQuery] = useState("");
-  const [screenfuls, setScreenfuls] = useState(1);
-  const limit = screenfuls * screenful;
-  const matches = search(query, limit).slice(0, limit);
+  const [limit, setLimit] = useState(FIRST_ROWS);
+  const { matches, areGuesses } = search(query, limit + 1);
 
   const change = (text) => {
     setQuery(text);
-    setScreenfuls(1);
-    if (isScrolled.current)
-      scroller.current.scrollTo({ y: 0, animated: false });
-  };
-
-  const scroll = ({
-    nativeEvent: { contentOffset, contentSize, layoutMeasurement },
-  }) => {
-    isScrolled.current = contentOffset.y > 0;
-    const isNearEnd =
-      contentOffset.y + 2 * layoutMeasurement.height > contentSize.height;
-    if (isScrolled.current && isNearEnd && matches.length === limit)
-      setScreenfuls(screenfuls + 1);
+    setLimit(FIRST_ROWS);
+    scroller.current.scrollTo({ y: 0, animated: false });
   };
 
   return (
@@ -105,25 +91,31 @@ export const SearchList = ({
           autoCapitalize="none"
           inputMode="search"
           onSubmitEditing={() =>
-            query.trim() && matches.length > 0 && onChoose(matches[0])
+            query.trim() &&
+            matches.length > 0 &&
+            !areGuesses &&
+            onChoose(matches[0])
           }
         />
       </View>
-      <ScrollView
-        {...SCROLLING}
-        ref={scroller}
-        contentContainerStyle={padding}
-        scrollEventThrottle={50}
-        onScroll={scroll}
-      >
+      <ScrollView {...SCROLLING} ref={scroller} contentContainerStyle={padding}>
+        {(areGuesses || matches.length === 0) && (
+          <Text role="status" tone="quiet" style={style.status}>
+            {matches.length === 0
+              ? emptyMessage
+              : "No exact match. Did you mean one of these?"}
+          </Text>
+        )}
         {/* Rows keep their place as the query changes, and only their text is replaced. */}
-        {matches.map((match, index) => (
+        {matches.slice(0, limit).map((match, index) => (
           <Fragment key={index}>{renderOption(match)}</Fragment>
         ))}
-        {matches.length === 0 && (
-          <Text role="status" tone="quiet" style={style.empty}>
-            {emptyMessage}
-          </Text>
+        {matches.length > limit && (
+          <Button
+            label="Show more"
+            style={style.more}
+            onPress={() => setLimit(limit + MORE_ROWS)}
+          />
         )}
       </ScrollView>
     </>

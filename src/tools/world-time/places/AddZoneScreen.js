@@ -4,15 +4,12 @@ import { formatUtcOffset } from "../../../time/offsets";
 import { formatTime } from "../../../time/wallTime";
 import { Screen } from "../../../ui/frame/Screen";
 import { Option, SearchList } from "../../../ui/lists/SearchList";
-import { LOAD_FAILED, loadOnce } from "../../../ui/platform/loadOnce";
 import { useClock } from "../../../ui/useClock";
 import { timelineOf } from "../rules/zoneRules";
 import { savedZones } from "../savedZones";
 import { addZone, toZoneList } from "../zoneActions";
 import { holderOf, MAX_LABEL_LENGTH } from "../zoneList";
-
-// The list of places is large, so it is loaded only here.
-const search = loadOnce(() => import("./searchPlaces"));
+import { usePlaceSearch } from "./usePlaceSearch";
 
 const choose = ({ name, zone }) => {
   // The keyboard would cover a refusal.
@@ -28,7 +25,7 @@ const choose = ({ name, zone }) => {
 };
 
 export const AddZoneScreen = () => {
-  const { loaded, hasFailed } = search.useLoaded();
+  const { loaded, failure } = usePlaceSearch();
   const { now, device } = useClock();
   const zones = savedZones.useValue();
 
@@ -43,7 +40,7 @@ export const AddZoneScreen = () => {
         testID="zone-option"
         item={place}
         title={place.name}
-        detail={[place.country?.name, offset].filter(Boolean).join(" · ")}
+        detail={[place.area, offset].filter(Boolean).join(" · ")}
         mark={holder && `Listed as ${holder.label}`}
         figure={
           timeline && formatTime(timeline.wallAt(now), device.uses24Hours)
@@ -53,22 +50,20 @@ export const AddZoneScreen = () => {
     );
   };
 
-  const waiting = hasFailed ? LOAD_FAILED : "Loading places…";
-
   return (
     <Screen title="Add a city" parent="/world-time" bare>
       <SearchList
         testID="zone-search"
-        label="City, country, abbreviation or offset"
+        label="City, state, country or time zone"
         search={(query, limit) =>
-          loaded?.searchPlaces({ query, now, limit }) ?? []
+          loaded?.searchPlaces({ query, now, limit }) ?? { matches: [] }
         }
         renderOption={renderPlace}
         onChoose={choose}
         emptyMessage={
           loaded
-            ? "No place matches. Try a larger city nearby, or the country."
-            : waiting
+            ? "No place matches. Try a larger city nearby, its state or its country."
+            : (failure ?? "Loading places…")
         }
       />
     </Screen>

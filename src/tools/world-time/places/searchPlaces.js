@@ -1,97 +1,111 @@
+import { nearSpelling } from "../../../text/nearSpelling";
 import { searchWords } from "../../../text/searchKey";
-import { toAscii } from "../../../text/toAscii";
 import { timelineOf } from "../rules/zoneRules";
-import { ABBREVIATIONS, COUNTRIES, PLACES, ZONES } from "./placeIndex";
+import {
+  CODES,
+  HINTS,
+  isCountryCalled,
+  NAMES,
+  namesakeOf,
+  placesIn,
+  ZONES,
+} from "./placeIndex";
+import { readOffset } from "./readOffset";
 
-const OFFSET =
-  /^(?:utc|gmt)?([+-])(?:(\d{1,2})(?::(\d{0,2})|(\d\d)|[.,](\d*))?)?$/i;
+// The words around a place in "time in Tokyo", "the UK" or "Eastern Time (US & Canada)".
+const BEFORE_PLACE =
+  /^((what|whats|is|the|current|local) )*(time( (is|it|now|zone|in|of))*|the) /;
+const AFTER_PLACE =
+  /( (standard|daylight|summer|winter|savings?|local|time|zone|timezone|now|city|us canada))+$/;
 
-/** A test of offsets in minutes, if the query is one, such as "GMT+5:30", "+0530" or "UTC+5.5". */
-const readOffset = (query) => {
-  const match = toAscii(query).replace(/\s/g, "").match(OFFSET);
-  if (!match) return undefined;
-  const [, sign, hours, afterColon, joined, fraction] = match;
-  const minutes = fraction
-    ? String(Number(`0.${fraction}`) * 60)
-    : (afterColon ?? joined ?? fraction ?? "00");
-  return (offset) => {
-    const size = sign === "-" ? -offset : offset;
-    if (size < 0 || hours === undefined) return size >= 0;
-    return (
-      Math.floor(size / 60) === Number(hours) &&
-      String(size % 60)
-        .padStart(2, "0")
-        .startsWith(minutes)
-    );
-  };
-};
+// Beside an area, a shorter start of a name has too many places to look through.
+const SHORTEST_START = 4;
 
 function* byOffset(fits, now) {
-  for (const { place, offsets } of ZONES) {
+  for (const entry of ZONES) {
     // The bundled offsets only spare asking the engine about every zone.
-    const timeline = offsets.some(fits) && timelineOf(place.zone);
-    if (timeline && fits(timeline.offsetAt(now))) yield place;
+    const timeline = entry.offsets.some(fits) && timelineOf(entry.zone);
+    if (timeline && fits(timeline.offsetAt(now))) yield namesakeOf(entry);
   }
 }
 
-/** A country's places: the largest of each of its zones, then the rest. */
-const inCountries = (test) => {
-  const countries = new Set(COUNTRIES.filter(({ names }) => names.some(test)));
-  const places =
-    countries.size > 0
-      ? PLACES.filter(({ country }) => countries.has(country))
-      : [];
-  const zones = new Set();
-  return [
-    ...places.filter(({ zone }) => !zones.has(zone) && zones.add(zone)),
-    ...places,
-  ];
-};
+function* byWholeName(key) {
+  yield* CODES.exactly(key);
+  yield* NAMES.exactly(key);
+}
 
-const inZones = (test) => ZONES.filter(test).map(({ place }) => place);
+/** Each way to read words as a name with its area after or before it, the longest name first. */
+const splitsOf = (words) =>
+  words.slice(1).flatMap((_, index) => [
+    {
+      name: words.slice(0, -index - 1).join(""),
+      area: words.slice(-index - 1),
+    },
+    { name: words.slice(index + 1).join(""), area: words.slice(0, index + 1) },
+  ]);
 
-const named = (test) => PLACES.filter(({ names }) => names.some(test));
+function* within(places, parts) {
+  for (const place of places) {
+    if (parts.every((part) => place.areaWords.includes(part))) yield place;
+  }
+}
 
 /** The matches, from the most to the least certain. Each group is only worked out if it is reached. */
 function* byName(words) {
   const key = words.join("");
-  const isExact = (name) => name.key === key;
-  const starts = (name) => name.key.startsWith(key);
-  const wordStarts = words.map((word) => ` ${word}`);
+  const splits = splitsOf(words);
 
-  yield* ABBREVIATIONS.get(key) ?? [];
-  yield* inZones(({ keys }) => keys[0] === key);
-  const countryPlaces = inCountries(isExact);
-  // "Georgia" is a country first, but "Luxembourg" and "Djibouti" name their own city.
-  yield* countryPlaces.filter(({ names }) => names.some(isExact));
-  yield* countryPlaces.slice(0, 1);
-  yield* named(isExact);
-  yield* countryPlaces;
-  yield* inZones(
-    ({ keys, cityKeys }) => keys.includes(key) || cityKeys.includes(key),
-  );
+  yield* byWholeName(key);
+  // "Portland OR"
+  for (const { name, area } of splits)
+    yield* within(
+      byWholeName(name),
+      area.map((word) => ` ${word} `),
+    );
 
-  const [firstInCountry, ...restOfCountry] = inCountries(starts);
-  yield* PLACES.filter(
-    (place) => place === firstInCountry || place.names.some(starts),
-  );
-  yield* restOfCountry;
-  yield* inZones(({ keys, cityKeys }) =>
-    [...keys, ...cityKeys].some((name) => name.startsWith(key)),
-  );
+  // A country lists its zones, and later its cities.
+  const country = [...NAMES.exactly(key)].find((place) =>
+    isCountryCalled(place.country, key),
+  )?.country;
+  if (country) yield* HINTS.exactly(key);
+  yield* NAMES.starting(key);
+  if (country) yield* placesIn(country);
+  yield* HINTS.starting(key);
 
-  // Words from anywhere in the name and the country: "york", "london canada".
-  yield* PLACES.filter(({ names, country }) =>
-    wordStarts.every((word) => {
-      const hasWord = (name) => name.words.includes(word);
-      return (
-        names.some(hasWord) ||
-        country?.names.some(hasWord) ||
-        (words.length > 1 && ` ${country?.code}` === word)
-      );
-    }),
-  );
+  // "london can", "japan toky"
+  for (const { name, area } of splits) {
+    const starts = area.map((word) => ` ${word}`);
+    yield* within(NAMES.exactly(name), starts);
+    if (name.length < SHORTEST_START) continue;
+    yield* within(NAMES.starting(name), starts);
+    yield* within(HINTS.starting(name), starts);
+  }
 }
+
+function* byWords(words, placeWords) {
+  yield* byName(words);
+  if (placeWords.length < words.length) yield* byName(placeWords);
+}
+
+/** The area named after an unknown town, names spelt nearly so, and a place with words left over. */
+function* guesses(words) {
+  for (let start = 1; start < words.length; start++)
+    yield* byWholeName(words.slice(start).join(""));
+  const key = words.join("");
+  const pattern = nearSpelling(key);
+  if (pattern) {
+    yield* NAMES.matching(key, `${pattern} `);
+    if (key.length > SHORTEST_START + 1) yield* NAMES.matching(key, pattern);
+  }
+  for (let end = words.length - 1; end > 0; end--)
+    yield* byWholeName(words.slice(0, end).join(""));
+}
+
+const firstOf = (places, limit) => {
+  const found = new Set();
+  for (const place of places) if (found.add(place).size === limit) break;
+  return [...found];
+};
 
 const SUGGESTED = [
   "America/New_York",
@@ -104,18 +118,26 @@ const SUGGESTED = [
   "Australia/Sydney",
   "America/Sao_Paulo",
   "UTC",
-].flatMap((zone) => inZones(({ place }) => place.zone === zone));
+].map((name) => namesakeOf(ZONES.find(({ zone }) => zone === name)));
 
-/** The places that a query may mean, the likeliest first, up to `limit`. */
+/**
+ * The `matches` for a query, the likeliest first, up to `limit`. Where nothing
+ * matches, they may be the nearest that there is, and then `areGuesses`.
+ */
 export const searchPlaces = ({ query, now, limit }) => {
-  if (query.trim() === "") return SUGGESTED;
+  if (query.trim() === "") return { matches: SUGGESTED.slice(0, limit) };
   const fits = readOffset(query);
-  const words = searchWords(query);
-  if (!fits && words.length === 0) return [];
+  if (fits) return { matches: firstOf(byOffset(fits, now), limit) };
 
-  const found = new Set();
-  for (const place of fits ? byOffset(fits, now) : byName(words)) {
-    if (found.add(place).size === limit) break;
-  }
-  return [...found];
+  const words = searchWords(query);
+  if (words.length === 0) return { matches: [] };
+  const placeWords = words
+    .join(" ")
+    .replace(BEFORE_PLACE, "")
+    .replace(AFTER_PLACE, "")
+    .split(" ");
+  const matches = firstOf(byWords(words, placeWords), limit);
+  return matches.length > 0
+    ? { matches }
+    : { matches: firstOf(guesses(placeWords), limit), areGuesses: true };
 };

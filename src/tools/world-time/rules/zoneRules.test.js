@@ -76,8 +76,8 @@ const differences = (zone, from, to) => {
 test("every bundled zone agrees with moment-timezone through 2027", () => {
   expect(ZONES.length).toBeGreaterThan(440);
   expect(
-    ZONES.flatMap(({ place }) =>
-      differences(place.zone, Date.UTC(2027), Date.UTC(2028)),
+    ZONES.flatMap(({ zone }) =>
+      differences(zone, Date.UTC(2027), Date.UTC(2028)),
     ),
   ).toEqual([]);
 });
