@@ -1,9 +1,23 @@
-// Generates the native projects in a scratch copy, and checks what they ask of the phone.
+// Generates the native projects in a scratch copy, and checks what they and the
+// libraries that are linked into them ask of the phone.
 import assert from "node:assert/strict";
-import { cpSync, mkdirSync, readFileSync, rmSync, symlinkSync } from "node:fs";
-import { join } from "node:path";
+import { execFileSync } from "node:child_process";
+import {
+  cpSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from "node:fs";
+import { dirname, join } from "node:path";
 import { expo } from "./expo.mjs";
 import { inProject, require } from "./files.mjs";
+
+const ANDROID_PERMISSIONS = [
+  "android.permission.ACCESS_NETWORK_STATE",
+  "android.permission.INTERNET",
+];
 
 const copy = inProject("build/native");
 rmSync(copy, { recursive: true, force: true });
@@ -12,30 +26,109 @@ for (const path of ["app.json", "package.json", "assets"])
   cpSync(inProject(path), join(copy, path), { recursive: true });
 symlinkSync(inProject("node_modules"), join(copy, "node_modules"), "junction");
 
-expo(
-  [
-    "prebuild",
-    "--no-install",
-    "--template",
-    require.resolve("expo/template.tgz"),
-  ],
-  copy,
-);
+// This applies app.json and every config plugin.
+const template = require.resolve("expo/template.tgz");
+expo(["prebuild", "--no-install", "--template", template], copy);
 
-const read = (path) => readFileSync(join(copy, path), "utf8");
-const manifest = read("android/app/src/main/AndroidManifest.xml");
-const permissions = [
-  ...manifest.matchAll(/<uses-permission [^>]*?android:name="([^"]+)"[^>]*>/g),
-]
-  .filter(([tag]) => !tag.includes('tools:node="remove"'))
-  .map(([, name]) => name);
+const read = (path) => readFileSync(path, "utf8");
 
-assert.match(manifest, /android:allowBackup="false"/);
-assert.deepEqual(permissions, ["android.permission.INTERNET"]);
+const filesIn = (folders, pattern) =>
+  folders.flatMap((folder) =>
+    readdirSync(folder, { recursive: true })
+      .map((path) => path.replaceAll("\\", "/"))
+      .filter((path) => pattern.test(path) && !path.includes("node_modules/"))
+      .map((path) => join(folder, path)),
+  );
 
-const plist = read("ios/Calculators/Info.plist");
-assert.doesNotMatch(plist, /UsageDescription|UIBackgroundModes/);
-// AsyncStorage keeps its files out of iCloud backups unless this key says otherwise.
-assert.doesNotMatch(plist, /RCTAsyncStorageExcludeFromBackup/);
+/** Asks what Gradle and CocoaPods ask, to learn which libraries to link. */
+const autolinking = (command, platform) =>
+  JSON.parse(
+    execFileSync(
+      process.execPath,
+      [
+        require.resolve("expo/bin/autolinking"),
+        command,
+        "-p",
+        platform,
+        "--json",
+      ],
+      { cwd: inProject("") },
+    ),
+  );
 
-console.log("Native projects: no backup, and no permission but the network.");
+const linkedFolders = (platform) => {
+  const { modules } = autolinking(
+    "resolve",
+    platform === "ios" ? "apple" : platform,
+  );
+  const { dependencies, reactNativePath } = autolinking(
+    "react-native-config",
+    platform,
+  );
+  return [
+    join(reactNativePath, platform === "ios" ? "React" : "ReactAndroid"),
+    ...modules
+      .flatMap(({ projects, pods }) => projects ?? pods)
+      .map(({ sourceDir, podspecDir }) => sourceDir ?? podspecDir),
+    ...Object.values(dependencies)
+      .flatMap(({ platforms }) => platforms[platform] ?? [])
+      .map(({ sourceDir, podspecPath }) => sourceDir ?? dirname(podspecPath)),
+  ];
+};
+
+const checkAndroid = () => {
+  const app = join(copy, "android/app");
+  assert.match(
+    read(join(app, "src/main/AndroidManifest.xml")),
+    /android:allowBackup="false"/,
+  );
+
+  // Gradle merges the manifests, and leaves out what one of them removes.
+  const requests = filesIn(
+    [app, ...linkedFolders("android")],
+    /^src\/(main|release)\/AndroidManifest\w*\.xml$/,
+  ).flatMap((file) =>
+    (read(file).match(/<uses-permission[^>]*>/g) ?? []).map((tag) => ({
+      file,
+      name: tag.match(/android:name="([^"]+)"/)[1],
+      isRemoved: tag.includes('tools:node="remove"'),
+    })),
+  );
+  const held = requests.filter(
+    ({ name }) =>
+      !requests.some((each) => each.isRemoved && each.name === name),
+  );
+
+  for (const { file, name } of held)
+    assert.ok(ANDROID_PERMISSIONS.includes(name), `${file} adds ${name}.`);
+  const names = new Set(held.map(({ name }) => name));
+  assert.deepEqual([...names].sort(), ANDROID_PERMISSIONS);
+};
+
+const checkIos = () => {
+  const app = join(copy, "ios");
+  const refuse = (folders, files, pattern) => {
+    const found = filesIn(folders, files);
+    assert.ok(found.length > 0, `No file is like ${files}.`);
+    for (const file of found) {
+      const [match] = read(file).match(pattern) ?? [];
+      assert.ok(!match, `${file} has ${match}.`);
+    }
+  };
+
+  // Without a description in the app's Info.plist, no library can ask for anything.
+  refuse([app], /Info\.plist$/, /\w+UsageDescription|UIBackgroundModes/);
+  // AsyncStorage keeps its files out of iCloud backups unless this key says otherwise.
+  refuse([app], /Info\.plist$/, /RCTAsyncStorageExcludeFromBackup/);
+  refuse([app], /\.entitlements$/, /<key>.*<\/key>/);
+  refuse(
+    [app, ...linkedFolders("ios")],
+    /\.xcprivacy$/,
+    /NSPrivacyTracking<\/key>\s*<true|NSPrivacyCollectedDataType</,
+  );
+};
+
+checkAndroid();
+checkIos();
+console.log(`Android: no backup, and only ${ANDROID_PERMISSIONS.join(" and ")}.
+iOS: no permission or entitlement, and no library that declares collecting data.`);
