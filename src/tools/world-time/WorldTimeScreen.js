@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import Globe from "lucide-react-native/icons/globe";
-import { memo, useCallback, useMemo } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { memo, useCallback } from "react";
+import { ScrollView, View } from "react-native";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/feedback/EmptyState";
 import { ToastArea } from "../../ui/feedback/ToastArea";
@@ -15,12 +15,10 @@ import { StripKey } from "./rows/DayStrip";
 import { DeviceRow } from "./rows/DeviceRow";
 import { ZoneRow } from "./rows/ZoneRow";
 import { savedZones } from "./savedZones";
-import { layoutIn } from "./screenLayout";
 import { useLitId } from "./spotlight";
+import { useLayout } from "./useLayout";
 import { moveZone } from "./zoneActions";
 
-// These fill a tall phone.
-const FIRST_ROWS = 8;
 const WIDEST_SIDEWAYS = 900;
 
 const openPicker = () => router.navigate("/world-time/add");
@@ -60,7 +58,7 @@ const ZoneList = memo(function ZoneList({
       <SortableList
         data={zones}
         renderItem={renderZone}
-        firstCount={FIRST_ROWS}
+        firstCount={layout.rowsInSight}
         revealId={litId}
         onMove={moveZone}
         header={!layout.pinsDevice && head}
@@ -76,14 +74,7 @@ const Clocks = ({ maxWidth }) => {
   const comparison = useComparison(zones);
   const { moment, chooseZone } = comparison;
   const hasPanel = zones.length > 0;
-  const { width, padding, isLow, fontScale } = useColumn(maxWidth);
-  const { height } = useWindowDimensions();
-  const side = padding.paddingHorizontal;
-  const layout = useMemo(
-    () =>
-      layoutIn({ width, side, height, fontScale, isBeside: isLow && hasPanel }),
-    [width, side, height, fontScale, isLow, hasPanel],
-  );
+  const layout = useLayout({ maxWidth, hasPanel });
 
   return (
     <View style={layout.body}>
