@@ -1,17 +1,10 @@
-// Writes what Unicode's CLDR knows of how numbers and prices are written.
-import { readdirSync } from "node:fs";
-import { inProject, require, writeData } from "./files.mjs";
-
-const locales = readdirSync(
-  inProject("scripts/node_modules/cldr-numbers-full/main"),
-);
-
-const load = (locale, file) =>
-  require(`cldr-numbers-full/main/${locale}/${file}.json`).main[locale].numbers;
+// Writes what Unicode and its CLDR know of how numbers and prices are written.
+import { currencySigns, locales, numbersOf } from "./currency-signs.mjs";
+import { writeData } from "./files.mjs";
 
 /** What a device does not report of its locale, where that is not the usual. */
 const habitsOf = (locale) => {
-  const numbers = load(locale, "numbers");
+  const numbers = numbersOf(locale);
   const latin = numbers["symbols-numberSystem-latn"];
   const own = numbers[`symbols-numberSystem-${numbers.defaultNumberingSystem}`];
   const pattern = numbers["decimalFormats-numberSystem-latn"].standard;
@@ -40,3 +33,14 @@ writeData("src/numbers/data/habits.json", {
       .map((locale) => [locale, habitsOf(locale)]),
   ),
 });
+
+writeData("src/numbers/data/currencySigns.json", currencySigns());
+
+// Unicode gives each script's digits ten code points in a row, from zero.
+const zeros = [];
+for (let point = 0x80; point <= 0x10ffff; point++) {
+  if (!/\p{Nd}/u.test(String.fromCodePoint(point))) continue;
+  zeros.push(point);
+  point += 9;
+}
+writeData("src/text/data/digits.json", { zeros });

@@ -120,6 +120,21 @@ export const formatNumber = (value, kind, format = {}) => {
   return formatDigits(isNegative ? `-${size}` : size, format);
 };
 
+const MOST_PLACES = 20;
+
+/** A kind with as many places more than the setting as it takes for different values, and 0, to read differently. */
+export const tellingApart = (values, kind, decimals) => {
+  const sizes = values.filter((value) => value && value.n !== 0n);
+  const count = new Set(sizes.map((value) => value.toFraction())).size;
+  const precise = kind.precise && decimals === null;
+  for (let places = placesFor(kind, decimals); ; places++) {
+    const wider = { ...kind, places, precise, fixed: true };
+    const texts = new Set(sizes.map((value) => formatNumber(value, wider)));
+    const areApart = texts.size === count && !texts.has("0");
+    if (areApart || places >= MOST_PLACES) return wider;
+  }
+};
+
 /** The format for the clipboard: the device's decimal mark, and no separators. */
 export const forCopying = (format) => ({ ...format, separator: "" });
 

@@ -32,6 +32,7 @@ export const marksOf = (locale) => {
   const separator =
     LATIN_SEPARATOR.test(reported) && reported !== point ? reported : otherMark;
   return {
+    region: regionCode,
     point,
     separator,
     groupSize,

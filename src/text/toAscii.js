@@ -1,10 +1,28 @@
-/** Puts ASCII in place of full-width characters, Unicode minuses and odd spaces. */
-export const toAscii = (text) =>
-  text
-    .replace(/[\uff01-\uff5e]/g, (wide) =>
-      String.fromCharCode(wide.charCodeAt(0) - 0xfee0),
-    )
-    .replace(/[−‐‑‒–﹣]/g, "-")
-    .replace(/[\u00a0\u2007\u2009\u202f\u3000]/g, " ")
-    .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, "")
-    .trim();
+import digits from "./data/digits.json";
+
+const STAND_INS = [
+  ["-", "−‐‑‒–—﹣"],
+  [" ", "\u00a0\u2007\u2009\u202f\u3000"],
+  ["'", "’‘ʼ´٬⹁"],
+  [",", "،"],
+  [".", "。"],
+  ["%", "٪"],
+];
+
+// Zero-width characters, and those that set the direction of writing.
+const UNSEEN = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/;
+
+const asciiFor = (character) => {
+  const code = character.codePointAt(0);
+  if (code >= 0xff01 && code <= 0xff5e) {
+    return String.fromCharCode(code - 0xfee0);
+  }
+  const zero = digits.zeros.find((first) => code >= first && code < first + 10);
+  if (zero) return String(code - zero);
+  if (UNSEEN.test(character)) return "";
+  const standIn = STAND_INS.find(([, others]) => others.includes(character));
+  return standIn?.[0] ?? character;
+};
+
+/** Puts ASCII in place of every script's digits, full-width characters, and odd dashes, marks and spaces. */
+export const toAscii = (text) => text.replace(/[^\0-\x7f]/gu, asciiFor).trim();

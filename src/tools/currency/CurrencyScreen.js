@@ -118,7 +118,7 @@ export const CurrencyScreen = () => {
         main
       />
       {rate && (
-        <Note>{`1 ${from} = ${formatNumber(rate, KINDS.measure, { separator: format.separator })} ${to}`}</Note>
+        <Note>{`1 ${from} = ${formatNumber(rate, KINDS.rate, format)} ${to}`}</Note>
       )}
       {cache && <RateDate date={cache.date} />}
     </Screen>

@@ -1,7 +1,8 @@
-import { readNumber } from "../../numbers/readNumber";
+import { readNumber } from "../../numbers/reading/readNumber";
 
 // A rate's published digits are exact; the float that holds them is not.
-const exactRate = (rate) => rate && readNumber(String(rate), ".").value;
+const exactRate = (rate) =>
+  rate && readNumber(String(rate), { point: "." }).value;
 
 /** The cross rate between two currencies, from rates against one base, and an amount at that rate. */
 export const exchange = ({ amount, from, to, rates }) => {

@@ -1,4 +1,4 @@
-import { TERM_IN_MONTHS, PERCENTAGE } from "../../numbers/readField";
+import { TERM_IN_MONTHS, PERCENTAGE } from "../../numbers/reading/readField";
 import { ChoiceField } from "../../ui/fields/ChoiceField";
 import { Row } from "../../ui/fields/Field";
 import {
@@ -23,7 +23,7 @@ export const DepositScreen = () => {
     amount: form.number("amount"),
     rate: form.number("rate", PERCENTAGE),
     months: form.number("months", TERM_IN_MONTHS),
-    tax: form.number("tax", { ...PERCENTAGE, initial: "0" }),
+    tax: form.number("tax", { ...PERCENTAGE, initial: "0", orZero: true }),
   };
   const { interest, taxDue, payout } = resultsOf(depositPayout, fields, {
     places: useMoneyPlaces(),

@@ -1,4 +1,4 @@
-import { PERCENTAGE } from "../../numbers/readField";
+import { PERCENTAGE } from "../../numbers/reading/readField";
 import { Row } from "../../ui/fields/Field";
 import { resultsOf, useForm, useMoneyPlaces } from "../../ui/fields/form";
 import { NumberField } from "../../ui/fields/NumberField";
@@ -10,7 +10,7 @@ export const DiscountScreen = () => {
   const form = useForm("discount");
   const price = form.number("price");
   const discount = form.number("discount", PERCENTAGE);
-  const tax = form.number("tax", { ...PERCENTAGE, initial: "0" });
+  const tax = form.number("tax", { ...PERCENTAGE, initial: "0", orZero: true });
   const { saved, after, final } = resultsOf(
     discountPrice,
     { price, discount, tax },

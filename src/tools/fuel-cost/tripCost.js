@@ -1,5 +1,5 @@
 export const tripCost = ({ distance, economy, price }) => {
   if (economy.equals(0)) return {};
   const fuel = distance.div(economy);
-  return { fuel, cost: fuel.mul(price) };
+  return { fuel, cost: price?.mul(fuel) };
 };

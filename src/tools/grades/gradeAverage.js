@@ -35,18 +35,20 @@ export const SCALES = {
 
 export const ALL_LETTERS = Object.keys(WITH_MINUSES);
 
-/** The average weighted by credits. There is none while a course lacks its credits, or its letter on this scale. */
+/** The average weighted by credits, or the `reason` that there is none. */
 export const gradeAverage = ({ scale, courses }) => {
+  if (courses.length === 0) return {};
   const tenths = SCALES[scale];
-  if (!courses.every(({ credits, grade }) => credits && grade in tenths))
-    return {};
-  const sum = (term) =>
-    courses.reduce((total, course) => total.add(term(course)), new Fraction(0));
-  const totalCredits = sum(({ credits }) => credits);
-  if (totalCredits.equals(0)) return {};
-  return {
-    average: sum(({ credits, grade }) => credits.mul(tenths[grade]))
-      .div(totalCredits)
-      .div(10),
-  };
+  let [totalCredits, totalTenths] = [new Fraction(0), new Fraction(0)];
+  for (const [index, { credits, grade }] of courses.entries()) {
+    if (!credits) return { reason: `Course ${index + 1} needs its credits.` };
+    if (!(grade in tenths)) {
+      return { reason: `Course ${index + 1} needs another grade.` };
+    }
+    totalCredits = totalCredits.add(credits);
+    totalTenths = totalTenths.add(credits.mul(tenths[grade]));
+  }
+  return totalCredits.equals(0)
+    ? { reason: "The credits add up to 0." }
+    : { average: totalTenths.div(totalCredits).div(10) };
 };

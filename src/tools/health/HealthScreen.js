@@ -31,7 +31,7 @@ export const HealthScreen = () => {
       ...form.number("weightKg", { min: 2, max: 400 }),
       name: "weight",
     },
-    age: form.number("age", { min: 1, max: 120, whole: true }),
+    age: form.number("age", { min: 1, max: 120, whole: true, optional: true }),
     gender: form.choice("gender", GENDERS),
     activity: form.choice("activity", ACTIVITIES),
   };

@@ -17,6 +17,8 @@ const categoryOf = (bmi) => {
 /** BMI, classified as rounded to one place, and the Mifflin-St Jeor BMR in kcal a day. */
 export const bodyFigures = ({ heightCm, weightKg, age, gender, activity }) => {
   const bmi = weightKg.div(heightCm.div(100).pow(2));
+  const category = categoryOf(roundTo(bmi, 1));
+  if (!age) return { bmi, category };
   const energy = weightKg
     .mul(10)
     .add(heightCm.mul("6.25"))
@@ -25,7 +27,7 @@ export const bodyFigures = ({ heightCm, weightKg, age, gender, activity }) => {
   const bmr = energy.gt(0) ? energy : undefined;
   return {
     bmi,
-    category: categoryOf(roundTo(bmi, 1)),
+    category,
     bmr,
     dailyNeed: bmr?.mul(ACTIVITY_FACTORS[activity]),
   };

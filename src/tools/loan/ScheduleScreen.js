@@ -8,7 +8,8 @@ import { useStyle } from "./ScheduleScreen.style";
 import { HEADINGS, formatRow, tableLayout } from "./scheduleTable";
 import { useLoan } from "./useLoan";
 
-const TableRow = ({ cells, layout: { widths, height, fontSize }, heading }) => {
+const TableRow = ({ cells, layout, heading }) => {
+  const { widths, height, fontSize, gapAfter } = layout;
   const style = useStyle();
   const spoken = cells
     .map((cell, index) => `${HEADINGS[index]} ${cell}`)
@@ -35,6 +36,7 @@ const TableRow = ({ cells, layout: { widths, height, fontSize }, heading }) => {
             style.cell,
             index === 0 && style.month,
             { width: widths[index], fontSize },
+            index > 0 && !heading && { paddingRight: gapAfter(cell) },
           ]}
         >
           {cell}

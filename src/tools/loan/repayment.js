@@ -49,15 +49,21 @@ export const repayment = ({
   months: term,
   places,
 }) => {
-  const months = term.valueOf();
   const monthlyRate = rate.div(1200);
+  const round = (value) => roundTo(value, places);
+  // A bullet loan's payments do not depend on its term.
+  if (!term) {
+    const { paymentIn } = bulletPlan({ principal, monthlyRate, months: 1 });
+    return { payment: round(paymentIn(0)), finalPayment: round(paymentIn(1)) };
+  }
+
+  const months = term.valueOf();
   const level = rate.equals(0) ? interestFreePlan : levelPlan;
   const plan = (method === "bullet" ? bulletPlan : level)({
     principal,
     monthlyRate,
     months,
   });
-  const round = (value) => roundTo(value, places);
   const totalRepaid = round(plan.total);
 
   return {

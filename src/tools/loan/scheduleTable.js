@@ -20,23 +20,32 @@ export const formatRow = (loan, month, format) => {
   );
 };
 
-/** Sizes at which no figure is cut. The type shrinks to fit the `width`; past that, the table scrolls. */
-export const tableLayout = ({ loan, format, width, fontScale }) => {
-  const decimals = `.${"0".repeat(format.decimals ?? 2)}`;
+/** The widths in ems of a figure's whole part, and of its decimals with their mark. */
+const partWidths = (shown, { point }) => {
   // Between a figure in scientific form and 0 lie the longest plain ones.
-  const widest = (shown) =>
-    textWidth(
-      (shown.includes("e") ? "0".repeat(25) : shown.split(".")[0]) + decimals,
-    );
+  if (shown.includes("e")) return [textWidth("0".repeat(25)), 0];
+  const [whole] = shown.split(point);
+  return [textWidth(whole), textWidth(shown.slice(whole.length))];
+};
 
-  // Every column is largest in the first month or the last.
+/**
+ * Sizes at which no figure is cut. The type shrinks to fit the `width`; past that,
+ * the table scrolls. `gapAfter(figure)` is the room that lines up its decimal mark.
+ */
+export const tableLayout = ({ loan, format, width, fontScale }) => {
+  // Every column is largest in the first month or the last. If those are whole, all are.
   const [first, last] = [1, loan.months].map((month) =>
-    formatRow(loan, month, format).map(widest),
+    formatRow(loan, month, format).map((shown) => partWidths(shown, format)),
   );
+  const decimalEms = [...first, ...last].some(([, decimals]) => decimals > 0)
+    ? textWidth(format.point + "0".repeat(format.decimals ?? 2))
+    : 0;
   const ems = [
     MONTH_EMS,
     ...first.map(
-      (size, index) => Math.max(size, last[index], HEADING_EMS) + GAP_EMS,
+      ([whole], index) =>
+        Math.max(Math.max(whole, last[index][0]) + decimalEms, HEADING_EMS) +
+        GAP_EMS,
     ),
   ];
   const fitting = Math.floor(width / ems.reduce((sum, size) => sum + size));
@@ -45,6 +54,10 @@ export const tableLayout = ({ loan, format, width, fontScale }) => {
   return {
     fontSize,
     widths: ems.map((size) => size * fontSize * fontScale),
+    gapAfter: (shown) =>
+      Math.max(decimalEms - partWidths(shown, format)[1], 0) *
+      fontSize *
+      fontScale,
     height: Math.round(ROW_HEIGHT * fontScale),
   };
 };

@@ -1,4 +1,4 @@
-import { TERM_IN_MONTHS, PERCENTAGE } from "../../numbers/readField";
+import { TERM_IN_MONTHS, PERCENTAGE } from "../../numbers/reading/readField";
 import {
   optionsOf,
   resultsOf,
@@ -12,11 +12,13 @@ const METHODS = optionsOf({ level: "Level", bullet: "Bullet" });
 /** The loan as it is typed, for its form and its schedule. */
 export const useLoan = () => {
   const form = useForm("loan");
+  const method = form.choice("method", METHODS);
+  const optional = method.value === "bullet";
   const fields = {
-    method: form.choice("method", METHODS),
+    method,
     principal: form.number("principal"),
     rate: form.number("rate", PERCENTAGE),
-    months: form.number("months", TERM_IN_MONTHS),
+    months: form.number("months", { ...TERM_IN_MONTHS, optional }),
   };
   return {
     fields,

@@ -18,9 +18,15 @@ export const TipScreen = () => {
   const format = useNumberFormat();
   const form = useForm("tip");
   const mode = form.choice("mode", MODES);
-  const amount = form.number("amount");
-  const people = form.number("people", { min: 1, whole: true, initial: "1" });
-  const tip = form.number("tip");
+  const amount = form.number("amount", { optional: true });
+  const people = form.number("people", {
+    min: 1,
+    whole: true,
+    initial: "1",
+    optional: true,
+  });
+  const isPercent = mode.value === "percent";
+  const tip = form.number("tip", { percent: isPercent, orZero: true });
   const { gratuity, total, share, surplus } = resultsOf(splitBill, {
     mode,
     amount,
@@ -36,10 +42,7 @@ export const TipScreen = () => {
       </Row>
       <Row>
         <ChoiceField label="Tip as" field={mode} />
-        <NumberField
-          label={mode.value === "percent" ? "Tip (%)" : "Tip amount"}
-          field={tip}
-        />
+        <NumberField label={isPercent ? "Tip (%)" : "Tip amount"} field={tip} />
       </Row>
       <Results>
         <Result

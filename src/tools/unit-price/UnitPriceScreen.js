@@ -1,27 +1,76 @@
-import { KINDS } from "../../numbers/formatNumber";
+import { StyleSheet, View } from "react-native";
+import { KINDS, tellingApart } from "../../numbers/formatNumber";
+import { useDraft } from "../../state/drafts";
+import { useNumberFormat } from "../../state/settings";
 import { Button } from "../../ui/Button";
+import { showToast } from "../../ui/feedback/toast";
+import { offerUndo } from "../../ui/feedback/undo";
 import { Row } from "../../ui/fields/Field";
 import { useForm } from "../../ui/fields/form";
 import { NumberField } from "../../ui/fields/NumberField";
 import { Result } from "../../ui/fields/Result";
 import { TextField } from "../../ui/fields/TextField";
 import { Screen } from "../../ui/frame/Screen";
-import { ItemBox } from "../../ui/lists/ItemBox";
+import { BOX_INSET, ItemBox } from "../../ui/lists/ItemBox";
 import { Note } from "../../ui/Text";
+import { GAP } from "../../ui/theme";
 import { comparePrices } from "./comparePrices";
+import { addItem, deleteItem, MOST_ITEMS, slotsOf, TOOL_ID } from "./items";
 
-const SLOTS = ["a", "b", "c", "d", "e"];
 const LONGEST_LABEL = 20;
+const FULL = `At most ${MOST_ITEMS} items are compared.`;
+
+// A price too long to stand beside the unit takes a line of its own.
+const style = StyleSheet.create({
+  prices: { flexDirection: "row", flexWrap: "wrap", columnGap: GAP, rowGap: 8 },
+  unit: { flexGrow: 1, flexBasis: "40%" },
+});
+
+const deleteWithUndo = (slot) => {
+  const putBack = deleteItem(slot);
+  offerUndo("Deleted", () => putBack() || showToast(FULL));
+};
+
+const Item = ({ row, price, kind, ...box }) => (
+  <ItemBox {...box}>
+    <Row>
+      <NumberField label="Price" field={row.price} />
+      <NumberField label="Quantity" field={row.quantity} />
+    </Row>
+    <View style={style.prices}>
+      <View style={style.unit}>
+        <TextField
+          label="Unit (optional)"
+          field={row.label}
+          limit={LONGEST_LABEL}
+          autoCapitalize="none"
+        />
+      </View>
+      <Result
+        name="per-piece"
+        label={`Per ${price.unit}`}
+        value={price.perPiece}
+        kind={kind}
+        inset={BOX_INSET}
+        look="stacked"
+      />
+    </View>
+    {price.isConverted && (
+      <Result
+        name="per-standard"
+        label={`Per ${price.rankedUnit}`}
+        value={price.perRankedUnit}
+        kind={kind}
+        inset={BOX_INSET}
+        look="bare"
+      />
+    )}
+  </ItemBox>
+);
 
 export const UnitPriceScreen = () => {
-  const form = useForm("unit-price");
-  // Each row keeps its text under a letter of its own; "rows" lists those in use.
-  const slots = [...new Set(form.text("rows", "ab").text)].filter((slot) =>
-    SLOTS.includes(slot),
-  );
-  const free = SLOTS.find((slot) => !slots.includes(slot));
-
-  const rows = slots.map((slot) => ({
+  const form = useForm(TOOL_ID);
+  const rows = slotsOf(useDraft(TOOL_ID)).map((slot) => ({
     slot,
     price: { ...form.number(`price-${slot}`), name: "price" },
     quantity: { ...form.number(`quantity-${slot}`), name: "quantity" },
@@ -34,54 +83,36 @@ export const UnitPriceScreen = () => {
       label: label.text,
     })),
   });
-
-  const add = () =>
-    form.edit({
-      rows: slots.join("") + free,
-      [`price-${free}`]: "",
-      [`quantity-${free}`]: "",
-      [`label-${free}`]: "",
-    });
-  const remove = (slot) =>
-    form.edit({ rows: slots.join("").replace(slot, "") });
+  const kind = tellingApart(
+    prices.flatMap(({ perPiece, perRankedUnit }) => [perPiece, perRankedUnit]),
+    KINDS.piece,
+    useNumberFormat().decimals,
+  );
+  const markOf = ({ rankedUnit }) =>
+    hasMixedUnits ? `Cheapest per ${rankedUnit}` : "Cheapest";
 
   return (
     <Screen title="Unit price">
-      {rows.map(({ slot, price, quantity, label }, index) => (
-        <ItemBox
-          key={slot}
+      {rows.map((row, index) => (
+        <Item
+          key={row.slot}
+          row={row}
+          price={prices[index]}
+          kind={kind}
           title={`Item ${index + 1}`}
-          mark={prices[index].isCheapest ? "Cheapest" : undefined}
-          onDelete={rows.length > 1 ? () => remove(slot) : undefined}
-        >
-          <Row>
-            <NumberField label="Price" field={price} />
-            <NumberField label="Quantity" field={quantity} />
-          </Row>
-          <Row>
-            <TextField
-              label="Unit (optional)"
-              field={label}
-              limit={LONGEST_LABEL}
-              autoCapitalize="none"
-            />
-            <Result
-              name="per-piece"
-              label={`Per ${label.text.trim() || "piece"}`}
-              value={prices[index].perPiece}
-              kind={KINDS.piece}
-              stacked
-            />
-          </Row>
-        </ItemBox>
+          mark={prices[index].isCheapest ? markOf(prices[index]) : undefined}
+          onDelete={
+            rows.length > 1 ? () => deleteWithUndo(row.slot) : undefined
+          }
+        />
       ))}
       {hasMixedUnits && (
         <Note>Items with different units are not compared.</Note>
       )}
-      {free ? (
-        <Button look="outlined" label="Add item" onPress={add} />
+      {rows.length < MOST_ITEMS ? (
+        <Button look="outlined" label="Add item" onPress={addItem} />
       ) : (
-        <Note>At most 5 items are compared.</Note>
+        <Note>{FULL}</Note>
       )}
     </Screen>
   );

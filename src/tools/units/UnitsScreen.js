@@ -12,8 +12,18 @@ export const UnitsScreen = () => {
   const form = useForm("units");
   const category = form.choice("category", CATEGORIES);
   const { units, usual } = chosenOption(category);
-  const from = form.choice("from", units, usual[0]);
-  const to = form.choice("to", units, usual[1]);
+  // Each category keeps its own pair. A draft may also hold one under the bare names.
+  const keyOf = (side) => `${side}-${category.value}`;
+  const [from, to] = ["from", "to"].map((side, index) => ({
+    ...form.choice(
+      keyOf(side),
+      units,
+      form.choice(side, units, usual[index]).value,
+    ),
+    name: side,
+  }));
+  const swap = () =>
+    form.edit({ [keyOf("from")]: to.value, [keyOf("to")]: from.value });
   const value = form.number("value", { min: leastOf(chosenOption(from)) });
   const converted = resultsOf(
     convertUnits,
@@ -29,7 +39,7 @@ export const UnitsScreen = () => {
         field={value}
         signed={category.value === "temperature"}
       />
-      <Row onSwap={() => form.edit({ from: to.value, to: from.value })}>
+      <Row onSwap={swap}>
         <ChoiceField picker label="From" field={from} />
         <ChoiceField picker label="To" field={to} />
       </Row>

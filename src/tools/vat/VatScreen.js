@@ -1,4 +1,4 @@
-import { PERCENTAGE } from "../../numbers/readField";
+import { PERCENTAGE } from "../../numbers/reading/readField";
 import { ChoiceField } from "../../ui/fields/ChoiceField";
 import { Row } from "../../ui/fields/Field";
 import {

@@ -1,42 +1,70 @@
-import { Platform } from "react-native";
-import { MAX_FIELD_LENGTH } from "../../numbers/readField";
+import { useEffect, useRef } from "react";
+import { MAX_FIELD_LENGTH } from "../../numbers/reading/readField";
 import { Button } from "../Button";
+import { Note } from "../Text";
 import { useStyle } from "./Field.style";
+import { keepLinesApart, selectText } from "./numberInput";
+import { formatQuestion, Readings } from "./Readings";
 import { TextField } from "./TextField";
 
 const SHORT_ENTRY = 8;
 
-// In a browser selectTextOnFocus waits for a timer, and so can select, and
-// then overwrite, a first digit that was typed quickly.
-const SELECT_ON_FOCUS = Platform.select({
-  web: { onFocus: ({ target }) => target.select() },
-  default: { selectTextOnFocus: true },
-});
-
 const negated = (text) =>
   /^\s*[-−]/.test(text) ? text.replace(/[-−]/, "") : `-${text}`;
 
-/** `signed` adds a ± button, since the iPhone's number pad has no minus. */
+// The answer becomes the field's text, which then reads one way only.
+const Question = ({ field: { question, onChange } }) => (
+  <>
+    <Note role="alert" aria-live="polite" tone="accent">
+      {formatQuestion(question)}
+    </Note>
+    <Readings question={question} onChoose={({ text }) => onChange(text)} />
+  </>
+);
+
+/** Focus selects the number. `signed` adds a ± button, since the iPhone's number pad has no minus. */
 export const NumberField = ({ field, signed, ...props }) => {
   const style = useStyle();
+  const input = useRef();
+  const justSigned = useRef();
+
+  useEffect(() => keepLinesApart(input.current), []);
+
+  const changeSign = () => {
+    justSigned.current = negated(field.text);
+    field.onChange(justSigned.current);
+  };
+
+  // What is typed next replaces the digits, but not a minus that ± put there for it.
+  const selectNumber = () => {
+    const { text } = field;
+    const keepsSign =
+      text === "-" || (text === justSigned.current && text[0] === "-");
+    justSigned.current = undefined;
+    selectText(input.current, keepsSign ? 1 : 0, text.length);
+  };
+
   return (
     <TextField
+      ref={input}
       field={field}
       limit={MAX_FIELD_LENGTH}
       inputMode={field.whole ? "numeric" : "decimal"}
-      {...SELECT_ON_FOCUS}
       autoCorrect={false}
-      style={[field.text.length > SHORT_ENTRY && style.longEntry]}
+      onFocus={selectNumber}
+      style={field.text.length > SHORT_ENTRY ? style.longEntry : style.entry}
       after={
         signed && (
           <Button
             look="outlined"
             label="±"
             aria-label="Change sign"
-            onPress={() => field.onChange(negated(field.text))}
+            repeats
+            onPress={changeSign}
           />
         )
       }
+      below={field.question && <Question field={field} />}
       {...props}
     />
   );

@@ -8,28 +8,43 @@ import {
 import { useNumberFormat } from "../../state/settings";
 import { Touchable } from "../Button";
 import { copy } from "../feedback/copy";
+import { useColumn } from "../frame/useColumn";
 import { Note, Text } from "../Text";
-import { themed } from "../theme";
+import { textWidth } from "../textWidth";
+import { themed, TOUCH } from "../theme";
 
 const LONG_RESULT = 16;
 
+// Bold marks and signs are a little wider than those that textWidth knows.
+const BOLD_WIDTH = 1.04;
+
+const LINE = {
+  flexDirection: "row",
+  flexWrap: "wrap",
+  alignItems: "center",
+  alignContent: "center",
+  columnGap: 12,
+};
+
 const useStyle = themed((colors) => ({
-  row: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    alignContent: "center",
-    columnGap: 12,
+  ruled: {
+    ...LINE,
     minHeight: 56,
     paddingVertical: 8,
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  stacked: { minHeight: 68, alignItems: "flex-end", gap: 12 },
+  bare: { ...LINE, minHeight: TOUCH },
+  stacked: {
+    flexGrow: 1,
+    minWidth: "40%",
+    maxWidth: "100%",
+    minHeight: 68,
+    alignItems: "flex-end",
+    gap: 12,
+  },
   label: { maxWidth: "100%" },
-  value: { flexGrow: 1, maxWidth: "100%", fontSize: 24, textAlign: "right" },
-  main: { fontSize: 32 },
-  long: { fontSize: 18 },
+  value: { flexGrow: 1, maxWidth: "100%", textAlign: "right" },
   fact: { gap: 2 },
 }));
 
@@ -38,8 +53,10 @@ export const Results = View;
 
 /**
  * One result, which a tap copies. It is a fraction `value` of some `kind`, or
- * `text`; with neither it is "—". The `main` one is larger, and a `stacked`
- * one stands under its label, to sit beside a field.
+ * `text`; with neither it is "—", and a `reason` may say why. The `main` one is
+ * larger. Its `look` is "ruled", "bare", or "stacked" to sit beside a field.
+ *
+ * A figure shrinks to stay on one line of the column, less an `inset` on each side.
  */
 export const Result = ({
   name,
@@ -47,43 +64,59 @@ export const Result = ({
   value,
   kind = KINDS.money,
   text,
+  reason,
   main,
-  stacked,
+  look = "ruled",
+  inset = 0,
 }) => {
   const style = useStyle();
   const format = useNumberFormat();
+  const { width, fontScale } = useColumn();
   const shown = text ?? formatNumber(value, kind, format);
   const isMissing = shown === NO_RESULT;
+  const isFigure = text === undefined;
+  const isStacked = look === "stacked";
+
+  const largestScale = main ? 1.4 : 1.75;
+  const usualSize = shown.length > LONG_RESULT ? 18 : main ? 32 : 24;
+  const ems = textWidth(shown) * BOLD_WIDTH * Math.min(fontScale, largestScale);
+  const fittingSize = Math.floor((width - 2 * inset) / ems);
+  const fontSize = isFigure ? Math.min(usualSize, fittingSize) : usualSize;
+
+  const caption = (
+    <Text
+      small={isStacked}
+      tone={isStacked ? "quiet" : undefined}
+      style={style.label}
+    >
+      {label}
+    </Text>
+  );
 
   return (
     <Touchable
-      aria-label={
-        isMissing ? `${label}: no result` : `${label}: ${shown}, copy`
-      }
-      style={stacked ? style.stacked : style.row}
+      aria-label={`${label}: ${isMissing ? (reason ?? "no result") : `${shown}, copy`}`}
+      style={style[look]}
       onPress={() =>
         !isMissing &&
         copy(text ?? formatNumber(value, kind, forCopying(format)))
       }
     >
-      <Text
-        small={stacked}
-        tone={stacked ? "quiet" : undefined}
-        style={style.label}
-      >
-        {label}
-      </Text>
+      {reason ? (
+        <View style={style.label}>
+          {caption}
+          <Note>{reason}</Note>
+        </View>
+      ) : (
+        caption
+      )}
       <Text
         testID={`result-${name}`}
         bold
-        figures={text === undefined}
-        maxFontSizeMultiplier={main ? 1.4 : 1.75}
+        figures={isFigure}
+        maxFontSizeMultiplier={largestScale}
         tone={isMissing ? "quiet" : main ? "accent" : undefined}
-        style={[
-          style.value,
-          main && style.main,
-          shown.length > LONG_RESULT && style.long,
-        ]}
+        style={[style.value, { fontSize }]}
       >
         {shown}
       </Text>

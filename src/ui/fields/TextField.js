@@ -14,6 +14,7 @@ export const TextField = ({
   limit,
   style: own,
   after,
+  below,
   ...props
 }) => {
   const style = useStyle();
@@ -52,6 +53,7 @@ export const TextField = ({
         />
         {after}
       </View>
+      {below}
     </Field>
   );
 };

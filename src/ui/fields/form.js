@@ -1,7 +1,8 @@
 // Joins stored text to the fields that show it.
-import { decimalMark } from "../../numbers/decimalMark";
+import { Fraction } from "fraction.js";
 import { KINDS, placesFor } from "../../numbers/formatNumber";
-import { readField } from "../../numbers/readField";
+import { useDeviceMarks } from "../../numbers/marks";
+import { readField } from "../../numbers/reading/readField";
 import { editDraft, useDraft } from "../../state/drafts";
 import { settings } from "../../state/settings";
 import { isDay } from "../../time/days";
@@ -16,9 +17,11 @@ export const chosenOption = ({ options, value }) =>
 
 /**
  * Makes fields over a record of text, which `edit(patch)` changes. Each field's
- * `value` is undefined while its text is blank or wrong.
+ * `value` is undefined while its text is blank, wrong or in question. A blank
+ * number is 0 if it is `orZero`, and holds up no result if it is `optional`.
  */
-export const formOver = (record, edit) => {
+export const useFormOver = (record, edit) => {
+  const marks = useDeviceMarks();
   const text = (name, initial = "") => ({
     name,
     text: record[name] ?? initial,
@@ -28,12 +31,17 @@ export const formOver = (record, edit) => {
   return {
     edit,
     text,
-    number: (name, { initial, ...limits } = {}) => {
+    number: (name, { initial, optional, orZero, ...limits } = {}) => {
       const field = text(name, initial);
+      const { value, error, question } = readField(field.text, marks, limits);
+      const isBlank = !value && !error && !question;
       return {
         ...field,
+        value: isBlank && orZero ? new Fraction(0) : value,
+        error,
+        question,
         whole: limits.whole,
-        ...readField(field.text, decimalMark(), limits),
+        isLeftOut: isBlank && optional,
       };
     },
     choice: (name, options, initial = options[0].value) => {
@@ -54,24 +62,22 @@ export const formOver = (record, edit) => {
 
 /** The form over a tool's draft. */
 export const useForm = (toolId) =>
-  formOver(useDraft(toolId), (patch) => editDraft(toolId, patch));
+  useFormOver(useDraft(toolId), (patch) => editDraft(toolId, patch));
 
 /** The form over an entity that has a storage key of its own. */
 export const useStoredForm = (stored) =>
-  formOver(stored.useValue(), (patch) =>
+  useFormOver(stored.useValue(), (patch) =>
     stored.update((record) => ({ ...record, ...patch })),
   );
 
-/** A formula's results for the fields' values, or no results while any is missing. */
+/** A formula's results for the fields' values, or no results while one that it needs is missing. */
 export const resultsOf = (formula, fields, constants) => {
-  const values = Object.entries(fields).map(([name, field]) => [
-    name,
-    field.value,
-  ]);
-  const isComplete = values.every(([, value]) => value !== undefined);
-  return isComplete
-    ? formula({ ...Object.fromEntries(values), ...constants })
-    : {};
+  const values = { ...constants };
+  for (const [name, { value, isLeftOut }] of Object.entries(fields)) {
+    if (value === undefined && !isLeftOut) return {};
+    values[name] = value;
+  }
+  return formula(values);
 };
 
 /** The places that money is shown to, for figures that must add up as shown. */

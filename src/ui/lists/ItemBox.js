@@ -4,11 +4,16 @@ import { IconButton } from "../Button";
 import { Text } from "../Text";
 import { RADIUS, themed, TOUCH } from "../theme";
 
+const PADDING = 10;
+
+/** How far in from the column the content of a box starts. */
+export const BOX_INSET = PADDING + 1;
+
 const useStyle = themed((colors) => ({
   box: {
     gap: 8,
-    paddingHorizontal: 10,
-    paddingBottom: 10,
+    paddingHorizontal: PADDING,
+    paddingBottom: PADDING,
     borderWidth: 1,
     borderRadius: RADIUS,
     borderColor: colors.line,
@@ -22,7 +27,7 @@ const useStyle = themed((colors) => ({
     minHeight: TOUCH,
     marginBottom: -10,
   },
-  delete: { marginLeft: "auto", marginRight: -10 },
+  delete: { marginLeft: "auto", marginRight: -PADDING },
 }));
 
 /** The fields of one item of a list, under its title, its `mark` and its delete button. */

@@ -1,0 +1,158 @@
+// Gathers from CLDR the signs, codes and words that stand beside a price.
+import { readdirSync } from "node:fs";
+import { inProject, require } from "./files.mjs";
+
+export const locales = readdirSync(
+  inProject("scripts/node_modules/cldr-numbers-full/main"),
+);
+
+export const numbersOf = (locale, file = "numbers") =>
+  require(`cldr-numbers-full/main/${locale}/${file}.json`).main[locale].numbers;
+
+const { likelySubtags } =
+  require("cldr-core/supplemental/likelySubtags.json").supplemental;
+const { region: histories } =
+  require("cldr-core/supplemental/currencyData.json").supplemental.currencyData;
+const { effectiveCoverageLevels } = require("cldr-core/coverageLevels.json");
+
+const isWidelyUsed = (locale) =>
+  locale !== "und" && effectiveCoverageLevels[locale] === "modern";
+
+const regionOf = (locale) =>
+  new Intl.Locale(likelySubtags[locale] ?? locale).region;
+
+const currenciesIn = (region) =>
+  (histories[region] ?? [])
+    .flatMap(Object.entries)
+    .filter(([, { _to, _tender }]) => !_to && _tender !== "false")
+    .map(([code]) => code);
+
+const IN_USE = [...new Set(Object.keys(histories).flatMap(currenciesIn))];
+
+/** A sign as the app looks it up. */
+const bare = (sign) => sign.replace(/[\s.\p{Cf}]/gu, "").replace(/＄/g, "$");
+
+const textsOf = (currency = {}, prefix) =>
+  Object.entries(currency)
+    .filter(([key]) => key.startsWith(prefix))
+    .map(([, text]) => text);
+
+const wordsIn = (names) =>
+  names.flatMap((name) => name.toLowerCase().split(/[\s-]/));
+
+/**
+ * Makes a function that gives the nouns in a currency's names: "rupee", but not
+ * "Indian". A noun is a whole name, a word that another currency has too, or in
+ * English the last. A pound is left out, since it is also a weight.
+ */
+const nounsIn = (locale) => {
+  const { currencies } = numbersOf(locale, "currencies");
+  const { territories } = require(
+    `cldr-localenames-full/main/${locale}/territories.json`,
+  ).main[locale].localeDisplayNames;
+  const namesOf = (code) => textsOf(currencies[code], "displayName");
+  const unwanted = wordsIn([...Object.values(territories), ...namesOf("GBP")]);
+  const everyWord = IN_USE.flatMap((code) => [
+    ...new Set(wordsIn(namesOf(code))),
+  ]);
+  const isShared = (word) =>
+    everyWord.indexOf(word) < everyWord.lastIndexOf(word);
+
+  return (code) =>
+    namesOf(code)
+      .flatMap((name) => {
+        const words = wordsIn([name]);
+        return locale === "en" || words.length === 1
+          ? words.slice(-1)
+          : words.filter(isShared);
+      })
+      .filter(
+        (word) =>
+          /^[\p{L}\p{M}]+$/u.test(word) &&
+          !/^[a-z]{1,2}$/.test(word) &&
+          !unwanted.includes(word),
+      );
+};
+
+/** How thousands and millions are shortened: k, M, Mio, 万. */
+const MAGNITUDES = new Set(
+  locales.filter(isWidelyUsed).flatMap((locale) => {
+    const { short, long } =
+      numbersOf(locale)["decimalFormats-numberSystem-latn"];
+    return [short, long]
+      .flatMap(({ decimalFormat }) => Object.values(decimalFormat))
+      .map((pattern) => bare(pattern.replace(/[0']/g, "")).toLowerCase());
+  }),
+);
+
+const writesSignAfter = (locale) => {
+  const numbers = numbersOf(locale);
+  const { standard } =
+    numbers[`currencyFormats-numberSystem-${numbers.defaultNumberingSystem}`];
+  return standard.indexOf("¤") > standard.indexOf("0");
+};
+
+const sortedObject = (map, valueOf) =>
+  Object.fromEntries(
+    [...map.keys()].sort().map((key) => [key, valueOf(map.get(key))]),
+  );
+
+const createTable = () => {
+  const sets = new Map();
+  return {
+    add: (key, item) => sets.set(key, (sets.get(key) ?? new Set()).add(item)),
+    toData: () => sortedObject(sets, (set) => [...set].sort().join(" ")),
+  };
+};
+
+/**
+ * Each sign with the currencies that it can mean. One that could be a magnitude
+ * or a unit (5K, 5 ft) counts only `before` a number, and after it only `atHome`.
+ */
+export const currencySigns = () => {
+  const [anywhere, before, atHome] = [1, 2, 3].map(createTable);
+
+  const add = (written, code, home) => {
+    const sign = bare(written);
+    const folded = sign.toLowerCase();
+    if (sign === "" || /[\d()[\]+-]/.test(sign)) return;
+    const isLetter = /^[a-z]$/.test(folded);
+    const isMagnitude = isLetter || MAGNITUDES.has(folded);
+    if (!isMagnitude && !/^[a-z]{2}$/.test(folded)) {
+      return anywhere.add(folded, code);
+    }
+    before.add(isLetter ? sign : folded, code);
+    if (!isMagnitude) anywhere.add(sign, code);
+    if (home) atHome.add(home, isLetter ? sign : folded);
+  };
+
+  for (const code of IN_USE) add(code, code);
+  for (const locale of locales) {
+    const names = numbersOf(locale, "currencies").currencies;
+    const region = regionOf(locale);
+    const own = currenciesIn(region);
+    const isWide = isWidelyUsed(locale);
+    for (const code of isWide ? IN_USE : own) {
+      const home = own.includes(code) && writesSignAfter(locale) && region;
+      for (const sign of textsOf(names[code], "symbol")) add(sign, code, home);
+    }
+    if (!isWide) continue;
+    const nounsOf = nounsIn(locale);
+    for (const code of locale === "en" ? IN_USE : [...own, "USD", "EUR"]) {
+      for (const noun of nounsOf(code)) add(noun, code);
+    }
+  }
+
+  // A sign of no currency in use, such as ¢, stands for itself.
+  const known = anywhere.toData();
+  for (let point = 0; point <= 0xffff; point++) {
+    const sign = String.fromCharCode(point);
+    if (/\p{Sc}/u.test(sign) && !known[bare(sign)]) add(sign, sign);
+  }
+
+  return {
+    anywhere: anywhere.toData(),
+    before: before.toData(),
+    atHome: atHome.toData(),
+  };
+};

@@ -1,0 +1,103 @@
+import { act, screen } from "@testing-library/react-native";
+import {
+  fill,
+  fillAll,
+  openApp,
+  restartApp,
+  tap,
+  textOf,
+  textsOf,
+} from "../../test/app";
+import cases from "../../test/cases/numbers.json";
+import { device, setLocale } from "../../test/device";
+import { readingsOf } from "../../test/writtenNumbers";
+import { deviceMarks } from "../numbers/marks";
+import { evaluate } from "../tools/calculator/sum/evaluate";
+import { readPaste } from "../tools/calculator/sum/readPaste";
+
+const READINGS = ["thousands", "decimal"];
+
+const typed = cases.filter(({ where }) => where === "field");
+const pasted = cases.filter(
+  (each) => each.where === "paste" && !each.keysBefore,
+);
+
+const UNCONVERTED = {
+  "tool-drafts": [{ toolId: "units", fields: { from: "m", to: "m" } }],
+};
+
+/** The result as a tap copies it, with a point. */
+const copiedResult = async () => {
+  device.clipboard = "";
+  await tap(screen.getByTestId("result-value"));
+  return device.clipboard.replace(deviceMarks().point, ".");
+};
+
+test.each(typed)(
+  "a field in $locale reads $text",
+  async ({ locale, text, value = "", asks = [], refused = false }) => {
+    setLocale(locale);
+    await openApp("/units", UNCONVERTED);
+    await fill("value", text);
+    expect(await copiedResult()).toBe(value);
+    expect(screen.getByTestId("field-value").props["aria-invalid"]).toBe(
+      refused,
+    );
+    for (const [index, reading] of asks.entries()) {
+      await fill("value", text);
+      await tap(screen.getByTestId(`reading-${READINGS[index]}`));
+      expect(await copiedResult()).toBe(reading);
+    }
+  },
+);
+
+test.each(pasted)(
+  "a paste in $locale reads $text",
+  ({ locale, text, value, asks = value ? [value] : [] }) => {
+    setLocale(locale);
+    const sums = readingsOf(readPaste(text, deviceMarks()));
+    expect(sums.map((sum) => evaluate(sum).value.toString())).toEqual(asks);
+  },
+);
+
+test("a stored draft that reads two ways is asked about once", async () => {
+  setLocale("de-DE");
+  const fields = { distance: "420", economy: "14", price: "1.859" };
+  await openApp("/fuel-cost", {
+    "tool-drafts": [{ toolId: "fuel-cost", fields }],
+  });
+  expect(screen.getByTestId("field-price")).toHaveDisplayValue("1.859");
+  expect(textsOf("result-cost")).toEqual(["—"]);
+  expect(
+    READINGS.map((name) => textOf(screen.getByTestId(`reading-${name}`))),
+  ).toEqual(["1859", "1,859"]);
+
+  await tap(screen.getByTestId("reading-decimal"));
+  await restartApp("/fuel-cost");
+  expect(screen.queryByTestId("reading-decimal")).toBeNull();
+  expect(textsOf("result-cost")).toEqual(["55,77"]);
+});
+
+test("an open screen follows a change of region, and so does a copy", async () => {
+  await openApp("/vat");
+  await fill("price", "1234567.5");
+  for (const [locale, shown, copied] of [
+    ["de-DE", "1.234.567,50", "1234567,50"],
+    ["fr-FR", "1\u202f234\u202f567,50", "1234567,50"],
+    ["en-IN", "12,34,567.50", "1234567.50"],
+  ]) {
+    await act(async () => setLocale(locale));
+    await tap(screen.getByTestId("result-total"));
+    expect([...textsOf("result-total"), device.clipboard]).toEqual([
+      shown,
+      copied,
+    ]);
+  }
+});
+
+test("a German loan is read and shown the German way", async () => {
+  setLocale("de-DE");
+  await openApp("/loan");
+  await fillAll({ principal: "250.000 €", rate: "3,5 %", months: "240" });
+  expect(textsOf("result-payment")).toEqual(["1.449,90"]);
+});

@@ -1,0 +1,127 @@
+// An amount is one number as it is written, with its sign, currency or percent.
+import { toAscii } from "../../text/toAscii";
+import { formatDigits } from "../formatNumber";
+import { areOneCurrency, currenciesOf } from "./currencySigns";
+import { readFigures } from "./figures";
+import { hasDate } from "./hasDate";
+
+export const A_DATE = "That is a date, not a number.";
+export const SEVERAL_NUMBERS = "That is more than one number.";
+export const TWO_CURRENCIES = "That has two different currencies.";
+export const MISPLACED_SIGN = "Use one sign, before the number.";
+
+const LONGEST_QUOTE = 16;
+
+const quoted = (text) => {
+  const characters = [...text];
+  const more = characters.length > LONGEST_QUOTE ? "…" : "";
+  return `“${characters.slice(0, LONGEST_QUOTE).join("")}${more}”`;
+};
+
+const notDigits = (word) => ({
+  refusal: `Write it in digits, without ${quoted(word)}.`,
+});
+
+/** Text in ASCII with single spaces, and without the dash that marks a round price: 12,- or 500/-. */
+export const tidy = (text) =>
+  toAscii(text)
+    .replace(/ {2,}/g, " ")
+    .replace(/(\d)(?:([.,])|\/)--?(?! ?[\d(.,])/g, "$1$2");
+
+/** Parts text into what stands before its figures, the figures, and what stands after. */
+const split = (text) => {
+  let start = text.search(/\d/);
+  if (start < 0) return ["", "", text];
+  let end = text.length;
+  while (!/\d/.test(text[end - 1])) end--;
+  // A point straight after a letter ends a word, as in Rs.500.
+  const lead = text.slice(Math.max(start - 2, 0), start);
+  if (/[.,٫]$/.test(lead) && !/[a-z\u00c0-\u1fff]\.$/i.test(lead)) start--;
+  if (/[.,٫]/.test(text[end] ?? "")) end++;
+  return [text.slice(0, start), text.slice(start, end), text.slice(end)];
+};
+
+const SIGNS = /[()+%-]/g;
+const signsIn = (text) => text.match(SIGNS)?.join("") ?? "";
+const wordIn = (text) => text.replace(SIGNS, " ").trim();
+
+const FIGURES = /^[\d.,٫' ]+(e[+-]?\d{1,3})?$/i;
+
+const refuseFigures = (figures, marks) => {
+  const word = figures.match(/[^\d.,٫'\s()+*/×÷%-]+/)?.[0];
+  if (hasDate(figures)) return { refusal: A_DATE };
+  if (word) return notDigits(word);
+  if (!/^[\d.,٫']+$/.test(figures)) return { refusal: SEVERAL_NUMBERS };
+  const example = formatDigits("12345.6", marks);
+  return {
+    refusal: `Check the marks in ${quoted(figures)}. A number looks like ${example}.`,
+  };
+};
+
+/** The decimal mark to take for 1.299 or 1,299, or undefined where only the user knows. */
+const likelyPoint = ({ figures, before, after }, { point, pointGroups }) => {
+  if (figures.includes(",")) {
+    // $1,299 is how English writes thousands, whatever the device does.
+    const isEnglish = wordIn(before) !== "" && !/[ +-]$/.test(before);
+    return point === "," && isEnglish ? undefined : point;
+  }
+  if (!pointGroups) return wordIn(after) ? undefined : ".";
+  const isThousands = figures.endsWith(".000") || wordIn(before + after);
+  return isThousands ? "," : undefined;
+};
+
+const readWays = (parts, marks) => {
+  const { figures } = parts;
+  const ways = FIGURES.test(figures)
+    ? { ".": readFigures(figures, "."), ",": readFigures(figures, ",") }
+    : {};
+  const possible = [".", ","].filter((point) => ways[point]);
+  if (possible.length === 0) return undefined;
+  if (possible.length === 1) {
+    return { ways, point: possible[0], isCertain: true };
+  }
+  const isAlike = ways["."] === ways[","];
+  return { ways, point: isAlike ? "." : likelyPoint(parts, marks) };
+};
+
+/** Whether figures have cents or thousands, so that brackets round them are a bank's minus. */
+const looksLikeMoney = (figures, point) =>
+  /[.,٫]\d\d$/.test(figures) || /[.,' ]/.test(figures.replace(point, ""));
+
+/**
+ * Reads tidy text as `{ refusal }`, or as an amount. One that `isBlank` has no
+ * figures. Any other has its digits in `ways`, by decimal mark, and the `point`
+ * to read it with: for certain, most likely, or undefined if it is in doubt.
+ */
+export const readAmount = (text, marks) => {
+  const [before, figures, after] = split(text);
+  const currencies = [];
+  for (const [index, word] of [before, after].map(wordIn).entries()) {
+    if (word === "" || (!figures && /^[.,٫]$/.test(word))) continue;
+    const isAfter = index === 1 && figures !== "";
+    const codes = currenciesOf(word, { isAfter, region: marks.region });
+    if (!codes) return hasDate(text) ? { refusal: A_DATE } : notDigits(word);
+    currencies.push(codes);
+  }
+  if (!areOneCurrency(currencies)) return { refusal: TWO_CURRENCIES };
+  if (!figures) return { isBlank: true, currencies };
+
+  const reading = readWays({ figures, before, after }, marks);
+  if (!reading) return refuseFigures(figures, marks);
+
+  const signs = `${signsIn(before)}#${signsIn(after)}`;
+  const shape = signs.replace("%", "");
+  const isBankNegative =
+    (shape === "(#)" || shape === "#-") &&
+    (currencies.length > 0 || looksLikeMoney(figures, reading.point));
+  if (!isBankNegative && !/^[+-]?#$/.test(shape)) {
+    return { refusal: MISPLACED_SIGN };
+  }
+  return {
+    ...reading,
+    figures,
+    currencies,
+    sign: isBankNegative ? "-" : shape.slice(0, -1),
+    isPercent: shape !== signs,
+  };
+};

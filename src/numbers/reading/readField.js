@@ -1,0 +1,38 @@
+import { formatDigits } from "../formatNumber";
+import { readNumber } from "./readNumber";
+
+export const MAX_FIELD_LENGTH = 30;
+
+export const PERCENTAGE = { min: 0, max: 100, percent: true };
+export const TERM_IN_MONTHS = { min: 1, max: 600, whole: true };
+
+const describeRange = ({ min, max, whole }, marks) => {
+  const kind = whole ? "a whole number" : "a number";
+  const format = (limit) => formatDigits(String(limit), marks);
+  return max === undefined
+    ? `Enter ${kind} of ${format(min)} or more.`
+    : `Enter ${kind} from ${format(min)} to ${format(max)}.`;
+};
+
+/**
+ * Reads a number field as `{ value }`, `{ error }`, `{ question }`, or `{}` while
+ * it is blank. The limits are exact, so one that is not whole is given as text.
+ */
+export const readField = (text, marks, limits = {}) => {
+  const { min = 0, max, whole } = limits;
+  const { value, digits, question, refusal } = readNumber(text, marks, limits);
+  if (refusal) return { error: refusal };
+  if (question) return { question };
+  if (!value) return {};
+  // Only an exponent can make so many; ".5" gains its leading zero.
+  if (digits.length > MAX_FIELD_LENGTH + 1) {
+    return { error: `Use at most ${MAX_FIELD_LENGTH} digits.` };
+  }
+  const fits =
+    value.gte(min) &&
+    (max === undefined || value.lte(max)) &&
+    (!whole || value.d === 1n);
+  return fits
+    ? { value }
+    : { error: describeRange({ min, max, whole }, marks) };
+};

@@ -1,0 +1,24 @@
+import { Fraction } from "fraction.js";
+import { readAmount, tidy } from "./amount";
+import { readTogether } from "./convention";
+
+export const NOT_IN_PERCENT = "This is not in percent. Leave out the %.";
+export const NOT_MONEY = "This is in percent. Leave out the currency.";
+
+/**
+ * Reads one number as people type or paste it, on a device with these `marks`.
+ *
+ * Returns `{ value, digits }`, where `digits` is its size written plainly;
+ * `{ question }` if it reads two ways; `{ refusal }`; or `{}` while it has no digit.
+ */
+export const readNumber = (text, marks, { percent } = {}) => {
+  const amount = readAmount(tidy(text), marks);
+  if (amount.refusal) return amount;
+  if (amount.isBlank) return {};
+  if (amount.isPercent && !percent) return { refusal: NOT_IN_PERCENT };
+  if (amount.currencies.length > 0 && percent) return { refusal: NOT_MONEY };
+  return readTogether([amount], marks, (digitsOf) => {
+    const digits = digitsOf(amount);
+    return { value: new Fraction(amount.sign + digits), digits };
+  });
+};

@@ -1,0 +1,17 @@
+import { listen } from "../platform/listen";
+
+export const selectText = (input, start, end) => {
+  input.select();
+  input.setSelectionRange(start, end);
+};
+
+/** A browser joins pasted lines with spaces, and 100 over 200 would read as 100 200. Tabs it keeps. */
+export const keepLinesApart = (input) =>
+  listen(input, {
+    beforeinput: (event) => {
+      const lines = event.data?.trim().split(/[\r\n]+/) ?? [];
+      if (lines.length < 2) return;
+      event.preventDefault();
+      document.execCommand("insertText", false, lines.join("\t"));
+    },
+  });
