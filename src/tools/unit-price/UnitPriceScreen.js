@@ -23,7 +23,7 @@ const FULL = `At most ${MOST_ITEMS} items are compared.`;
 // A price too long to stand beside the unit takes a line of its own.
 const style = StyleSheet.create({
   prices: { flexDirection: "row", flexWrap: "wrap", columnGap: GAP, rowGap: 8 },
-  unit: { flexGrow: 1, flexBasis: "40%" },
+  unit: { flexGrow: 1, flexBasis: "46%" },
 });
 
 const deleteWithUndo = (slot) => {

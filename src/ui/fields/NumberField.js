@@ -44,6 +44,10 @@ export const NumberField = ({ field, signed, ...props }) => {
     selectText(input.current, keepsSign ? 1 : 0, text.length);
   };
 
+  const stayAfterSign = ({ nativeEvent: { selection } }) => {
+    if (selection.end === 0) selectText(input.current, 1, 1);
+  };
+
   return (
     <TextField
       ref={input}
@@ -52,6 +56,7 @@ export const NumberField = ({ field, signed, ...props }) => {
       inputMode={field.whole ? "numeric" : "decimal"}
       autoCorrect={false}
       onFocus={selectNumber}
+      onSelectionChange={field.text === "-" ? stayAfterSign : undefined}
       style={field.text.length > SHORT_ENTRY ? style.longEntry : style.entry}
       after={
         signed && (

@@ -9,7 +9,7 @@ const style = StyleSheet.create({
   button: { flexGrow: 1, paddingHorizontal: 4 },
 });
 
-export const formatQuestion = ({ written }) => `Which is ${written}?`;
+export const formatQuestion = ({ written }) => `What does ${written} mean?`;
 
 /** The two readings as buttons. `onChoose` gets the one that is tapped. */
 export const Readings = ({ question, onChoose }) => (

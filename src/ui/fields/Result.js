@@ -37,7 +37,7 @@ const useStyle = themed((colors) => ({
   bare: { ...LINE, minHeight: TOUCH },
   stacked: {
     flexGrow: 1,
-    minWidth: "40%",
+    minWidth: "46%",
     maxWidth: "100%",
     minHeight: 68,
     alignItems: "flex-end",

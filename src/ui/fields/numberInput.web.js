@@ -1,9 +1,7 @@
 import { listen } from "../platform/listen";
 
-export const selectText = (input, start, end) => {
-  input.select();
+export const selectText = (input, start, end) =>
   input.setSelectionRange(start, end);
-};
 
 /** A browser joins pasted lines with spaces, and 100 over 200 would read as 100 200. Tabs it keeps. */
 export const keepLinesApart = (input) =>
