@@ -23,7 +23,7 @@ const useStyle = themed((colors) => ({
     borderColor: colors.line,
   },
   words: { flex: 1 },
-  status: { paddingTop: GAP },
+  status: { paddingTop: GAP, paddingBottom: 4 },
   more: { marginVertical: 8 },
 }));
 
@@ -103,7 +103,7 @@ export const SearchList = ({
           <Text role="status" tone="quiet" style={style.status}>
             {matches.length === 0
               ? emptyMessage
-              : "No exact match. Did you mean one of these?"}
+              : "No exact match. The closest are:"}
           </Text>
         )}
         {/* Rows keep their place as the query changes, and only their text is replaced. */}

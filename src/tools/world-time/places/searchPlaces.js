@@ -114,9 +114,7 @@ const SUGGESTED = [
   "America/Los_Angeles",
   "Europe/Paris",
   "Asia/Dubai",
-  "Asia/Singapore",
   "Australia/Sydney",
-  "America/Sao_Paulo",
   "UTC",
 ].map((name) => namesakeOf(ZONES.find(({ zone }) => zone === name)));
 
