@@ -9,6 +9,7 @@ export const RENAMED = {
   "CH/Genève": "Geneva",
   "CH/Luzern": "Lucerne",
   "DE/Frankfurt am Main": "Frankfurt",
+  "DE/Hannover": "Hanover",
   "DE/Köln": "Cologne",
   "DE/Nürnberg": "Nuremberg",
   "DK/Århus": "Aarhus",
@@ -30,6 +31,7 @@ export const RENAMED = {
   "IT/Padova": "Padua",
   "KZ/Nur-Sultan": "Astana",
   "MN/Ulan Bator": "Ulaanbaatar",
+  "MX/Heroica Matamoros": "Matamoros",
   "MX/Juárez": "Ciudad Juárez",
   "MX/Tuxtla": "Tuxtla Gutiérrez",
   "PA/Panamá": "Panama City",
@@ -52,7 +54,6 @@ export const ALSO_CALLED = {
   "CN/Beijing": ["Peking"],
   "CN/Guangzhou": ["Canton"],
   "CZ/Prague": ["Praha"],
-  "DE/Hanover": ["Hannover"],
   "DE/Munich": ["München"],
   "DK/Copenhagen": ["København"],
   "ES/Palma": ["Palma de Mallorca"],
@@ -182,6 +183,9 @@ export const ZONE_OF_COUNTRY = {
   VN: "Asia/Ho_Chi_Minh",
   XK: "Europe/Belgrade",
 };
+
+/** The IANA database gives this zone two countries, and GeoNames files its towns under the second. */
+export const COUNTRY_OF_ZONE = { "Europe/Simferopol": "UA" };
 
 /** Towns whose point lies on the wrong side of a zone's border. */
 export const ZONE_OF_PLACE = {

@@ -4,6 +4,7 @@ import { require } from "../files.mjs";
 import {
   countryOfZone,
   groupBy,
+  isAtHome,
   LARGE,
   regionNames,
   towns,
@@ -42,8 +43,6 @@ export const weightOf = ({
 const townsByZone = groupBy(towns, ({ zone }) => zone);
 
 export const populationOf = (zone) => totalOf(townsByZone.get(zone) ?? []);
-
-const isAtHome = ({ zone, country }) => countryOfZone(zone) === country;
 
 const largestOf = (list) => list.find(({ isMinor }) => !isMinor) ?? list[0];
 
@@ -84,8 +83,7 @@ export const cities = [
 
 const citiesByRegion = groupBy(cities, ({ region }) => region);
 
-export const bareRegionName = (id) =>
-  regionNames.get(id).replace(KIND_OF_REGION, "");
+const bareRegionName = (id) => regionNames.get(id).replace(KIND_OF_REGION, "");
 
 /** A place for each zone of a region, unless a city of the same name stands for it. */
 const placesOfRegion = ([region, list]) => {
@@ -113,7 +111,8 @@ const placesOfRegion = ([region, list]) => {
     const share = DIRECTION.test(searchKey(bare)) ? 0.02 : 0.25;
     return {
       name: parts.length > 1 ? `${name} (${town})` : name,
-      searchNames: [name, bare],
+      searchNames: [name],
+      shortName: bare,
       standsForRegion: true,
       alsoCalled: [],
       country,

@@ -70,6 +70,8 @@ for (const place of places) {
       add("names", spelling, place, place.weight / 2);
     addLaterWords(name, place);
   }
+  // "Santander" is the city in Spain before it is Santander Department.
+  if (place.shortName) add("names", place.shortName, place, place.weight / 4);
 }
 
 const termsByKey = groupBy(terms.names, ({ key }) => key);

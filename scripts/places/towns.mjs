@@ -39,21 +39,25 @@ const nearest = (towns = [], [longitude, latitude], kilometres) => {
     .sort((a, b) => distance(a) - distance(b))[0];
 };
 
-export const countryOfZone = (zone) => meta.zones[zone]?.countries[0] ?? "";
+export const countryOfZone = (zone) =>
+  corrections.COUNTRY_OF_ZONE[zone] ?? meta.zones[zone]?.countries[0] ?? "";
 
 export const zonesOfCountry = (code) =>
   (meta.countries[code]?.zones ?? []).filter(
     (zone) => countryOfZone(zone) === code,
   );
 
+/** False for a town that the map puts in another country's zone. */
+export const isAtHome = ({ zone, country }) => countryOfZone(zone) === country;
+
 const zoneOf = ({ name, country, loc }) => {
-  const [longitude, latitude] = loc.coordinates;
-  const own = zonesOfCountry(country);
-  return (
+  const corrected =
     corrections.ZONE_OF_PLACE[`${country}/${name}`] ??
-    corrections.ZONE_OF_COUNTRY[country] ??
-    (own.length === 1 ? own[0] : zonesAt(latitude, longitude)[0])
-  );
+    corrections.ZONE_OF_COUNTRY[country];
+  if (corrected) return corrected;
+  const own = zonesOfCountry(country);
+  const [longitude, latitude] = loc.coordinates;
+  return own.length === 1 ? own[0] : zonesAt(latitude, longitude)[0];
 };
 
 const alsoCalled = (country, name) =>

@@ -9,11 +9,11 @@ Tokyo||JP|5|3
 Taipei||TW|6|40
 London|England|GB|7|9
 Hong Kong||HK||51
-Dhaka||BD|8|26
+Dhaka||BD|8|25
 Shanghai||CN|9|0
 Bogotá||CO|10|21
 Jakarta||ID|11|12
-Cairo||EG|12|25
+Cairo||EG|12|24
 Lima||PE|13|31
 Korean Time|Seoul|KR||19
 Tehran||IR|14|20
@@ -46,7 +46,7 @@ Delhi||IN|33|1
 Dongguan|Guangdong|CN|22|0
 Texas (Houston)||US|34|7
 Indochina Time|Bangkok|TH||36
-Kyiv||UA|35|24
+Kyiv||UA|35|26
 Chongqing||CN|36|0
 Chengdu|Sichuan|CN|37|0
 Vienna||AT|38|76
@@ -142,7 +142,7 @@ Baden-Wurttemberg (Stuttgart)||DE|101|6
 Wuxi|Jiangsu|CN|40|0
 Xiamen|Fujian|CN|102|0
 West Bengal||IN|103|1
-Alexandria||EG|104|25
+Alexandria||EG|104|24
 Mogadishu||SO|105|91
 Tianshui|Gansu|CN|106|0
 Ningbo|Zhejiang|CN|53|0
@@ -188,7 +188,7 @@ Ho Chi Minh City||VN|131|41
 Tbilisi||GE|132|144
 Madhya Pradesh||IN|133|1
 Phnom Penh||KH|134|113
-Chittagong||BD|135|26
+Chittagong||BD|135|25
 Shijiazhuang|Hebei|CN|96|0
 Nagoya||JP|136|3
 West Africa Time|Lagos|NG||16
@@ -201,11 +201,11 @@ Yangon||MM|139|43
 Sanaa||YE|140|90
 New Jersey||US|141|2
 West Java||ID|142|12
-Riga||LV|143|170
+Riga||LV|143|171
 Durban||ZA|144|22
 Hyderabad|Telangana|IN|145|1
 Abu Dhabi||AE|146|74
-Macau||MO||225
+Macau||MO||226
 Washington, D.C.|District of Columbia|US|147|2
 Andalusia||ES|148|18
 Perth|Western Australia|AU|149|136
@@ -231,7 +231,7 @@ Nanchang|Jiangxi|CN|164|0
 New South Wales (Sydney)||AU|47|68
 Athens|Attica|GR|165|57
 Casablanca||MA|166|37
-Ulaanbaatar||MN|167|182
+Ulaanbaatar||MN|167|183
 Almaty||KZ|168|70
 Philadelphia|Pennsylvania|US|150|2
 Phoenix|Arizona|US|154|71
@@ -242,7 +242,7 @@ Helsinki||FI|171|89
 Yaoundé||CM|172|56
 Kano||NG|173|16
 Fortaleza|Ceará|BR|174|42
-Giza||EG|175|25
+Giza||EG|175|24
 Gauteng||ZA|80|22
 Ibadan||NG|176|16
 Belo Horizonte|Minas Gerais|BR|117|4
@@ -256,7 +256,7 @@ Catalonia||ES|181|18
 Montréal|Quebec|CA|182|34
 Pune||IN|28|1
 Gulf Standard Time|Dubai|AE||74
-Kingston||JM|183|165
+Kingston||JM|183|166
 San Antonio|Texas|US|34|7
 Surat||IN|109|1
 Michigan (Detroit)||US|184|83
@@ -277,7 +277,7 @@ Surabaya|East Java|ID|193|12
 Jaipur||IN|151|1
 Kampala||UG|194|112
 Central Time|Chicago|US||7
-Ashgabat||TM|195|163
+Ashgabat||TM|195|164
 Kaohsiung||TW|196|40
 Kobe||JP|197|3
 Sharjah||AE|198|74
@@ -300,13 +300,13 @@ Campania||IT|207|15
 Jilin||CN|81|0
 Kyoto||JP|208|3
 Aichi||JP|136|3
-Bishkek||KG|209|164
+Bishkek||KG|209|165
 Gwangju|Gwangju|KR|210|19
 Telangana||IN|145|1
 Lucknow||IN|48|1
 Bogota D.C.||CO|10|21
 Provence-Alpes-Côte d'Azur||FR|211|14
-Doha||QA|212|210
+Doha||QA|212|211
 East Java||ID|193|12
 Iztapalapa|Mexico City|MX|3|5
 Moscow Oblast||RU|213|8
@@ -326,7 +326,7 @@ Calabarzon||PH|220|11
 Medina||SA|221|32
 Hauts-de-France||FR|222|14
 Georgia||US|223|2
-Adelaide|South Australia|AU|224|167
+Adelaide|South Australia|AU|224|168
 Bihar||IN|225|1
 Nay Pyi Taw||MM|226|43
 Guayaquil|Guayas|EC|227|66
@@ -335,7 +335,7 @@ Kawasaki||JP|71|3
 Kota Bharu|Kelantan|MY|228|39
 Colorado||US|229|46
 Nagpur||IN|28|1
-Libreville||GA|230|198
+Libreville||GA|230|199
 Yekaterinburg|Sverdlovsk Oblast|RU|231|35
 Mazovia||PL|50|23
 Minnesota||US|232|7
@@ -363,12 +363,12 @@ Hyōgo||JP|197|3
 Sicily||IT|244|15
 Saitama||JP|245|3
 Canberra|Australian Capital Territory|AU|246|68
-Tallinn||EE|247|197
+Tallinn||EE|247|198
 Bratislava||SK|248|127
 San Jose|California|US|21|17
 Córdoba||AR|249|48
 Central Luzon||PH|250|11
-Chisinau||MD|251|161
+Chisinau||MD|251|162
 Manaus|Amazonas|BR|252|151
 Medan|North Sumatra|ID|253|12
 Wellington||NZ|254|117
@@ -395,7 +395,7 @@ Haryana||IN|269|1
 Fushun|Liaoning|CN|52|0
 Samara||RU|270|109
 Isfahan||IR|271|20
-Omsk||RU|272|175
+Omsk||RU|272|176
 Luoyang|Henan|CN|77|0
 Recife|Pernambuco|BR|273|84
 Yono||JP|245|3
@@ -408,7 +408,7 @@ Kazan|Tatarstan Republic|RU|276|8
 Cologne|North Rhine-Westphalia|DE|51|6
 Handan|Hebei|CN|96|0
 Seongnam-si||KR|138|19
-Nouakchott||MR||192
+Nouakchott||MR||193
 Taichung||TW|6|40
 Pristina||XK|277|78
 Pernambuco (Recife)||BR|273|84
@@ -419,14 +419,14 @@ Birmingham|England|GB|7|9
 Rostov-on-Don|Rostov|RU|281|8
 Belém|Pará|BR|282|101
 Silesia||PL|283|23
-Ciudad Juárez|Chihuahua|MX|284|181
+Ciudad Juárez|Chihuahua|MX|284|182
 Australian Western Time|Perth|AU||136
 Chelyabinsk||RU|285|35
 Veneto||IT|286|15
 Karaj||IR|287|20
 Bekasi|West Java|ID|142|12
 Baotou|Inner Mongolia|CN|185|0
-Djibouti||DJ|288|214
+Djibouti||DJ|288|215
 Tijuana|Baja California|MX|289|130
 Porto Alegre|Rio Grande do Sul|BR|216|4
 Jacksonville|Florida|US|62|2
@@ -434,7 +434,7 @@ Tabriz||IR|290|20
 San Francisco|California|US|21|17
 Maracay||VE|291|29
 Kitakyushu||JP|215|3
-Kharkiv||UA|292|24
+Kharkiv||UA|292|26
 Ufa|Bashkortostan Republic|RU|293|35
 Piedmont||IT|294|15
 Naples|Campania|IT|207|15
@@ -464,10 +464,10 @@ Patna||IN|225|1
 Bhopal||IN|133|1
 Anshan|Liaoning|CN|52|0
 Tongshan|Jiangsu|CN|40|0
-Dushanbe||TJ|308|166
+Dushanbe||TJ|308|167
 South Holland||NL|309|38
 Gustavo Adolfo Madero|Mexico City|MX|3|5
-Monrovia||LR|310|184
+Monrovia||LR|310|185
 Chiba||JP|311|3
 Fuzhou|Fujian|CN|102|0
 KwaZulu-Natal||ZA|144|22
@@ -475,7 +475,7 @@ Tangerang|Banten|ID|312|12
 Eastern European Time|Athens|GR||57
 Guiyang|Guizhou|CN|313|0
 Kerala||IN|314|1
-Kigali||RW|315|176
+Kigali||RW|315|177
 Rheinland-Pfalz||DE|316|6
 Liverpool||GB|7|9
 Ludhiana||IN|255|1
@@ -483,7 +483,7 @@ Oregon (Portland)||US|317|17
 Turin||IT|294|15
 Krasnoyarsk||RU|318|128
 Louisiana||US|319|7
-Lomé||TG|320|173
+Lomé||TG|320|174
 Zapopan|Jalisco|MX|235|5
 Emilia-Romagna||IT|321|15
 Alabama (Birmingham)||US|322|7
@@ -513,7 +513,7 @@ Tirunelveli||IN|86|1
 Agra||IN|48|1
 Saratov||RU|333|157
 Camayenne||GN|126|95
-Ljubljana||SI|334|187
+Ljubljana||SI|334|188
 Vadodara||IN|109|1
 Tennessee (Memphis)||US|335|7
 San José||CR|336|160
@@ -538,9 +538,9 @@ Valencia|Carabobo|VE|344|29
 El Paso|Texas|US|34|46
 Dammam||SA|345|32
 Klang|Selangor|MY|342|39
-Tirana||AL|346|171
+Tirana||AL|346|172
 Tuscany||IT|347|15
-Freetown||SL|348|162
+Freetown||SL|348|163
 Sakai||JP|113|3
 Detroit|Michigan|US|184|83
 Pays de la Loire||FR|349|14
@@ -561,7 +561,7 @@ Nottingham||GB|7|9
 Edmonton|Alberta|CA|268|131
 Nevada (Las Vegas)||US|354|17
 Memphis|Tennessee|US|335|7
-Khulna||BD|355|26
+Khulna||BD|355|25
 Western European Time|Lisbon|PT||63
 Campinas|São Paulo|BR|29|4
 Nashik||IN|28|1
@@ -579,27 +579,27 @@ Alberta||CA|268|131
 Nova Iguaçu|Rio de Janeiro|BR|59|4
 Portland|Oregon|US|317|17
 Oklahoma City|Oklahoma|US|331|7
-Al Aḩmadī||KW|358|180
+Al Aḩmadī||KW|358|181
 Jeonju||KR|359|19
 Kraków||PL|360|23
-Georgetown|Demerara-Mahaica|GY|361|239
-Mendoza||AR|362|189
+Georgetown|Demerara-Mahaica|GY|361|240
+Mendoza||AR|362|190
 Santa Catarina||BR|363|4
 Las Vegas|Nevada|US|354|17
 Sheffield||GB|7|9
 Çankaya||TR|24|10
 Baltimore|Maryland|US|205|2
-Dnipro||UA|364|24
+Dnipro|Dnipropetrovsk|UA|364|26
 Mississauga|Ontario|CA|90|34
 Johor Bahru|Johor|MY|365|39
-N'Djamena||TD|366|168
+N'Djamena||TD|366|169
 Davao||PH|367|11
 Frankfurt|Hesse|DE|202|6
 Cartagena|Bolívar|CO|368|21
 Meerut||IN|48|1
 Brittany||FR|369|14
 Nowrangapur||IN|326|1
-Donetsk||UA|370|24
+Donetsk||UA|370|26
 Faridabad||IN|269|1
 Seville|Andalusia|ES|148|18
 Huaibei|Anhui|CN|114|0
@@ -610,7 +610,7 @@ Ghāziābād||IN|48|1
 Maceió|Alagoas|BR|372|119
 Multan||PK|84|13
 Dombivli||IN|28|1
-Odesa||UA|373|24
+Odesa||UA|373|26
 Milwaukee|Wisconsin|US|243|7
 Pingdingshan|Henan|CN|77|0
 Bashkortostan Republic||RU|293|35
@@ -622,7 +622,7 @@ Rotterdam||NL|309|38
 Kumamoto||JP|375|3
 Western Visayas||PH|376|11
 Varanasi||IN|48|1
-Winnipeg|Manitoba|CA|377|201
+Winnipeg|Manitoba|CA|377|202
 Zaragoza|Aragon|ES|378|18
 Tolyatti|Samara Oblast|RU|270|109
 Wenzhou|Zhejiang|CN|53|0
@@ -634,7 +634,7 @@ Palermo||IT|244|15
 Ansan-si||KR|138|19
 North Sumatra||ID|253|12
 Kansas (Wichita)||US|380|7
-Australian Central Time|Adelaide|AU||167
+Australian Central Time|Adelaide|AU||168
 Malingao||PH|381|11
 Schleswig-Holstein||DE|382|6
 Pará (Belém)||BR|282|101
@@ -650,7 +650,7 @@ North Brabant||NL|387|38
 Bristol|England|GB|7|9
 Dortmund|North Rhine-Westphalia|DE|51|6
 Albuquerque|New Mexico|US|388|46
-San Miguel de Tucumán|Tucuman|AR|389|191
+San Miguel de Tucumán|Tucuman|AR|389|192
 Vancouver|British Columbia|CA|279|108
 Gold Coast|Queensland|AU|122|98
 Okayama||JP|390|3
@@ -661,7 +661,7 @@ Ho Chi Minh City (HCMC)||VN|131|41
 Lilongwe||MW|393|158
 Canary Islands||ES|394|137
 Düsseldorf|North Rhine-Westphalia|DE|51|6
-Chihuahua||MX|284|174
+Chihuahua||MX|284|175
 Prayagraj||IN|48|1
 Nanning|Guangxi|CN|395|0
 Galicia||ES|396|18
@@ -672,7 +672,7 @@ Abidjan Autonomous District||CI|159|59
 Visakhapatnam||IN|178|1
 Erbil||IQ|398|28
 Naucalpan de Juárez|México|MX|110|5
-Ulyanovsk||RU|399|195
+Ulyanovsk||RU|399|196
 Jharkhand||IN|400|1
 Tucson|Arizona|US|154|71
 Central Visayas||PH|401|11
@@ -685,7 +685,7 @@ Anyang|Henan|CN|77|0
 Izhevsk|Udmurtiya Republic|RU|406|109
 Hamamatsu||JP|371|3
 Mérida|Yucatán|MX|407|138
-Nassau||BS|408|242
+Nassau||BS|408|243
 Hohhot|Inner Mongolia|CN|185|0
 Tenerife|Canary Islands|ES|394|137
 Normandy||FR|409|14
@@ -727,7 +727,7 @@ Kuzbass||RU|425|145
 Sacramento|California|US|21|17
 Québec||CA|182|34
 Saxony-Anhalt||DE|426|6
-Hannover|Lower Saxony|DE|152|6
+Hanover|Lower Saxony|DE|152|6
 Ajman City||AE|427|74
 Vladivostok|Primorye|RU|428|122
 Changwon||KR|429|19
@@ -759,7 +759,7 @@ Brandenburg||DE|444|6
 Arkansas||US|445|7
 Duisburg|North Rhine-Westphalia|DE|51|6
 Soccsksargen||PH|381|11
-Zaporizhzhia||UA|446|24
+Zaporizhzhia||UA|446|26
 Zhuzhou|Hunan|CN|120|0
 Casablanca-Settat||MA|166|37
 Saltillo|Coahuila|MX|447|52
@@ -768,7 +768,7 @@ Ibaraki||JP|448|3
 Banqiao||TW|449|40
 Kansas City|Missouri|US|242|7
 Poznań||PL|450|23
-Nicosia||CY|451|209
+Nicosia||CY|451|210
 Nuremberg|Bavaria|DE|83|6
 Long Beach|California|US|21|17
 Banten||ID|312|12
@@ -781,7 +781,7 @@ Ta’if||SA|95|32
 The Hague||NL|309|38
 Staten Island|New York|US|25|2
 Maiduguri||NG|454|16
-Asmara||ER|455|207
+Asmara||ER|455|208
 Guizhou||CN|313|0
 Cúcuta||CO|456|21
 Kahrīz||IR|457|20
@@ -800,7 +800,7 @@ Leicester||GB|7|9
 Bandar Lampung|Lampung|ID|460|12
 Cochabamba||BO|461|88
 Bogor|West Java|ID|142|12
-Campo Grande|Mato Grosso do Sul|BR|462|169
+Campo Grande|Mato Grosso do Sul|BR|462|170
 Madurai||IN|86|1
 Lower Silesia||PL|404|23
 Üsküdar||TR|16|10
@@ -845,7 +845,7 @@ Niigata||JP|476|3
 Gelderland||NL|477|38
 New Mexico||US|388|46
 Ryazan’||RU|478|8
-Lviv||UA|479|24
+Lviv||UA|479|26
 Lyon||FR|191|14
 Tyumen||RU|480|35
 Malang|East Java|ID|193|12
@@ -856,15 +856,15 @@ Ranchi||IN|400|1
 Zhenjiang|Jiangsu|CN|40|0
 Dandong|Liaoning|CN|52|0
 Penza||RU|482|8
-Windhoek||NA|483|203
-Paramaribo||SR|484|251
+Windhoek||NA|483|204
+Paramaribo||SR|484|252
 Uijeongbu-si||KR|138|19
 Hubballi||IN|94|1
 Shaoguan|Guangdong|CN|22|0
 Naberezhnyye Chelny|Tatarstan Republic|RU|276|8
 Yancheng|Jiangsu|CN|40|0
 Da Nang||VN|485|41
-Cancún|Quintana Roo|MX|486|186
+Cancún|Quintana Roo|MX|486|187
 Edinburgh||GB|238|9
 Mersin||TR|487|10
 Hwaseong-si||KR|138|19
@@ -876,7 +876,7 @@ Oakland|California|US|21|17
 Santo André|São Paulo|BR|29|4
 Coyoacán|Mexico City|MX|3|5
 Castille-La Mancha||ES|490|18
-Astrakhan||RU|491|205
+Astrakhan||RU|491|206
 La Paz||BO|492|88
 Himeji||JP|197|3
 Mississippi||US|493|7
@@ -908,13 +908,13 @@ Narela||IN|33|1
 Tulsa|Oklahoma|US|331|7
 Tabuk||SA|500|32
 Guerrero||MX|467|5
-Tomsk||RU|501|202
+Tomsk||RU|501|203
 Brampton|Ontario|CA|90|34
 Petaling Jaya|Selangor|MY|342|39
 Luancheng|Hebei|CN|96|0
 Morelia|Michoacán|MX|414|5
-Manama||BH|502|222
-Gaborone||BW|503|190
+Manama||BH|502|223
+Gaborone||BW|503|191
 Sonora||MX|441|143
 Omdurman||SD|128|53
 Barquisimeto||VE|504|29
@@ -930,8 +930,8 @@ Kemerovo|Kuzbass|RU|425|145
 Thiruvananthapuram||IN|314|1
 Toulouse||FR|267|14
 Mar del Plata|Buenos Aires|AR|278|33
-South Australia||AU|224|167
-Bangui||CF|508|177
+South Australia||AU|224|168
+Bangui||CF|508|178
 Salem|Tamil Nadu|IN|86|1
 Ribeirão Preto|São Paulo|BR|29|4
 Tiruchirappalli||IN|86|1
@@ -956,7 +956,7 @@ Masan||KR|210|19
 Gdańsk||PL|512|23
 Guayas||EC|227|66
 Nacional||DO|43|65
-Hawaii||US|513|172
+Hawaii||US|513|173
 Jeollabuk-do||KR|359|19
 Matsuyama||JP|514|3
 Tel Aviv||IL|515|75
@@ -966,12 +966,12 @@ Oran||DZ|517|30
 Central Indonesia Time|Makassar|ID||64
 Alīgarh||IN|48|1
 Murcia||ES|518|18
-Kirov||RU|519|193
+Kirov||RU|519|194
 Federal District||BR|54|4
 Kurashiki||JP|390|3
 Kermanshah||IR|457|20
 Aba||NG|520|16
-Juba||SS|521|178
+Juba||SS|521|179
 Al Kharj||SA|17|32
 Bareilly||IN|48|1
 Coahuila (Saltillo)||MX|447|52
@@ -979,11 +979,11 @@ Altai Krai||RU|422|159
 Tébessa||DZ|522|30
 Siping|Jilin|CN|81|0
 Huai'an|Jiangsu|CN|40|0
-Bissau||GW|523|226
+Bissau||GW|523|227
 Bakersfield|California|US|21|17
 Shah Alam|Selangor|MY|342|39
 Guatemala||GT|161|79
-Honolulu|Hawaii|US|513|172
+Honolulu|Hawaii|US|513|173
 Yokosuka||JP|71|3
 Bucaramanga||CO|524|21
 Cheboksary|Chuvash Republic|RU|525|8
@@ -1007,7 +1007,7 @@ Rasht||IR|532|20
 Jeju City||KR|533|19
 Miyagi||JP|275|3
 Tuxtla Gutiérrez|Chiapas|MX|420|5
-Kaliningrad||RU|534|204
+Kaliningrad||RU|534|205
 Guli|Zhejiang|CN|53|0
 Tanggu|Tianjin|CN|26|0
 Atlántico||CO|280|21
@@ -1022,7 +1022,7 @@ Zürich||CH|536|80
 Västra Götaland||SE|391|55
 Bhiwandi||IN|28|1
 Uberlândia|Minas Gerais|BR|117|4
-Reykjavík||IS|537|256
+Reykjavík||IS|537|257
 Cangzhou|Hebei|CN|96|0
 Nagasaki||JP|538|3
 Free State||ZA|539|22
@@ -1076,7 +1076,7 @@ Sultangazi||TR|16|10
 Ilorin||NG|561|16
 Eastern Cape||ZA|385|22
 Wuhu|Anhui|CN|114|0
-Rajshahi||BD|562|26
+Rajshahi||BD|562|25
 Fujisawa||JP|71|3
 Mountain Time|Denver|US||46
 Gorakhpur|Uttar Pradesh|IN|48|1
@@ -1094,8 +1094,8 @@ Autonomous Region in Muslim Mindanao||PH|356|11
 Santa Ana|California|US|21|17
 Maltepe||TR|16|10
 Sabah||MY|542|120
-Port Said||EG|568|25
-Halifax|Nova Scotia|CA|569|218
+Port Said||EG|568|24
+Halifax|Nova Scotia|CA|569|219
 Toyonaka||JP|113|3
 Takao||TW|196|40
 Kaunas||LT|570|148
@@ -1103,15 +1103,15 @@ Tver||RU|571|8
 Wuwei|Gansu|CN|106|0
 Las Palmas de Gran Canaria|Canary Islands|ES|394|137
 Sardinia||IT|572|15
-Port Moresby|National Capital|PG|573|212
+Port Moresby|National Capital|PG|573|213
 Fukuyama||JP|257|3
 Rahim Yar Khan||PK|84|13
 Zulia||VE|237|29
 Banjarmasin|South Kalimantan|ID|574|64
 Erzurum||TR|575|10
-Cuiabá|Mato Grosso|BR|576|179
+Cuiabá|Mato Grosso|BR|576|180
 Jianshui|Yunnan|CN|92|0
-Port Louis||MU|577|188
+Port Louis||MU|577|189
 Taguig||PH|98|11
 Toluca|México|MX|110|5
 Ciudad López Mateos|México|MX|110|5
@@ -1131,7 +1131,7 @@ Cheonan||KR|582|19
 Qionghai|Hainan|CN|494|0
 Aparecida de Goiânia|Goiás|BR|330|4
 Etobicoke|Ontario|CA|90|34
-Ar Rayyān||QA|583|210
+Ar Rayyān||QA|583|211
 Riverside|California|US|21|17
 Brno||CZ|584|60
 London|Ontario|CA|90|34
@@ -1140,7 +1140,7 @@ Yichang|Hubei|CN|27|0
 Christchurch|Canterbury|NZ|586|117
 Surakarta|Central Java|ID|261|12
 Yinchuan|Ningxia|CN|587|0
-San Juan||AR|588|216
+San Juan||AR|588|217
 Manukau City|Auckland|NZ|526|117
 Nara-shi||JP|589|3
 Kwangmyŏng||KR|138|19
@@ -1175,7 +1175,7 @@ Bilbao|Basque Country|ES|475|18
 Quetta||PK|595|13
 Borivli||IN|28|1
 Hengshui|Hebei|CN|96|0
-Mykolayiv||UA|596|24
+Mykolayiv|Mykolaiv|UA|596|26
 Hualien City||TW|6|40
 Takatsuki||JP|113|3
 Arāk||IR|597|20
@@ -1200,19 +1200,19 @@ Federation of B&H||BA|204|134
 Sandakan|Sabah|MY|542|120
 Wenshan City|Yunnan|CN|92|0
 Chengde|Hebei|CN|96|0
-Heroica Matamoros|Tamaulipas|MX|507|153
-Suez||EG|601|25
+Matamoros|Tamaulipas|MX|507|153
+Suez||EG|601|24
 Kujawsko-Pomorskie||PL|598|23
 Stavropol||RU|602|8
 Las Piñas||PH|98|11
-Podgorica||ME|603|238
-Maui|Hawaii|US|513|172
-Oahu|Hawaii|US|513|172
+Podgorica||ME|603|239
+Maui|Hawaii|US|513|173
+Oahu|Hawaii|US|513|173
 Lublin||PL|604|23
 Batman||TR|605|10
 Ulan-Ude|Buryatiya Republic|RU|606|132
 Mecklenburg-Vorpommern||DE|607|6
-Anchorage|Alaska|US|608|221
+Anchorage|Alaska|US|608|222
 Riau||ID|350|12
 Londrina|Paraná|BR|233|4
 San Nicolás de los Garza|Nuevo León|MX|323|52
@@ -1244,7 +1244,7 @@ Bikaner||IN|151|1
 Kochi||JP|615|3
 Enugu||NG|616|16
 Islington||GB|7|9
-Mariupol||UA|370|24
+Mariupol|Donetsk|UA|370|26
 Malmö||SE|617|55
 Takamatsu||JP|618|3
 Reading|England|GB|7|9
@@ -1271,8 +1271,8 @@ Saint Paul|Minnesota|US|232|7
 Cimahi|West Java|ID|142|12
 Kurgan||RU|626|35
 Preston||GB|7|9
-Vientiane||LA|627|213
-Malabo||GQ|628|232
+Vientiane||LA|627|214
+Malabo||GQ|628|233
 Ataşehir||TR|16|10
 Greater Accra||GH|89|69
 Shaoxing|Zhejiang|CN|53|0
@@ -1285,7 +1285,7 @@ Toyama||JP|631|3
 Kaluga||RU|632|8
 Khanty-Mansia||RU|633|35
 Lower Austria||AT|634|76
-Luxembourg||LU|635|244
+Luxembourg||LU|635|245
 Luohe|Henan|CN|77|0
 Tsuen Wan||HK|636|51
 Taraz|Zhambyl|KZ|637|70
@@ -1328,12 +1328,12 @@ Chinju||KR|429|19
 Rhode Island||US|648|2
 Sochi|Krasnodar Krai|RU|397|8
 Jixi|Heilongjiang|CN|57|0
-Luhansk||UA|649|24
+Luhansk||UA|649|26
 Bradford||GB|7|9
 Raurkela||IN|326|1
 Orlando|Florida|US|62|2
 East Azerbaijan||IR|290|20
-Willemstad||CW||279
+Willemstad||CW||280
 Sarawak||MY|473|120
 Karlsruhe|Baden-Wurttemberg|DE|101|6
 Bloemfontein||ZA|539|22
@@ -1346,7 +1346,7 @@ Kotli||PK|600|13
 Volzhskiy|Volgograd Oblast|RU|298|155
 Southend-on-Sea||GB|7|9
 Guntur||IN|178|1
-Al Maḩallah al Kubrá||EG|652|25
+Al Maḩallah al Kubrá||EG|652|24
 Iaşi||RO|653|27
 Smolensk||RU|654|8
 Leningradskaya Oblast'||RU|655|8
@@ -1367,12 +1367,12 @@ Dehradun||IN|664|1
 Vladikavkaz|North Ossetia–Alania|RU|665|8
 Morelos||MX|666|5
 Bhayandar||IN|28|1
-Pontianak|West Kalimantan|ID|667|199
+Pontianak|West Kalimantan|ID|667|200
 Subcarpathia||PL|668|23
 Cherepovets|Vologda Oblast|RU|669|8
 Durgapur||IN|103|1
 Yeosu||KR|640|19
-Luxor||EG|670|25
+Luxor||EG|670|24
 Mixco||GT|161|79
 Ajmer||IN|151|1
 Vologda||RU|669|8
@@ -1382,10 +1382,10 @@ Ulhasnagar||IN|28|1
 Manado|North Sulawesi|ID|672|64
 Chandler|Arizona|US|154|71
 Makati City||PH|98|11
-Asyūţ||EG|673|25
+Asyūţ||EG|673|24
 Kolhāpur||IN|28|1
 Samut Prakan||TH|674|36
-Al Mansurah||EG|675|25
+Al Mansurah||EG|675|24
 Siliguri||IN|103|1
 Naha||JP|676|3
 Fort Wayne|Indiana|US|296|114
@@ -1423,10 +1423,10 @@ West Pomerania||PL|564|23
 Irapuato|Guanajuato|MX|304|5
 Maine||US|685|2
 Homs||SY|686|61
-Chita|Zabaykalskiy (Transbaikal) Kray|RU|687|208
+Chita|Zabaykalskiy (Transbaikal) Kray|RU|687|209
 Yokkaichi||JP|661|3
 Dezhou|Shandong|CN|42|0
-Mato Grosso do Sul||BR|462|169
+Mato Grosso do Sul||BR|462|170
 Morioka||JP|688|3
 Laredo|Texas|US|34|7
 Craiova||RO|689|27
@@ -1453,11 +1453,11 @@ Nuevo Laredo|Tamaulipas|MX|507|153
 Santo Domingo Province||DO|430|65
 Iksan||KR|359|19
 Strasbourg||FR|262|14
-Tanda|Gharbia|EG|652|25
+Tanda|Gharbia|EG|652|24
 Miguel Hidalgo|Mexico City|MX|3|5
 Pingxiang|Jiangxi|CN|164|0
 Balikpapan|East Kalimantan|ID|696|64
-Sevastopol||UA|697|24
+Sevastopol||UA|697|161
 Ust-Kamenogorsk|East Kazakhstan|KZ|698|70
 Ardabīl||IR|699|20
 Vila Velha|Espírito Santo|BR|535|4
@@ -1494,7 +1494,7 @@ Gulbarga||IN|94|1
 Mauá|São Paulo|BR|29|4
 Bhātpāra||IN|103|1
 Zhaoqing|Guangdong|CN|22|0
-Louisville|Kentucky|US|470|220
+Louisville|Kentucky|US|470|221
 Tanger-Tetouan-Al Hoceima||MA|557|37
 Brussels Capital||BE|75|47
 Białystok||PL|707|23
@@ -1519,7 +1519,7 @@ Glendale|Arizona|US|154|71
 Santander Department||CO|524|21
 Xico|México|MX|110|5
 Uttarakhand||IN|664|1
-Khmelnytskyi||UA|714|24
+Khmelnytskyi||UA|714|26
 Querétaro||MX|488|5
 Hakodate||JP|162|3
 Villahermosa|Tabasco|MX|715|5
@@ -1547,9 +1547,9 @@ Friuli Venezia Giulia||IT|723|15
 Newcastle|KwaZulu-Natal|ZA|144|22
 Extremadura||ES|724|18
 Chesapeake|Virginia|US|190|2
-Kyzylorda||KZ|725|227
+Kyzylorda||KZ|725|228
 Chemnitz|Saxony|DE|264|6
-Dnipropetrovsk||UA|364|24
+Dnipropetrovsk||UA|364|26
 Jammu||IN|423|1
 Kakogawachō-honmachi||JP|197|3
 North Las Vegas|Nevada|US|354|17
@@ -1563,7 +1563,7 @@ Kurnool||IN|178|1
 Bacolod City||PH|376|11
 Manizales||CO|729|21
 Fremont|California|US|21|17
-Male||MV|730|271
+Male||MV|730|272
 Mansilingan||PH|376|11
 Bahawalpur||PK|84|13
 Olinda|Pernambuco|BR|273|84
@@ -1578,7 +1578,7 @@ Ujjain||IN|133|1
 Shiqi|Guangdong|CN|22|0
 Kostroma||RU|737|8
 Bergen||NO|738|121
-Chihuahua (Ciudad Juárez)||MX|284|181
+Chihuahua (Ciudad Juárez)||MX|284|182
 Semey|Abai Region|KZ|739|70
 Wolverhampton||GB|7|9
 Nasiriyah||IQ|740|28
@@ -1601,7 +1601,7 @@ Huancayo||PE|746|31
 San Pedro Sula||HN|747|116
 Montpellier||FR|267|14
 Zeytinburnu||TR|16|10
-Makiyivka||UA|370|24
+Makiyivka|Donetsk|UA|370|26
 Nalchik|Kabardino-Balkariya Republic|RU|748|8
 Krefeld|North Rhine-Westphalia|DE|51|6
 Santiago Province||DO|303|65
@@ -1648,9 +1648,9 @@ Malegaon||IN|28|1
 Davangere||IN|94|1
 Sofia-Capital||BG|91|86
 Magdeburg|Saxony-Anhalt|DE|426|6
-San Salvador de Jujuy|Jujuy|AR|759|224
+San Salvador de Jujuy|Jujuy|AR|759|225
 Suizhou|Hubei|CN|27|0
-Mato Grosso||BR|576|179
+Mato Grosso||BR|576|180
 Zanjan||IR|760|20
 Blackpool||GB|7|9
 Kitchener|Ontario|CA|90|34
@@ -1659,7 +1659,7 @@ Tamaulipas (Tampico)||MX|507|52
 Jalgaon||IN|28|1
 Ixtapaluca|México|MX|110|5
 Jamaica|New York|US|25|2
-Nouméa||NC|761|263
+Nouméa||NC|761|264
 Akola||IN|28|1
 Belagavi||IN|94|1
 Piracicaba|São Paulo|BR|29|4
@@ -1681,11 +1681,11 @@ A Coruña|Galicia|ES|396|18
 Tabasco||MX|715|5
 Udaipur||IN|151|1
 Baicheng|Jilin|CN|81|0
-Gaza|Gaza Strip|PS|769|185
+Gaza|Gaza Strip|PS|769|186
 Mito||JP|448|3
 Spokane|Washington|US|177|17
 Valparaíso||CL|753|44
-Idaho (Boise)||US|770|200
+Idaho (Boise)||US|770|201
 Bratsk|Irkutsk Oblast|RU|431|132
 Itaquaquecetuba|São Paulo|BR|29|4
 Longueuil|Quebec|CA|182|34
@@ -1717,7 +1717,7 @@ Jingdezhen|Jiangxi|CN|164|0
 Barcelona|Anzoátegui|VE|774|29
 Milton Keynes||GB|7|9
 Villavicencio||CO|775|21
-Crimea||UA|776|24
+Crimea||UA|776|161
 Lille||FR|222|14
 Oberhausen|North Rhine-Westphalia|DE|51|6
 Jhānsi||IN|48|1
@@ -1744,7 +1744,7 @@ Neyagawa||JP|113|3
 Shengli|Shandong|CN|42|0
 Kurume||JP|215|3
 Mogi das Cruzes|São Paulo|BR|29|4
-Aktobe||KZ|780|236
+Aktobe||KZ|780|237
 Upper Austria||AT|781|76
 Mpumalanga||ZA|782|22
 Freiburg|Baden-Wurttemberg|DE|101|6
@@ -1752,7 +1752,7 @@ Sasebo||JP|538|3
 Ciudad Victoria|Tamaulipas|MX|507|52
 Zamboanga Peninsula||PH|728|11
 Tláhuac|Mexico City|MX|3|5
-Ambon|Maluku|ID|783|194
+Ambon|Maluku|ID|783|195
 Ganja||AZ|784|106
 São Vicente|São Paulo|BR|29|4
 Samarinda|East Kalimantan|ID|696|64
@@ -1766,15 +1766,15 @@ Nellore||IN|178|1
 Sejong||KR|786|19
 Soacha||CO|756|21
 Granada|Andalusia|ES|148|18
-Quintana Roo||MX|486|186
+Quintana Roo||MX|486|187
 Touba||SN|787|82
 Jundiaí|São Paulo|BR|29|4
 Nizhnevartovsk|Khanty-Mansia|RU|633|35
 Qazvin||IR|788|20
 Pelotas|Rio Grande do Sul|BR|216|4
-Hobart|Tasmania|AU|789|231
+Hobart|Tasmania|AU|789|232
 Oujda-Angad||MA|790|37
-Simferopol||UA|776|24
+Simferopol|Crimea|UA|776|161
 Maturín||VE|791|29
 Bagmati Province||NP|153|111
 Anápolis|Goiás|BR|330|4
@@ -1830,7 +1830,7 @@ Guarujá|São Paulo|BR|29|4
 Northampton||GB|7|9
 Messina||IT|244|15
 Al Ḩudaydah||YE|800|90
-Yakutsk|Sakha|RU|801|183
+Yakutsk|Sakha|RU|801|184
 Xiuying|Hainan|CN|494|0
 Mueang Nonthaburi||TH|802|36
 Rishon LeẔiyyon||IL|803|75
@@ -1847,15 +1847,15 @@ Nara||JP|589|3
 Mobile|Alabama|US|322|7
 Minamirinkan||JP|71|3
 Camagüey||CU|806|50
-Porto Velho|Rondônia|BR|807|215
+Porto Velho|Rondônia|BR|807|216
 Norwich||GB|7|9
 Dzerzhinsk|Nizhny Novgorod Oblast|RU|240|8
 Erfurt|Thuringia|DE|468|6
 Santa Cruz de Tenerife|Canary Islands|ES|394|137
 Franca|São Paulo|BR|29|4
 Styria||AT|764|76
-Bandar Seri Begawan||BN|808|275
-Kherson||UA|809|24
+Bandar Seri Begawan||BN|808|276
+Kherson||UA|809|26
 Salt Lake City|Utah|US|337|46
 Geneva||CH|810|80
 South Denmark||DK|811|99
@@ -1866,15 +1866,15 @@ Manisa||TR|814|10
 Chimbote||PE|815|31
 Rennes||FR|369|14
 Pānihāti||IN|103|1
-Poltava||UA|816|24
+Poltava||UA|816|26
 Syktyvkar|Komi|RU|817|8
 Charleroi||BE|328|47
 Talcahuano|Biobio|CL|777|44
 Badalona|Catalonia|ES|181|18
 Huntsville|Alabama|US|322|7
 Takarazuka||JP|197|3
-Comilla||BD|135|26
-Al Fayyum||EG|818|25
+Comilla||BD|135|25
+Al Fayyum||EG|818|24
 Tallahassee|Florida|US|62|2
 Ageoshimo||JP|245|3
 Nicolás Romero|México|MX|110|5
@@ -1891,7 +1891,7 @@ Staryy Oskol|Belgorod Oblast|RU|622|8
 Cusco||PE|820|31
 Ensenada|Baja California|MX|289|130
 Burnaby|British Columbia|CA|279|108
-Tucuman||AR|389|191
+Tucuman||AR|389|192
 Grand Prairie|Texas|US|34|7
 Groznyy|Chechnya|RU|821|8
 Shiga||JP|681|3
@@ -1903,14 +1903,14 @@ Coacalco|México|MX|110|5
 Balıkesir||TR|826|10
 Munster||IE|752|118
 Abha||SA|560|32
-Dakahlia||EG|675|25
+Dakahlia||EG|675|24
 Overland Park|Kansas|US|380|7
 Matola||MZ|827|93
 Ehime||JP|514|3
 Blumenau|Santa Catarina|BR|363|4
-Manitoba||CA|377|201
+Manitoba||CA|377|202
 Chuncheon||KR|694|19
-Hawaii-Aleutian Standard Time|Honolulu|US||172
+Hawaii-Aleutian Standard Time|Honolulu|US||173
 Foz do Iguaçu|Paraná|BR|233|4
 Ladner|British Columbia|CA|279|108
 Ahmadnagar||IN|28|1
@@ -1918,20 +1918,20 @@ Al ‘Amārah||IQ|828|28
 Dhūlia||IN|28|1
 Knoxville|Tennessee|US|335|2
 Kassel|Hesse|DE|202|6
-Chernihiv||UA|829|24
+Chernihiv||UA|829|26
 Kashgar|Xinjiang|CN|124|0
 Caraga||PH|830|11
 Worcester|Massachusetts|US|163|2
 Ponta Grossa|Paraná|BR|233|4
-Shibganj||BD|562|26
-Saskatoon|Saskatchewan|CA|831|223
+Shibganj||BD|562|25
+Saskatoon|Saskatchewan|CA|831|224
 Cartagena|Murcia|ES|518|18
 Chōfu||JP|5|3
 Mataram|West Nusa Tenggara|ID|832|64
 Brownsville|Texas|US|34|7
 Uyo||NG|833|16
 Shakhty|Rostov|RU|281|8
-Blagoveshchensk|Amur Oblast|RU|834|183
+Blagoveshchensk|Amur Oblast|RU|834|184
 Townsville|Queensland|AU|122|98
 Terrassa|Catalonia|ES|181|18
 Paulista|Pernambuco|BR|273|84
@@ -1962,18 +1962,18 @@ West Virginia||US|841|2
 Santa Catarina|Nuevo León|MX|323|52
 Anambra||NG|722|16
 Botshabelo||ZA|539|22
-Saint-Denis|Reunion|RE|842|206
+Saint-Denis|Reunion|RE|842|207
 Jerez de la Frontera|Andalusia|ES|148|18
 Viamão|Rio Grande do Sul|BR|216|4
 Norte de Santander Department||CO|456|21
-Natore||BD|562|26
+Natore||BD|562|25
 Rybinsk|Yaroslavl Oblast|RU|419|8
 Karaganda||KZ|541|70
 Temuco|Araucania|CL|843|44
 Cagayan Valley||PH|844|11
 Reims||FR|262|14
 Petare||VE|647|29
-Bridgetown||BB|845|283
+Bridgetown||BB|845|284
 Percut|North Sumatra|ID|253|12
 Sabadell|Catalonia|ES|181|18
 Móstoles|Madrid|ES|23|18
@@ -1986,7 +1986,7 @@ Brăila||RO|847|27
 Wuzhou|Guangxi|CN|395|0
 Kasukabe||JP|245|3
 Lapu-Lapu City||PH|401|11
-Cherkasy||UA|848|24
+Cherkasy||UA|848|26
 Biysk|Altai Krai|RU|422|159
 Bengkulu||ID|849|12
 Hulan Ergi|Heilongjiang|CN|57|0
@@ -1997,7 +1997,7 @@ Fort Lauderdale|Florida|US|62|2
 East Flatbush|New York|US|25|2
 Spring Valley|Nevada|US|354|17
 Mimaropa||PH|852|11
-Kuwait City||KW|853|180
+Kuwait City||KW|853|181
 Brakpan||ZA|80|22
 Mianyang|Sichuan|CN|37|0
 Uruapan|Michoacán|MX|414|5
@@ -2008,25 +2008,25 @@ West Sumatra||ID|436|12
 N'dalatando||AO|855|96
 Yanbu||SA|221|32
 Mokotów||PL|50|23
-Sumy||UA|856|24
+Sumy||UA|856|26
 Petaẖ Tiqwa||IL|803|75
 Akure||NG|857|16
 Sungai Petani|Kedah|MY|858|39
 Numazu||JP|371|3
 Montería||CO|859|21
 Punāsa||IN|133|1
-Zagazig||EG|860|25
+Zagazig||EG|860|24
 Jōetsu||JP|476|3
 Muzaffarnagar||IN|48|1
 Chattanooga|Tennessee|US|335|2
-Ismailia||EG|861|25
+Ismailia||EG|861|24
 Iwate||JP|688|3
 Miri|Sarawak|MY|473|120
 Hamm|North Rhine-Westphalia|DE|51|6
 Ishikawa||JP|506|3
 Portsmouth|England|GB|7|9
 Latur||IN|28|1
-Gharbia||EG|652|25
+Gharbia||EG|652|24
 Mainz|Rheinland-Pfalz|DE|316|6
 Borno State||NG|454|16
 Tongliao|Inner Mongolia|CN|185|0
@@ -2059,7 +2059,7 @@ Barinas||VE|866|29
 Caucaia|Ceará|BR|174|42
 Icheon-si||KR|138|19
 Toruń||PL|598|23
-Dili||TL|867|246
+Dili||TL|867|247
 Kielce||PL|868|23
 Sumqayıt||AZ|869|106
 Oradea||RO|870|27
@@ -2100,7 +2100,7 @@ Kure||JP|257|3
 Bellary||IN|94|1
 Le Havre||FR|409|14
 Suihua|Heilongjiang|CN|57|0
-Zhytomyr||UA|882|24
+Zhytomyr||UA|882|26
 Turmero||VE|291|29
 Liupanshui|Guizhou|CN|313|0
 Sincelejo||CO|883|21
@@ -2121,10 +2121,10 @@ Kāmārhāti||IN|103|1
 Alor Setar|Kedah|MY|858|39
 Popayán||CO|885|21
 Pskov||RU|886|8
-Horlivka||UA|370|24
+Horlivka|Donetsk|UA|370|26
 Itami||JP|197|3
 La Libertad||PE|469|31
-Rangpur||BD|887|26
+Rangpur||BD|887|25
 Tehuacán|Puebla|MX|265|5
 Nepean|Ontario|CA|90|34
 Uji||JP|208|3
@@ -2132,7 +2132,7 @@ Mathura||IN|48|1
 Debrecen||HU|888|58
 Elk Grove|California|US|21|17
 Springfield|Missouri|US|242|7
-Atlantic Time|Halifax|CA||218
+Atlantic Time|Halifax|CA||219
 Pembroke Pines|Florida|US|62|2
 Ciudad Bolívar||VE|527|29
 Trieste||IT|723|15
@@ -2146,7 +2146,7 @@ Chānda||IN|28|1
 Tyrol||AT|891|76
 Breda||NL|387|38
 Kırıkkale||TR|892|10
-Kafr ad Dawwār||EG|893|25
+Kafr ad Dawwār||EG|893|24
 Balakovo|Saratov Oblast|RU|333|157
 Suzuka||JP|661|3
 Armavir|Krasnodar Krai|RU|397|8
@@ -2160,9 +2160,9 @@ Uberaba|Minas Gerais|BR|117|4
 Bhilwara||IN|151|1
 Antakya||TR|896|10
 Hebi|Henan|CN|77|0
-Kostanay||KZ|897|230
-Tungi||BD|8|26
-Thimphu||BT|898|262
+Kostanay||KZ|897|231
+Tungi||BD|8|25
+Thimphu||BT|898|263
 Port Saint Lucie|Florida|US|62|2
 Salem|Oregon|US|317|17
 Brescia||IT|123|15
@@ -2181,8 +2181,8 @@ Herne|North Rhine-Westphalia|DE|51|6
 Floridablanca||CO|524|21
 Port Sudan||SD|900|53
 Izumi||JP|113|3
-Praia||CV|901|250
-Regina|Saskatchewan|CA|831|223
+Praia||CV|901|251
+Regina|Saskatchewan|CA|831|224
 Eugene|Oregon|US|317|17
 Komi||RU|817|8
 Huayin|Shaanxi|CN|45|0
@@ -2191,7 +2191,7 @@ Yibin|Sichuan|CN|37|0
 Palu|Central Sulawesi|ID|902|64
 Ojo de Agua|México|MX|110|5
 Kupang|East Nusa Tenggara|ID|903|64
-Rio Branco|Acre|BR|904|233
+Rio Branco|Acre|BR|904|234
 Dihok||IQ|905|28
 McKinney|Texas|US|34|7
 Bab Ezzouar||DZ|65|30
@@ -2202,10 +2202,10 @@ Turku||FI|907|89
 Cascavel|Paraná|BR|233|4
 Concepción|Biobio|CL|777|44
 Kedah||MY|858|39
-Ḩawallī||KW|908|180
+Ḩawallī||KW|908|181
 Ipswich||GB|7|9
 District of Columbia||US|147|2
-Gaza Strip||PS|769|185
+Gaza Strip||PS|769|186
 Māzandarān||IR|909|20
 Shāhjānpur||IN|48|1
 Leganés|Madrid|ES|23|18
@@ -2265,7 +2265,7 @@ Praia Grande|São Paulo|BR|29|4
 Formosa||AR|920|48
 Samarkand|Samarqand Region|UZ|921|133
 Sakura||JP|311|3
-Várzea Grande|Mato Grosso|BR|576|179
+Várzea Grande|Mato Grosso|BR|576|180
 Volta Redonda|Rio de Janeiro|BR|59|4
 Cabuyao||PH|220|11
 Santa Maria|Rio Grande do Sul|BR|216|4
@@ -2277,9 +2277,9 @@ Croydon||GB|7|9
 Lankaran||AZ|925|106
 Salinas|California|US|21|17
 Syzran|Samara Oblast|RU|270|109
-Zabaykalskiy (Transbaikal) Kray||RU|687|208
+Zabaykalskiy (Transbaikal) Kray||RU|687|209
 Nijmegen||NL|477|38
-Oral|West Kazakhstan|KZ|926|255
+Oral|West Kazakhstan|KZ|926|256
 Temara||MA|97|37
 Irbid||JO|927|100
 Linfen|Shanxi|CN|111|0
@@ -2288,7 +2288,7 @@ Castelló de la Plana|Valencia|ES|339|18
 Tasikmalaya|West Java|ID|142|12
 Praga Południe||PL|50|23
 Solingen|North Rhine-Westphalia|DE|51|6
-Fort-de-France||MQ|928|249
+Fort-de-France||MQ|928|250
 Walsall||GB|7|9
 Mansfield|England|GB|7|9
 Mandaluyong City||PH|98|11
@@ -2299,7 +2299,7 @@ Burgos|Castille and León|ES|405|18
 Sfax||TN|930|97
 Arnavutköy||TR|16|10
 Sari||IR|909|20
-Petropavlovsk-Kamchatsky|Kamchatka|RU|931|252
+Petropavlovsk-Kamchatsky|Kamchatka|RU|931|253
 Ludwigshafen am Rhein|Rheinland-Pfalz|DE|316|6
 Kabardino-Balkariya Republic||RU|748|8
 Tumkūr||IN|94|1
@@ -2321,7 +2321,7 @@ Oakville|Ontario|CA|90|34
 Angers||FR|349|14
 Pasadena|Texas|US|34|7
 Alexandria|Virginia|US|190|2
-Rivne||UA|933|24
+Rivne||UA|933|26
 Borūjerd||IR|793|20
 Qarchak||IR|14|20
 Biñan||PH|220|11
@@ -2359,8 +2359,8 @@ Kansas City|Kansas|US|380|7
 Tomakomai||JP|162|3
 Gilan Province||IR|532|20
 Gravataí|Rio Grande do Sul|BR|216|4
-Beheira||EG|893|25
-Kyiv Oblast||UA|937|24
+Beheira||EG|893|24
+Kyiv Oblast||UA|937|26
 Hadano||JP|71|3
 Lampung||ID|460|12
 Tongchuanshi|Shaanxi|CN|45|0
@@ -2371,16 +2371,16 @@ Reggio Calabria||IT|531|15
 Ube||JP|771|3
 Warrington||GB|7|9
 Astoria|New York|US|25|2
-Kropyvnytskyi||UA|938|24
+Kropyvnytskyi|Kirovohrad|UA|938|26
 Novi Sad||RS|695|78
 Bāli|West Bengal|IN|103|1
 Xintai|Shandong|CN|42|0
 Hisar||IN|269|1
 Rāmpur||IN|48|1
 Hollywood|Florida|US|62|2
-Aswān||EG|939|25
+Aswān||EG|939|24
 Edo State||NG|452|16
-Alaska Time|Anchorage|US||221
+Alaska Time|Anchorage|US||222
 Borough Park|New York|US|25|2
 Gorgān||IR|940|20
 Clarksville|Tennessee|US|335|7
@@ -2393,7 +2393,7 @@ Caruaru|Pernambuco|BR|273|84
 Burgas||BG|943|86
 Salzburg||AT|944|76
 Slough||GB|7|9
-Boa Vista|Roraima|BR|945|261
+Boa Vista|Roraima|BR|945|262
 Hino||JP|5|3
 Kitwe||ZM|946|107
 Wuxue|Hubei|CN|27|0
@@ -2410,7 +2410,7 @@ Misiones||AR|736|48
 East Hampton|Virginia|US|190|2
 Kākināda||IN|178|1
 Panipat||IN|269|1
-Monaco||MC|949|314
+Monaco||MC|949|315
 Joliet|Illinois|US|82|7
 Paterson|New Jersey|US|141|2
 Mérida||VE|950|29
@@ -2426,17 +2426,17 @@ H̱olon||IL|515|75
 Chon Buri||TH|951|36
 Zanzibar||TZ|952|45
 Cirebon|West Java|ID|142|12
-Yuzhno-Sakhalinsk|Sakhalin Oblast|RU|953|234
+Yuzhno-Sakhalinsk|Sakhalin Oblast|RU|953|235
 Greater Sudbury|Ontario|CA|90|34
 Beira||MZ|954|93
-Sharqia||EG|860|25
+Sharqia||EG|860|24
 Parbhani||IN|28|1
 Carolina||PR|955|147
 Ndola||ZM|946|107
 Alcorcón|Madrid|ES|23|18
-Boise|Idaho|US|770|200
+Boise|Idaho|US|770|201
 Haarlem||NL|115|38
-Qina||EG|956|25
+Qina||EG|956|24
 Cần Thơ||VN|957|41
 Savannah|Georgia|US|223|2
 Odense||DK|811|99
@@ -2469,43 +2469,43 @@ Guangyuan|Sichuan|CN|37|0
 Bacău||RO|965|27
 Kamakura||JP|71|3
 Doncaster||GB|7|9
-Türkmenabat||TM|966|163
+Türkmenabat||TM|966|164
 Uppsala||SE|967|55
 Cairns|Queensland|AU|122|98
 Jhang Sadr||PK|84|13
 Pilsen||CZ|968|60
 Olsztyn||PL|797|23
-Nova Scotia (Halifax)||CA|569|218
+Nova Scotia (Halifax)||CA|569|219
 Alwar||IN|151|1
 Nogales|Sonora|MX|441|143
 Saga||JP|969|3
 Split||HR|970|126
 Bilāspur||IN|434|1
-Alaska (Anchorage)||US|608|221
+Alaska (Anchorage)||US|608|222
 Anzoátegui||VE|774|29
 Kisangani|Tshopo|CD|971|67
-Ḩalwān||EG|12|25
+Ḩalwān||EG|12|24
 Metairie Terrace|Louisiana|US|319|7
 Juazeiro do Norte|Ceará|BR|174|42
 Pasadena|California|US|21|17
 Hailar|Inner Mongolia|CN|185|0
-Chernivtsi||UA|972|24
+Chernivtsi||UA|972|26
 Palm Springs|California|US|21|17
 Şalālah||OM|973|140
 Arad||RO|974|27
-Ternopil||UA|975|24
+Ternopil||UA|975|26
 Daliang|Guangdong|CN|22|0
 Abomey-Calavi||BJ|976|125
 Tsu||JP|661|3
 Modena||IT|321|15
-Damanhur||EG|893|25
-Atyrau|Atyrau Oblisi|KZ|977|245
+Damanhur||EG|893|24
+Atyrau|Atyrau Oblisi|KZ|977|246
 Miskolc||HU|978|58
 Sanming|Fujian|CN|102|0
 Orange|California|US|21|17
 Osan||KR|138|19
 Fullerton|California|US|21|17
-Al Minyā||EG|979|25
+Al Minyā||EG|979|24
 Abbotsford|British Columbia|CA|279|108
 Killeen|Texas|US|34|7
 Świętokrzyskie||PL|868|23
@@ -2551,21 +2551,21 @@ Imperatriz|Maranhão|BR|379|42
 Sabzevar||IR|189|20
 Hatay||TR|896|10
 Gaoping|Sichuan|CN|37|0
-Şabāḩ as Sālim||KW|988|180
+Şabāḩ as Sālim||KW|988|181
 Siverek||TR|543|10
 Buryatiya Republic||RU|606|132
 Gyeongju||KR|472|19
 Umbria||IT|989|15
 Santa Teresa del Tuy||VE|647|29
 Colombo|Paraná|BR|233|4
-Narsingdi||BD|8|26
+Narsingdi||BD|8|25
 Miramar|Florida|US|62|2
 Daqing|Heilongjiang|CN|57|0
 Kurdistan Province||IR|772|20
 Bijapur||IN|94|1
 Dijon||FR|474|14
 Lambayeque||PE|550|31
-Kremenchuk||UA|816|24
+Kremenchuk|Poltava|UA|816|26
 Tegal|Central Java|ID|261|12
 Puerto Vallarta|Jalisco|MX|235|5
 Livorno||IT|347|15
@@ -2598,7 +2598,7 @@ Paderborn|North Rhine-Westphalia|DE|51|6
 Apeldoorn||NL|477|38
 Nagareyama||JP|311|3
 Katsuta||JP|448|3
-San Fernando del Valle de Catamarca||AR|994|217
+San Fernando del Valle de Catamarca||AR|994|218
 Kumagaya||JP|245|3
 Szeged||HU|995|58
 Jacareí|São Paulo|BR|29|4
@@ -2644,13 +2644,13 @@ Charleston|South Carolina|US|383|2
 Presidente Prudente|São Paulo|BR|29|4
 Vaud||CH|1005|80
 Brest|Brittany|FR|369|14
-Sakha (Yakutsk)||RU|801|183
+Sakha (Yakutsk)||RU|801|184
 Jālna||IN|28|1
 Waco|Texas|US|34|7
 Lal Bahadur Nagar||IN|145|1
 São Leopoldo|Rio Grande do Sul|BR|216|4
 Logroño|La Rioja|ES|1006|18
-Suva||FJ|1007|264
+Suva||FJ|1007|265
 Kulim|Kedah|MY|858|39
 Risaralda Department||CO|625|21
 Le Mans||FR|349|14
@@ -2658,7 +2658,7 @@ Binjai|North Sumatra|ID|253|12
 Sterling Heights|Michigan|US|184|83
 Dewas||IN|133|1
 Rzeszów||PL|668|23
-West Bank||PS|1008|196
+West Bank||PS|1008|197
 Ikeja||NG|60|16
 Ōta||JP|599|3
 Al-Qassim Region||SA|553|32
@@ -2666,7 +2666,7 @@ Delmas 73||HT|206|102
 Basildon||GB|7|9
 Arar||SA|1009|32
 El Obeid||SD|1010|53
-San Luis||AR|1011|247
+San Luis||AR|1011|248
 Mestre||IT|286|15
 Navi Mumbai||IN|28|1
 Kluang|Johor|MY|365|39
@@ -2680,7 +2680,7 @@ Markazi||IR|597|20
 Gajuwaka||IN|178|1
 Amiens||FR|222|14
 Komaki||JP|136|3
-Idkū||EG|893|25
+Idkū||EG|893|24
 Ezhou|Hubei|CN|27|0
 Ussuriysk|Primorye|RU|428|122
 Cedar Rapids|Iowa|US|384|7
@@ -2696,13 +2696,13 @@ Gainesville|Florida|US|62|2
 Visalia|California|US|21|17
 Itabuna|Bahia|BR|155|62
 Etāwah||IN|48|1
-Bagerhat||BD|355|26
+Bagerhat||BD|355|25
 Naz̧arābād||IR|287|20
 Coquitlam|British Columbia|CA|279|108
-Saskatchewan (Saskatoon)||CA|831|223
+Saskatchewan (Saskatoon)||CA|831|224
 Būkān||IR|545|20
-Sohag||EG|1015|25
-Hilo|Hawaii|US|513|172
+Sohag||EG|1015|24
+Hilo|Hawaii|US|513|173
 Piraeus||GR|165|57
 São Carlos|São Paulo|BR|29|4
 Middlesbrough||GB|7|9
@@ -2712,7 +2712,7 @@ Huelva|Andalusia|ES|148|18
 Thousand Oaks|California|US|21|17
 Humen|Guangdong|CN|22|0
 Qinghai||CN|412|0
-Amur Oblast||RU|834|183
+Amur Oblast||RU|834|184
 Ōme||JP|5|3
 Friesland||NL|1016|38
 Haicheng|Liaoning|CN|52|0
@@ -2724,7 +2724,7 @@ Durg||IN|434|1
 Stamford|Connecticut|US|302|2
 Hortolândia|São Paulo|BR|29|4
 Concord|California|US|21|17
-Lutsk||UA|1018|24
+Lutsk|Volyn|UA|1018|26
 Innsbruck||AT|891|76
 Lyubertsy|Moscow Oblast|RU|213|8
 Surprise|Arizona|US|154|71
@@ -2799,17 +2799,17 @@ Dehiwala-Mount Lavinia||LK|236|103
 Zaoyang|Hubei|CN|27|0
 Mau||IN|48|1
 Barrancabermeja||CO|524|21
-Palmas|Tocantins|BR|1029|235
+Palmas|Tocantins|BR|1029|236
 Parauapebas|Pará|BR|282|101
 Arusha||TZ|1030|45
 Quanzhou|Fujian|CN|102|0
 Hartford|Connecticut|US|302|2
-New Cairo||EG|12|25
+New Cairo||EG|12|24
 Americana|São Paulo|BR|29|4
 Jeongeup||KR|359|19
 Baishan|Jilin|CN|81|0
 Copperbelt||ZM|946|107
-Cox’s Bāzār||BD|135|26
+Cox’s Bāzār||BD|135|25
 Zaozhuang|Shandong|CN|42|0
 Tacloban||PH|745|11
 Al Khums||LY|1017|92
@@ -2820,14 +2820,14 @@ West Bromwich||GB|7|9
 Târgu Mureş||RO|1032|27
 Chitungwiza||ZW|158|104
 Petrolina|Pernambuco|BR|273|84
-Mbabane||SZ|1033|257
+Mbabane||SZ|1033|258
 Thiès||SN|1034|82
 Ursynów||PL|50|23
 Minna||NG|1035|16
 Regensburg|Bavaria|DE|83|6
 Toowoomba|Queensland|AU|122|98
 Loa Janan|East Kalimantan|ID|696|64
-Ivano-Frankivsk||UA|1036|24
+Ivano-Frankivsk||UA|1036|26
 Nayarit (Tepic)||MX|751|115
 Hāpur||IN|48|1
 Bathinda||IN|255|1
@@ -2859,7 +2859,7 @@ Ruda Śląska||PL|283|23
 Coquimbo||CL|1042|44
 Chamartín|Madrid|ES|23|18
 Abilene|Texas|US|34|7
-Limassol||CY|1043|209
+Limassol||CY|1043|210
 Al Qadarif||SD|1044|53
 Anantapur||IN|178|1
 Āmol||IR|909|20
@@ -2877,11 +2877,11 @@ Maastricht||NL|671|38
 Pematangsiantar|North Sumatra|ID|253|12
 High Wycombe||GB|7|9
 Berkeley|California|US|21|17
-Kentucky (Louisville)||US|470|220
+Kentucky (Louisville)||US|470|221
 Xianning|Hubei|CN|27|0
 Korla|Xinjiang|CN|124|0
 Puerto Montt|Los Lagos Region|CL|1047|44
-Darwin|Northern Territory|AU|1048|265
+Darwin|Northern Territory|AU|1048|266
 Batu Pahat|Johor|MY|365|39
 Sunch’ŏn||KP|1049|54
 Qianjiang|Hubei|CN|27|0
@@ -2902,7 +2902,7 @@ Evansville|Indiana|US|296|7
 Elektrostal’|Moscow Oblast|RU|213|8
 Si Racha||TH|951|36
 Jingzhou|Hubei|CN|27|0
-Bila Tserkva||UA|937|24
+Bila Tserkva|Kyiv Oblast|UA|937|26
 Planaltina|Federal District|BR|54|4
 Ratlām||IN|133|1
 Taipei||TW|449|40
@@ -2910,16 +2910,16 @@ Berazategui|Buenos Aires|AR|278|33
 Maykop|Adygeya Republic|RU|1053|8
 Karelia||RU|758|8
 Ciampea|West Java|ID|142|12
-Santarém|Pará|BR|282|229
+Santarém|Pará|BR|282|230
 Hanam||KR|138|19
-Serekunda||GM|1054|211
+Serekunda||GM|1054|212
 Aksaray||TR|1055|10
 Camaçari|Bahia|BR|155|62
 Pahang||MY|630|39
 Magugpo Poblacion||PH|367|11
 Columbia|Missouri|US|242|7
 Lam Dong||VN|1056|41
-Jessore||BD|355|26
+Jessore||BD|355|25
 Musashino||JP|5|3
 Oulu||FI|1057|89
 Odessa|Texas|US|34|7
@@ -2950,11 +2950,11 @@ Dordrecht||NL|309|38
 Kızıltepe||TR|1062|10
 Mureș County||RO|1032|27
 Vũng Tàu||VN|131|41
-Maseru||LS|1063|248
+Maseru||LS|1063|249
 Atlantic City|New Jersey|US|141|2
 Zheleznodorozhnyy|Moscow Oblast|RU|213|8
 Efon-Alaaye||NG|850|16
-Banī Suwayf||EG|1064|25
+Banī Suwayf||EG|1064|24
 Mingora||PK|416|13
 Reẖovot||IL|803|75
 Besançon||FR|474|14
@@ -2987,11 +2987,11 @@ Recklinghausen|North Rhine-Westphalia|DE|51|6
 Owo||NG|857|16
 Licheng|Guangdong|CN|22|0
 Chicoloapan|México|MX|110|5
-Nāgarpur||BD|8|26
+Nāgarpur||BD|8|25
 Rengasdengklok|West Java|ID|142|12
 Göttingen|Lower Saxony|DE|152|6
 Seto||JP|136|3
-La Rioja||AR|1068|260
+La Rioja||AR|1068|261
 Kelowna|British Columbia|CA|279|108
 Weinan|Shaanxi|CN|45|0
 Korolev|Moscow Oblast|RU|213|8
@@ -3002,13 +3002,13 @@ Capiatá||PY|1004|105
 Wilmington|North Carolina|US|180|2
 East Harlem|New York|US|25|2
 Bharatpur|Rajasthan|IN|151|1
-Aktau|Mangystau|KZ|1070|253
+Aktau|Mangystau|KZ|1070|254
 Nanping|Fujian|CN|102|0
 Oriental||MA|790|37
-Sylhet||BD|1071|26
+Sylhet||BD|1071|25
 Al Başrah al Qadīmah||IQ|179|28
 Karīmnagar||IN|145|1
-Shibīn al Kawm||EG|1072|25
+Shibīn al Kawm||EG|1072|24
 Dongling|Liaoning|CN|52|0
 Sumedang|West Java|ID|142|12
 Itaboraí|Rio de Janeiro|BR|59|4
@@ -3027,7 +3027,7 @@ Tondabayashichō||JP|113|3
 Fujieda||JP|371|3
 Sandachō||JP|197|3
 Heilbronn|Baden-Wurttemberg|DE|101|6
-Mykolaiv||UA|596|24
+Mykolaiv||UA|596|26
 Aargau||CH|1076|80
 Puducherry||IN|1077|1
 Panama City|Florida|US|62|7
@@ -3045,7 +3045,7 @@ Baia Mare||RO|1080|27
 Kakamigahara||JP|558|3
 Sa Dec||VN|1081|41
 Rijeka||HR|1082|126
-Rondônia||BR|807|215
+Rondônia||BR|807|216
 Shrīrāmpur||IN|103|1
 Laiyang|Shandong|CN|42|0
 Ōmuta||JP|215|3
@@ -3137,7 +3137,7 @@ Jiaozhou|Shandong|CN|42|0
 Mirzāpur||IN|48|1
 Tanjung Pinang|Riau Islands|ID|1098|12
 Trois-Rivières|Quebec|CA|182|34
-Port of Spain||TT|1099|228
+Port of Spain||TT|1099|229
 Burton upon Trent||GB|7|9
 Borsod-Abaúj-Zemplén||HU|978|58
 Kharagpur||IN|103|1
@@ -3174,11 +3174,11 @@ Cadiz|Andalusia|ES|148|18
 Manchester|New Hampshire|US|624|2
 Tongzhou|Beijing|CN|4|0
 Amarnāth||IN|28|1
-Mymensingh||BD|1103|26
+Mymensingh||BD|1103|25
 Buzău||RO|1104|27
 Murrieta|California|US|21|17
 Río Cuarto|Cordoba|AR|249|48
-Dimitrovgrad|Ulyanovsk|RU|399|195
+Dimitrovgrad|Ulyanovsk|RU|399|196
 Anbu|Guangdong|CN|22|0
 Centennial|Colorado|US|229|46
 Richmond|California|US|21|17
@@ -3190,7 +3190,7 @@ Varāmīn||IR|14|20
 Cesar Department||CO|794|21
 Jiutepec|Morelos|MX|666|5
 Yuanlin||TW|6|40
-Narayanganj||BD|8|26
+Narayanganj||BD|8|25
 Al Fallūjah||IQ|924|28
 Mokolo||CM|874|56
 Labuan Bajo|East Nusa Tenggara|ID|903|64
@@ -3204,7 +3204,7 @@ Novomoskovsk|Tula Oblast|RU|510|8
 Nam Định||VN|1107|41
 Irákleion||GR|1108|57
 Francisco Morato|São Paulo|BR|29|4
-Tasmania||AU|789|231
+Tasmania||AU|789|232
 Okinawa||JP|676|3
 West Covina|California|US|21|17
 Enterprise|Nevada|US|354|17
@@ -3306,7 +3306,7 @@ Takoradi||GH|1120|69
 San Pablo de las Salinas|México|MX|110|5
 Santa Maria|California|US|21|17
 Noda||JP|311|3
-Bata||GQ|1121|232
+Bata||GQ|1121|233
 Tasek Glugor|Penang|MY|731|39
 Yichun|Heilongjiang|CN|57|0
 Maule Region||CL|941|44
@@ -3321,7 +3321,7 @@ Huambo||AO|1124|96
 South Bohemian Region||CZ|1125|60
 Beverly Hills|California|US|21|17
 Lampang||TH|1126|36
-Kramatorsk||UA|370|24
+Kramatorsk|Donetsk|UA|370|26
 Jimeta||NG|1127|16
 Faro||PT|1128|63
 Lianghu|Zhejiang|CN|53|0
@@ -3354,7 +3354,7 @@ El Cajon|California|US|21|17
 Gorzów Wielkopolski||PL|963|23
 Targówek||PL|50|23
 Sanshui|Guangdong|CN|22|0
-Banhā||EG|1134|25
+Banhā||EG|1134|24
 San Mateo|California|US|21|17
 Southwest Finland||FI|907|89
 Boshan|Shandong|CN|42|0
@@ -3380,13 +3380,13 @@ Chesterfield||GB|7|9
 Agartala||IN|1136|1
 Monghyr||IN|225|1
 Moers|North Rhine-Westphalia|DE|51|6
-Dourados|Mato Grosso do Sul|BR|462|169
+Dourados|Mato Grosso do Sul|BR|462|170
 Davenport|Iowa|US|384|7
 Edison|New Jersey|US|141|2
 Deyang|Sichuan|CN|37|0
 Yichun|Jiangxi|CN|164|0
 Osorno|Los Lagos Region|CL|1047|44
-Bogra||BD|562|26
+Bogra||BD|562|25
 Longfeng|Heilongjiang|CN|57|0
 Criciúma|Santa Catarina|BR|363|4
 Burhānpur||IN|133|1
@@ -3397,20 +3397,20 @@ Braga||PT|1138|63
 Koblenz|Rheinland-Pfalz|DE|316|6
 Nadiād||IN|109|1
 Siegen|North Rhine-Westphalia|DE|51|6
-Baladiyat ad Dawhah||QA|212|210
+Baladiyat ad Dawhah||QA|212|211
 Novgorod Oblast||RU|851|8
 Huila Department||CO|741|21
 Banghazi||LY|505|92
 Villa Clara Province||CU|984|50
 Qingyuan|Guangdong|CN|22|0
 Nonthaburi||TH|802|36
-Harjumaa||EE|247|197
-Daşoguz||TM|1139|163
+Harjumaa||EE|247|198
+Daşoguz||TM|1139|164
 Chāpra||IN|225|1
 Mulhouse||FR|262|14
 Tokat||TR|1140|10
 Ikoma||JP|589|3
-Chetumal|Quintana Roo|MX|486|186
+Chetumal|Quintana Roo|MX|486|187
 Las Cruces|New Mexico|US|388|46
 Gaomi|Shandong|CN|42|0
 Bergamo||IT|123|15
@@ -3438,19 +3438,19 @@ Algeciras|Andalusia|ES|148|18
 Panchkula||IN|269|1
 Sīkar||IN|151|1
 Vista|California|US|21|17
-Playa del Carmen|Quintana Roo|MX|486|186
+Playa del Carmen|Quintana Roo|MX|486|187
 Greeley|Colorado|US|229|46
 Davie|Florida|US|62|2
 Midrand||ZA|80|22
-Moncton|New Brunswick|CA|1144|237
+Moncton|New Brunswick|CA|1144|238
 Dunedin|Otago|NZ|1145|117
 Pamulang|West Java|ID|142|12
 Valdivia|Los Ríos Region|CL|1146|44
 Bago||MM|1147|43
 Bushehr||IR|1148|20
-Saipan||MP|1149|292
-Dinajpur||BD|887|26
-Comodoro Rivadavia|Chubut|AR|1150|217
+Saipan||MP|1149|293
+Dinajpur||BD|887|25
+Comodoro Rivadavia|Chubut|AR|1150|218
 Parla|Madrid|ES|23|18
 Handa||JP|136|3
 Cikupa|West Java|ID|142|12
@@ -3483,11 +3483,11 @@ Gera|Thuringia|DE|468|6
 Bordj Bou Arreridj||DZ|1151|30
 Erie|Pennsylvania|US|150|2
 Boulogne-Billancourt||FR|32|14
-Launceston|Tasmania|AU|789|231
+Launceston|Tasmania|AU|789|232
 Edirne||TR|1152|10
 Ech Chettia||DZ|1118|30
 Dera Ghazi Khan||PK|84|13
-Jujuy||AR|759|224
+Jujuy||AR|759|225
 Portoviejo|Manabí|EC|1114|66
 Sambhal||IN|48|1
 Portsmouth Heights|Virginia|US|190|2
@@ -3500,7 +3500,7 @@ Cabimas||VE|237|29
 Muar|Johor|MY|365|39
 Khon Kaen||TH|1153|36
 Alief|Texas|US|34|7
-Barisāl||BD|1154|26
+Barisāl||BD|1154|25
 Zielona Góra||PL|963|23
 Spring Hill|Florida|US|62|2
 Setúbal||PT|1155|63
@@ -3511,7 +3511,7 @@ Compton|California|US|21|17
 Dagenham||GB|7|9
 Mariy-El Republic||RU|732|8
 Qujing|Yunnan|CN|92|0
-Sydney|Nova Scotia|CA|569|277
+Sydney|Nova Scotia|CA|569|278
 Ilhéus|Bahia|BR|155|62
 Hanzhong|Shaanxi|CN|45|0
 Quilpué|Valparaiso|CL|753|44
@@ -3532,7 +3532,7 @@ Daloa||CI|1158|59
 Kitami||JP|162|3
 Drammen||NO|1159|121
 Zhambyl||KZ|637|70
-Ţalkhā||EG|675|25
+Ţalkhā||EG|675|24
 Basingstoke||GB|7|9
 Maidstone||GB|7|9
 Pathein||MM|1160|43
@@ -3546,8 +3546,8 @@ Copiapó|Atacama|CL|1162|44
 Sanya|Hainan|CN|494|0
 Acheng|Heilongjiang|CN|57|0
 Machilīpatnam||IN|178|1
-Saidpur||BD|887|26
-Rudnyy|Kostanay|KZ|897|230
+Saidpur||BD|887|25
+Rudnyy|Kostanay|KZ|897|231
 Pétionville||HT|206|102
 Katihar||IN|225|1
 Jinchang|Gansu|CN|106|0
@@ -3561,11 +3561,11 @@ Sullana||PE|799|31
 Thiès Nones||SN|1034|82
 Nova Friburgo|Rio de Janeiro|BR|59|4
 Béjaïa||DZ|1164|30
-Fairbanks|Alaska|US|608|221
+Fairbanks|Alaska|US|608|222
 Atani||NG|722|16
 Vacaville|California|US|21|17
 Ventura|California|US|21|17
-Rondonópolis|Mato Grosso|BR|576|179
+Rondonópolis|Mato Grosso|BR|576|180
 Highlands Ranch|Colorado|US|229|46
 Sucre Department||CO|883|21
 Lawton|Oklahoma|US|331|7
@@ -3610,7 +3610,7 @@ Gusau||NG|1177|16
 Pagadian||PH|728|11
 Guarapuava|Paraná|BR|233|4
 Kiryū||JP|599|3
-Estuaire||GA|230|198
+Estuaire||GA|230|199
 Vicenza||IT|286|15
 Brockton|Massachusetts|US|163|2
 Trier|Rheinland-Pfalz|DE|316|6
@@ -3623,12 +3623,12 @@ Nyíregyháza||HU|1178|58
 Serang|Banten|ID|312|12
 Parnamirim|Rio Grande do Norte|BR|439|42
 Lee's Summit|Missouri|US|242|7
-Melitopol||UA|446|24
+Melitopol|Zaporizhzhia|UA|446|26
 Mubi||NG|1127|16
 New Bedford|Massachusetts|US|163|2
 Gongzhuling|Jilin|CN|81|0
 Spokane Valley|Washington|US|177|17
-West Kalimantan||ID|667|199
+West Kalimantan||ID|667|200
 Frederiksberg||DK|67|99
 Córdoba|Veracruz|MX|620|5
 Los Ángeles|Biobio|CL|777|44
@@ -3657,7 +3657,7 @@ Iwatsuki||JP|245|3
 Bendigo|Victoria|AU|56|85
 Raebareli||IN|48|1
 Yuma|Arizona|US|154|71
-Dartmouth|Nova Scotia|CA|569|218
+Dartmouth|Nova Scotia|CA|569|219
 Zwickau|Saxony|DE|264|6
 Delft||NL|309|38
 Haridwar||IN|664|1
@@ -3667,7 +3667,7 @@ Santa Ana||SV|1183|129
 Kaiserslautern|Rheinland-Pfalz|DE|316|6
 Jambi||ID|709|12
 Lawrence|Kansas|US|380|7
-Pār Naogaon||BD|562|26
+Pār Naogaon||BD|562|25
 Okara||PK|84|13
 Mohammedia||MA|166|37
 Altay|Xinjiang|CN|124|0
@@ -3693,7 +3693,7 @@ Nefteyugansk|Khanty-Mansia|RU|633|35
 Akwa Ibom State||NG|833|16
 Al Batinah North||OM|1182|140
 Alcobendas|Madrid|ES|23|18
-Osh||KG|1184|164
+Osh||KG|1184|165
 San Juan del Río|Querétaro|MX|488|5
 Fuyu|Jilin|CN|81|0
 Kaesŏng||KP|1185|54
@@ -3739,7 +3739,7 @@ Worcester|England|GB|7|9
 Miami Beach|Florida|US|62|2
 Plzeň Region||CZ|968|60
 Marabá|Pará|BR|282|101
-New Brunswick||CA|1144|237
+New Brunswick||CA|1144|238
 Thunder Bay|Ontario|CA|90|34
 Arden-Arcade|California|US|21|17
 Kogi State||NG|792|16
@@ -3747,17 +3747,17 @@ Westminster|California|US|21|17
 Sousse||TN|1191|97
 Saqqez||IR|772|20
 Longmont|Colorado|US|229|46
-St. John's|Newfoundland and Labrador|CA|1192|259
+St. John's|Newfoundland and Labrador|CA|1192|260
 Heerlen||NL|671|38
 Bahraigh||IN|48|1
 Vinh||VN|1193|41
 Eldoret||KE|1194|77
-Kirovohrad||UA|938|24
+Kirovohrad||UA|938|26
 Shizuishan|Ningxia|CN|587|0
 Lawang|East Java|ID|193|12
 Schwerin|Mecklenburg-Vorpommern|DE|607|6
-George Town|George Town|KY|1195|297
-Sakhalin Oblast (Yuzhno-Sakhalinsk)||RU|953|234
+George Town|George Town|KY|1195|298
+Sakhalin Oblast (Yuzhno-Sakhalinsk)||RU|953|235
 Gillingham||GB|7|9
 Mazār-e Sharīf||AF|1196|72
 Santa Barbara|California|US|21|17
@@ -3782,25 +3782,25 @@ Venlo||NL|671|38
 Macon|Georgia|US|223|2
 Noyabrsk|Yamalo-Nenets|RU|1175|35
 Bataysk|Rostov|RU|281|8
-Daugavpils||LV|1201|170
+Daugavpils||LV|1201|171
 Morogoro||TZ|1202|45
 Chandannagar||IN|103|1
 San Nicolás de los Arroyos|Buenos Aires|AR|278|33
-Seversk|Tomsk Oblast|RU|501|202
+Seversk|Tomsk Oblast|RU|501|203
 Baharampur||IN|103|1
 Kisumu||KE|1203|77
 Djelfa||DZ|1204|30
 Shiqiao|Guangdong|CN|22|0
 Sunggal|North Sumatra|ID|253|12
 Qurayyat||SA|1084|32
-Pābna||BD|562|26
+Pābna||BD|562|25
 Wŏnsan||KP|1205|54
 Sāmarrā’||IQ|1206|28
 Arzamas|Nizhny Novgorod Oblast|RU|240|8
 Luziânia|Goiás|BR|330|4
 Rio Negro||AR|1207|154
 Surendranagar||IN|109|1
-Meridian|Idaho|US|770|200
+Meridian|Idaho|US|770|201
 Perbaungan|North Sumatra|ID|253|12
 Sergiyev Posad|Moscow Oblast|RU|213|8
 San Leandro|California|US|21|17
@@ -3826,7 +3826,7 @@ Dali|Yunnan|CN|92|0
 Phan Thiết||VN|1056|41
 La Gi||VN|1056|41
 Râmnicu Vâlcea||RO|1211|27
-Khān Yūnis|Gaza Strip|PS|769|185
+Khān Yūnis|Gaza Strip|PS|769|186
 Middelburg||ZA|782|22
 Pleven||BG|1212|86
 Edmond|Oklahoma|US|331|7
@@ -3835,18 +3835,18 @@ Jönköping||SE|1213|55
 Norrköping||SE|1137|55
 Worthing||GB|7|9
 Iwakuni||JP|771|3
-Paltan||BD|8|26
+Paltan||BD|8|25
 Rafsanjān||IR|544|20
 Cúa||VE|647|29
 Kyzyl|Republic of Tyva|RU|1214|128
 Oktyabr’skiy|Bashkortostan Republic|RU|293|35
 Kecskemét||HU|1157|58
-Nampa|Idaho|US|770|200
+Nampa|Idaho|US|770|201
 Ambato|Tungurahua Province|EC|1215|66
 Proddatūr||IN|178|1
 Coimbra||PT|1216|63
 Tonghae||KR|694|19
-Kerch||UA|776|24
+Kerch|Crimea|UA|776|161
 Puqi|Hubei|CN|27|0
 Siirt||TR|1217|10
 Erzincan||TR|1218|10
@@ -3863,7 +3863,7 @@ Ankang|Shaanxi|CN|45|0
 Lauro de Freitas|Bahia|BR|155|62
 Huánuco||PE|1220|31
 Alappuzha||IN|314|1
-Kafr ash Shaykh||EG|1221|25
+Kafr ash Shaykh||EG|1221|24
 Paranaguá|Paraná|BR|233|4
 Lower Hutt|Wellington Region|NZ|254|117
 Obninsk|Kaluga Oblast|RU|632|8
@@ -3876,7 +3876,7 @@ Dawukou|Ningxia|CN|587|0
 Elista|Kalmykiya Republic|RU|1222|8
 Newton|Massachusetts|US|163|2
 Princeton|New Jersey|US|141|2
-Al Muharraq||BH|1223|222
+Al Muharraq||BH|1223|223
 Toms River|New Jersey|US|141|2
 San Miguel del Padrón||CU|63|50
 Fall River|Massachusetts|US|163|2
@@ -3885,7 +3885,7 @@ Majie|Yunnan|CN|92|0
 Carmel|Indiana|US|296|114
 Alanya||TR|374|10
 Leuven||BE|187|47
-Punta Arenas|Region of Magallanes|CL|1225|278
+Punta Arenas|Region of Magallanes|CL|1225|279
 Mascara||DZ|1226|30
 Rochdale||GB|7|9
 ‘Ibrī||OM|1227|140
@@ -3899,10 +3899,10 @@ Deltona|Florida|US|62|2
 Hawthorne|California|US|21|17
 Hepo|Guangdong|CN|22|0
 Inazawa||JP|136|3
-Mallawī||EG|979|25
+Mallawī||EG|979|24
 Olomouc||CZ|1229|60
 Legnica||PL|404|23
-Tartu||EE|1230|197
+Tartu||EE|1230|198
 Tambaram||IN|86|1
 Drenthe||NL|1231|38
 Fort Smith|Arkansas|US|445|7
@@ -3924,13 +3924,13 @@ Esslingen|Baden-Wurttemberg|DE|101|6
 Bhind||IN|133|1
 Terrebonne|Quebec|CA|182|34
 Klagenfurt am Wörthersee||AT|1232|76
-Tangail||BD|8|26
-Cayenne||GF|1233|269
+Tangail||BD|8|25
+Cayenne||GF|1233|270
 Reading|Pennsylvania|US|150|2
 Saint-Denis|Île-de-France|FR|32|14
 Dongyang|Zhejiang|CN|53|0
 Jiazi|Guangdong|CN|22|0
-Jabālyā|Gaza Strip|PS|769|185
+Jabālyā|Gaza Strip|PS|769|186
 Songjiang|Shanghai|CN|9|0
 As Samawah||IQ|1234|28
 Concord|North Carolina|US|180|2
@@ -4043,12 +4043,12 @@ Jaunpur||IN|48|1
 Velikiye Luki|Pskov Oblast|RU|886|8
 Khakasiya Republic||RU|986|128
 Barakaldo|Basque Country|ES|475|18
-Al Farwānīyah||KW|1252|180
+Al Farwānīyah||KW|1252|181
 Chino|California|US|21|17
 Lubuklinggau|South Sumatra|ID|305|12
 Alhambra|California|US|21|17
 Cần Giuộc||VN|1253|41
-Palangkaraya|Central Kalimantan|ID|1254|199
+Palangkaraya|Central Kalimantan|ID|1254|200
 Astanajapura|West Java|ID|142|12
 Ogden|Utah|US|337|46
 Xichang|Sichuan|CN|37|0
@@ -4061,7 +4061,7 @@ Bemowo||PL|50|23
 Liberec||CZ|1256|60
 Redwood City|California|US|21|17
 Mejicanos||SV|299|129
-Dikirnis||EG|675|25
+Dikirnis||EG|675|24
 Khalifah A City||AE|146|74
 Surat Thani||TH|1257|36
 Bellingham|Washington|US|177|17
@@ -4071,7 +4071,7 @@ O'Fallon|Missouri|US|242|7
 Monterey|California|US|21|17
 Orkney||ZA|1129|22
 Artëm|Primorye|RU|428|122
-Funchal|Madeira|PT|1259|254
+Funchal|Madeira|PT|1259|255
 Ukhta|Komi|RU|817|8
 Hoover|Alabama|US|322|7
 Huicheng|Guangdong|CN|22|0
@@ -4113,7 +4113,7 @@ Gāndhīdhām||IN|109|1
 Yushu|Jilin|CN|81|0
 Huixquilucan|México|MX|110|5
 Shahkot||PK|84|13
-Reunion||RE|842|206
+Reunion||RE|842|207
 Darlington||GB|7|9
 Mezhdurechensk|Kuzbass|RU|425|145
 Cicero|Illinois|US|82|7
@@ -4121,7 +4121,7 @@ Ciudad Valles|San Luis Potosí|MX|432|5
 Khouribga||MA|1242|37
 Guadalupe|Zacatecas|MX|1241|5
 Hemet|California|US|21|17
-Winejok||SS|1267|178
+Winejok||SS|1267|179
 České Budějovice||CZ|1125|60
 San Fernando|Andalusia|ES|148|18
 Lund||SE|617|55
@@ -4136,13 +4136,13 @@ Pindamonhangaba|São Paulo|BR|29|4
 Laiwu|Shandong|CN|42|0
 Glazov|Udmurtiya Republic|RU|406|109
 Singa||SD|1268|53
-Hebron|West Bank|PS|1008|196
+Hebron|West Bank|PS|1008|197
 Kanata|Ontario|CA|90|34
 Nandyāl||IN|178|1
 Ahwatukee Foothills|Arizona|US|154|71
 Yevlakh||AZ|1269|106
-Maribor||SI|1270|187
-Tiraspol||MD|1271|161
+Maribor||SI|1270|188
+Tiraspol||MD|1271|162
 Velbert|North Rhine-Westphalia|DE|51|6
 Jiupu|Liaoning|CN|52|0
 Baoshan|Heilongjiang|CN|57|0
@@ -4202,10 +4202,10 @@ Yilan|Taiwan|TW|6|40
 Xiulin|Hubei|CN|27|0
 Zhoucun|Shandong|CN|42|0
 Jiayuguan|Gansu|CN|106|0
-Idfū||EG|939|25
+Idfū||EG|939|24
 Merced|California|US|21|17
 Kuopio||FI|1281|89
-Monufia||EG|1072|25
+Monufia||EG|1072|24
 Jaraguá do Sul|Santa Catarina|BR|363|4
 Ajdabiya||LY|1282|92
 Longview|Texas|US|34|7
@@ -4227,7 +4227,7 @@ Avignon||FR|211|14
 Westland|Michigan|US|184|83
 Nigel||ZA|80|22
 Stevenage||GB|7|9
-Jamālpur|Mymensingh Division|BD|1103|26
+Jamālpur|Mymensingh Division|BD|1103|25
 Votkinsk|Udmurtiya Republic|RU|406|109
 Zhezqazghan|Ulytau Region|KZ|1285|70
 Matanzas||CU|1286|50
@@ -4250,27 +4250,27 @@ Marseille 13||FR|211|14
 Budaun||IN|48|1
 Lakewood|California|US|21|17
 Čačak||RS|88|78
-Saint John|New Brunswick|CA|1144|237
+Saint John|New Brunswick|CA|1144|238
 Pickering|Ontario|CA|90|34
 Grays||GB|7|9
 Cajamarca||PE|1290|31
 Mogi Guaçu|São Paulo|BR|29|4
 Târgu Jiu||RO|1291|27
 Xilin Hot|Inner Mongolia|CN|185|0
-Acre Time|Rio Branco|BR||233
+Acre Time|Rio Branco|BR||234
 Balashov|Saratov Oblast|RU|333|157
 Brantford|Ontario|CA|90|34
 Jīnd||IN|269|1
 Madhyamgram||IN|103|1
 Fresnillo|Zacatecas|MX|1241|5
-Baladiyat ar Rayyan||QA|583|210
+Baladiyat ar Rayyan||QA|583|211
 Farmington Hills|Michigan|US|184|83
 San Tan Valley|Arizona|US|154|71
 Fergana||UZ|1187|87
 Orizaba|Veracruz|MX|620|5
 Mount Pleasant|South Carolina|US|383|2
 Zheleznogorsk|Kursk Oblast|RU|563|8
-Zhanaozen|Mangystau|KZ|1070|253
+Zhanaozen|Mangystau|KZ|1070|254
 Kitakami||JP|688|3
 Fengcheng|Liaoning|CN|52|0
 Turgutlu||TR|814|10
@@ -4313,7 +4313,7 @@ Deir ez-Zor||SY|1294|61
 Jaigaon||IN|103|1
 Melbourne|Florida|US|62|2
 Pokhara||NP|1295|111
-Bilbays||EG|860|25
+Bilbays||EG|860|24
 Cuddalore||IN|86|1
 Ancona||IT|677|15
 Gonbad-e Kāvūs||IR|940|20
@@ -4328,7 +4328,7 @@ Parma|Ohio|US|125|2
 Iranshahr||IR|567|20
 Hengelo||NL|710|38
 Lorca|Murcia|ES|518|18
-Arīsh||EG|1299|25
+Arīsh||EG|1299|24
 Hoshiārpur||IN|255|1
 South Hamgyong||KP|932|54
 Itapetininga|São Paulo|BR|29|4
@@ -4352,10 +4352,10 @@ El Oued||DZ|1301|30
 Sinŭiju||KP|1302|54
 Santa Rosa|La Pampa|AR|1303|154
 Puning|Guangdong|CN|22|0
-Jirjā||EG|1015|25
+Jirjā||EG|1015|24
 Pleasanton|California|US|21|17
 Ginowan||JP|676|3
-Ciudad Delicias|Chihuahua|MX|284|174
+Ciudad Delicias|Chihuahua|MX|284|175
 Loreto||PE|662|31
 Khlong Luang||TH|1304|36
 Guyong||PH|250|11
@@ -4365,14 +4365,14 @@ Vermont||US|1024|2
 Asnières-sur-Seine||FR|32|14
 Nanterre||FR|32|14
 Shunyi|Beijing|CN|4|0
-Douglas||IM|1305|301
+Douglas||IM|1305|302
 Ciego de Ávila||CU|1306|50
-Qalyubia||EG|1134|25
+Qalyubia||EG|1134|24
 Brooklyn Park|Minnesota|US|232|7
 Ciudad de Villa de Álvarez|Colima|MX|1190|5
 Kwangyang||KR|640|19
 Bragança Paulista|São Paulo|BR|29|4
-Magadan||RU|1307|273
+Magadan||RU|1307|274
 Granma Province||CU|1110|50
 Cacém|Lisbon|PT|199|63
 Hongseong||KR|582|19
@@ -4384,7 +4384,7 @@ Kennewick|Washington|US|177|17
 Vostochnoe Degunino|Moscow|RU|2|8
 Minden|North Rhine-Westphalia|DE|51|6
 Qingzhou|Shandong|CN|42|0
-Beau Bassin-Rose Hill||MU|1309|188
+Beau Bassin-Rose Hill||MU|1309|189
 Nanaimo|British Columbia|CA|279|108
 Amstelveen||NL|115|38
 Lo Prado|Santiago Metropolitan|CL|18|44
@@ -4403,14 +4403,14 @@ Modi‘in Makkabbim Re‘ut||IL|803|75
 São José dos Pinhais|Paraná|BR|233|4
 Poitiers||FR|266|14
 Fredrikstad||NO|1313|121
-Nikopol||UA|364|24
+Nikopol|Dnipropetrovsk|UA|364|26
 Coslada|Madrid|ES|23|18
 East Macedonia and Thrace||GR|1314|57
 Sirte||LY|1315|92
 Town 'n' Country|Florida|US|62|2
 Bellflower|California|US|21|17
 Teresópolis|Rio de Janeiro|BR|59|4
-Gibraltar||GI||323
+Gibraltar||GI||324
 Dasha|Guangdong|CN|22|0
 Yakeshi|Inner Mongolia|CN|185|0
 Kanchipuram||IN|86|1
@@ -4426,14 +4426,14 @@ Uruguaiana|Rio Grande do Sul|BR|216|4
 Binzhou|Shandong|CN|42|0
 Versailles||FR|32|14
 Mandurah|Western Australia|AU|149|136
-San Rafael|Mendoza|AR|362|189
+San Rafael|Mendoza|AR|362|190
 Novoural’sk|Sverdlovsk Oblast|RU|231|35
 Manavgat||TR|374|10
 Zheleznogorsk|Krasnoyarsk Krai|RU|318|128
 Porto Seguro|Bahia|BR|155|62
 Randfontein||ZA|80|22
-Vacoas||MU|1309|188
-Jayapura|Papua|ID|1318|194
+Vacoas||MU|1309|189
+Jayapura|Papua|ID|1318|195
 Springdale|Arkansas|US|445|7
 Courbevoie||FR|32|14
 Ōmura||JP|538|3
@@ -4441,7 +4441,7 @@ Villingen-Schwenningen|Baden-Wurttemberg|DE|101|6
 Şaḩam||OM|1182|140
 Baturaja|South Sumatra|ID|305|12
 Hemel Hempstead||GB|7|9
-Puthia||BD|562|26
+Puthia||BD|562|25
 Lengshuijiang|Hunan|CN|120|0
 Racine|Wisconsin|US|243|7
 Tianfu|Shandong|CN|42|0
@@ -4465,7 +4465,7 @@ Medinīpur||IN|103|1
 Adiwerna|Central Java|ID|261|12
 Palhoça|Santa Catarina|BR|363|4
 Pardubice||CZ|1321|60
-Pará (Santarém)||BR|282|229
+Pará (Santarém)||BR|282|230
 Al Jadīd||LY|1300|92
 Mingshui|Shandong|CN|42|0
 Ibarra|Imbabura|EC|1322|66
@@ -4503,7 +4503,7 @@ Fishers|Indiana|US|296|114
 Morena||IN|133|1
 Saint Joseph|Missouri|US|242|7
 Bago City||PH|376|11
-Cuauhtémoc|Chihuahua|MX|284|174
+Cuauhtémoc|Chihuahua|MX|284|175
 Prešov||SK|1325|127
 Ashiya||JP|197|3
 Iwata||JP|371|3
@@ -4532,7 +4532,7 @@ Bugulma|Tatarstan Republic|RU|276|8
 Nabari||JP|661|3
 El Puerto de Santa María|Andalusia|ES|148|18
 Tunja||CO|1123|21
-Saint Helier||JE|1329|321
+Saint Helier||JE|1329|322
 Rāj-Nāndgaon||IN|434|1
 Cẩm Phả Mines||VN|1273|41
 San Ramon|California|US|21|17
@@ -4548,11 +4548,11 @@ Semnan||IR|1293|20
 Guangming|Jilin|CN|81|0
 South Shields||GB|7|9
 Virār||IN|28|1
-Spanish Town||JM|1331|165
+Spanish Town||JM|1331|166
 Arlington Heights|Illinois|US|82|7
 Plymouth|Minnesota|US|232|7
 Purmerend||NL|115|38
-Maritime||TG|320|173
+Maritime||TG|320|174
 Haikou|Yunnan|CN|92|0
 Martapura|South Kalimantan|ID|574|64
 Bolu||TR|1332|10
@@ -4573,7 +4573,7 @@ Pau||FR|266|14
 Lüdenscheid|North Rhine-Westphalia|DE|51|6
 Jizzax|Jizzakh Region|UZ|1333|87
 Evanston|Illinois|US|82|7
-Faiyum||EG|818|25
+Faiyum||EG|818|24
 Beibei|Chongqing|CN|36|0
 Toledo|Paraná|BR|233|4
 Ila Orangun||NG|708|16
@@ -4602,13 +4602,13 @@ Marburg an der Lahn|Hesse|DE|202|6
 Salto||UY|1337|135
 Las Rozas de Madrid|Madrid|ES|23|18
 Halifax|England|GB|7|9
-Bujumbura||BI|1338|219
+Bujumbura||BI|1338|220
 Yotsukaidō||JP|311|3
 Monywa||MM|1339|43
 Eisen||KR|472|19
 Kisaran|North Sumatra|ID|253|12
 Perris|California|US|21|17
-Kirovo-Chepetsk|Kirov Oblast|RU|519|193
+Kirovo-Chepetsk|Kirov Oblast|RU|519|194
 Berdsk|Novosibirsk Oblast|RU|218|152
 Orihuela|Valencia|ES|339|18
 Tyre||LB|1208|124
@@ -4686,7 +4686,7 @@ Yangp'yŏng||KR|138|19
 Ungsang||KR|429|19
 Sīnah||IQ|905|28
 Tieli|Heilongjiang|CN|57|0
-Durrës||AL|1349|171
+Durrës||AL|1349|172
 El Jadid||MA|166|37
 Lambaré||PY|1004|105
 Simões Filho|Bahia|BR|155|62
@@ -4710,11 +4710,11 @@ Villa Alemana|Valparaiso|CL|753|44
 Pātan|Bagmati Province|NP|153|111
 Rochester Hills|Michigan|US|184|83
 Marawi City||PH|356|11
-Sinop|Mato Grosso|BR|576|179
+Sinop|Mato Grosso|BR|576|180
 Zhongxiang|Hubei|CN|27|0
 Dehui|Jilin|CN|81|0
 Khanh Hoa||VN|914|41
-Qena||EG|956|25
+Qena||EG|956|24
 Sittwe||MM|1351|43
 Rangkasbitung|Banten|ID|312|12
 Avilés|Asturias|ES|713|18
@@ -4768,11 +4768,11 @@ Split-Dalmatia||HR|970|126
 Vysocina||CZ|1359|60
 Gotenba||JP|371|3
 Shaping|Guangdong|CN|22|0
-Ar Rifā‘||BH|1360|222
+Ar Rifā‘||BH|1360|223
 Gwangju|Gyeonggi-do|KR|138|19
 Viersen|North Rhine-Westphalia|DE|51|6
 Qal‘at Bīshah||SA|560|32
-Sorong|Southwest Papua|ID|1361|194
+Sorong|Southwest Papua|ID|1361|195
 Potosí||BO|1362|88
 Riobamba|Chimborazo Province|EC|1363|66
 Ar Rass||SA|553|32
@@ -4820,7 +4820,7 @@ Gulfport|Mississippi|US|493|7
 Kamigyō-ku||JP|208|3
 Lecce||IT|297|15
 Naesŏ||KR|429|19
-Chubut||AR|1150|217
+Chubut||AR|1150|218
 Sanjō||JP|476|3
 Wakefield|England|GB|7|9
 Soran||IQ|398|28
@@ -4854,7 +4854,7 @@ Brits||ZA|1129|22
 Kismayo||SO|1372|91
 Ciamis|West Java|ID|142|12
 Lüleburgaz||TR|1373|10
-Oranjestad||AW||284
+Oranjestad||AW||285
 Lumajang|East Java|ID|193|12
 Xinghua|Jiangsu|CN|40|0
 Usol’ye-Sibirskoye|Irkutsk Oblast|RU|431|132
@@ -4866,7 +4866,7 @@ Anqiu|Shandong|CN|42|0
 Bismarck|North Dakota|US|1050|7
 Concepción de La Vega||DO|1374|65
 Gouda||NL|309|38
-Berdyansk||UA|446|24
+Berdyansk|Zaporizhzhia|UA|446|26
 Indramayu|West Java|ID|142|12
 Troisdorf|North Rhine-Westphalia|DE|51|6
 Centreville|Virginia|US|190|2
@@ -4881,7 +4881,7 @@ Riverview|Florida|US|62|2
 Redlands|California|US|21|17
 Kaithal||IN|269|1
 Missoula|Montana|US|913|46
-Volyn||UA|1018|24
+Volyn||UA|1018|26
 Rancho Cordova|California|US|21|17
 Caraș-Severin County||RO|1375|27
 Pori||FI|1376|89
@@ -4904,10 +4904,10 @@ Golestan||IR|940|20
 Hazāribāgh||IN|400|1
 Yegor’yevsk|Moscow Oblast|RU|213|8
 Busto Arsizio||IT|123|15
-Port-Gentil||GA|1380|198
+Port-Gentil||GA|1380|199
 Vidisha||IN|133|1
 Tshikapa|Kasai|CD|1381|67
-Alice Springs|Northern Territory|AU|1048|265
+Alice Springs|Northern Territory|AU|1048|266
 Daxing|Beijing|CN|4|0
 Lido di Ostia||IT|30|15
 Cesena||IT|321|15
@@ -4916,7 +4916,7 @@ Ijero-Ekiti||NG|850|16
 Bistrița-Năsăud County||RO|1382|27
 Conselheiro Lafaiete|Minas Gerais|BR|117|4
 Fort McMurray|Alberta|CA|268|131
-Parral|Chihuahua|MX|284|174
+Parral|Chihuahua|MX|284|175
 New Braunfels|Texas|US|34|7
 Resende|Rio de Janeiro|BR|59|4
 Kortrijk||BE|187|47
@@ -4952,14 +4952,14 @@ Várzea Paulista|São Paulo|BR|29|4
 Coronel|Biobio|CL|777|44
 Fernando de la Mora||PY|1004|105
 Porbandar||IN|109|1
-Mary||TM|1384|163
+Mary||TM|1384|164
 Aïn Oussera||DZ|1204|30
 Detmold|North Rhine-Westphalia|DE|51|6
 Champigny-sur-Marne||FR|32|14
 Muncie|Indiana|US|296|114
 Kabwe||ZM|1385|107
 Jishu|Jilin|CN|81|0
-Acre||BR|904|233
+Acre||BR|904|234
 Rueil-Malmaison||FR|32|14
 Chitradurga||IN|94|1
 Benguela||AO|1168|96
@@ -4979,14 +4979,14 @@ Guaynabo||PR|1388|147
 Tiruvannamalai||IN|86|1
 Antibes||FR|211|14
 Salihli||TR|814|10
-Alchevsk||UA|649|24
+Alchevsk|Luhansk|UA|649|26
 Ereğli|Zonguldak Province|TR|1310|10
-Pavlohrad||UA|364|24
+Pavlohrad|Dnipropetrovsk|UA|364|26
 Kabankalan||PH|376|11
 Anand||IN|109|1
 Subotica||RS|695|78
 Marudi|Sarawak|MY|473|120
-Liepāja||LV|1389|170
+Liepāja||LV|1389|171
 Žilina||SK|1390|127
 Garanhuns|Pernambuco|BR|273|84
 Gandia|Valencia|ES|339|18
@@ -4998,10 +4998,10 @@ Mackay|Queensland|AU|122|98
 Alphen aan den Rijn||NL|309|38
 Frederick|Maryland|US|205|2
 Tirmiz|Surxondaryo Region|UZ|1392|133
-Nawābganj|Rajshahi Division|BD|562|26
+Nawābganj|Rajshahi Division|BD|562|25
 Pasco|Washington|US|177|17
 Pittsburg|California|US|21|17
-Plaines Wilhems||MU|1309|188
+Plaines Wilhems||MU|1309|189
 Ra’s Bayrūt||LB|70|124
 Muzaffargarh||PK|84|13
 Araruama|Rio de Janeiro|BR|59|4
@@ -5023,7 +5023,7 @@ Kissimmee|Florida|US|62|2
 Rustaq||OM|1394|140
 Khenchela||DZ|1395|30
 Inisa||NG|708|16
-Villa Mercedes|San Luis|AR|1011|247
+Villa Mercedes|San Luis|AR|1011|248
 Bracknell||GB|7|9
 Dubrovnik||HR|1396|126
 Tepexpan|México|MX|110|5
@@ -5044,7 +5044,7 @@ Kristiansand||NO|1399|121
 Borås||SE|391|55
 Franco da Rocha|São Paulo|BR|29|4
 Newcastle under Lyme||GB|7|9
-Montserrado County||LR|310|184
+Montserrado County||LR|310|185
 Mahbūbnagar||IN|145|1
 Mỹ Tho||VN|1081|41
 Pesaro||IT|677|15
@@ -5062,12 +5062,12 @@ Loja||EC|1402|66
 Anzhero-Sudzhensk|Kuzbass|RU|425|145
 Pisa||IT|347|15
 Tuxtepec|Oaxaca|MX|877|5
-São Tomé||ST|1403|296
+São Tomé||ST|1403|297
 Cabo Frio|Rio de Janeiro|BR|59|4
 Waterloo|Iowa|US|384|7
 Kashihara||JP|113|3
 León||NI|1404|123
-Ceuta||ES|1405|276
+Ceuta||ES|1405|277
 Maple Grove|Minnesota|US|232|7
 Varese||IT|123|15
 Troitsk|Chelyabinsk|RU|285|35
@@ -5085,7 +5085,7 @@ Bistriţa||RO|1382|27
 Redondo Beach|California|US|21|17
 San Carlos de Bariloche|Rio Negro|AR|1207|154
 Reşiţa||RO|1375|27
-Ji Paraná|Rondônia|BR|807|215
+Ji Paraná|Rondônia|BR|807|216
 Chhindwāra||IN|133|1
 Mandya||IN|94|1
 Hoorn||NL|115|38
@@ -5112,7 +5112,7 @@ Kaspiysk|Dagestan|RU|496|8
 East Kilbride||GB|238|9
 Ialomița County||RO|1406|27
 Umuarama|Paraná|BR|233|4
-Nablus|West Bank|PS|1008|196
+Nablus|West Bank|PS|1008|197
 Woodbury|Minnesota|US|232|7
 Tebingtinggi|North Sumatra|ID|253|12
 Lüneburg|Lower Saxony|DE|152|6
@@ -5135,9 +5135,9 @@ Camarillo|California|US|21|17
 Lianjiang|Guangdong|CN|22|0
 Linxi|Hebei|CN|96|0
 Celle|Lower Saxony|DE|152|6
-Atyrau Oblisi||KZ|977|245
+Atyrau Oblisi||KZ|977|246
 Victoria|Texas|US|34|7
-Al Faḩāḩīl||KW|358|180
+Al Faḩāḩīl||KW|358|181
 Mayagüez||PR|1408|147
 Bandar-e Anzalī||IR|532|20
 Muricay||PH|728|11
@@ -5160,10 +5160,10 @@ Dongsheng|Inner Mongolia|CN|185|0
 Kairouan||TN|1410|97
 Ílion||GR|165|57
 Chiclana de la Frontera|Andalusia|ES|148|18
-Mamoudzou||YT|1411|270
+Mamoudzou||YT|1411|271
 Hadera||IL|719|75
 Dinslaken|North Rhine-Westphalia|DE|51|6
-Lysychansk||UA|649|24
+Lysychansk|Luhansk|UA|649|26
 Santa Cruz do Sul|Rio Grande do Sul|BR|216|4
 Muan||KR|640|19
 Shillong||IN|1412|1
@@ -5189,7 +5189,7 @@ Palo Alto|California|US|21|17
 Casas Adobes|Arizona|US|154|71
 Marysville|Washington|US|177|17
 Piotrków Trybunalski||PL|357|23
-Trelew|Chubut|AR|1150|217
+Trelew|Chubut|AR|1150|218
 Tibet||CN|1296|0
 Hongch’ŏn||KR|694|19
 Batang|Central Java|ID|261|12
@@ -5209,15 +5209,15 @@ Oshkosh|Wisconsin|US|243|7
 North Little Rock|Arkansas|US|445|7
 Homestead|Florida|US|62|2
 Nabatîyé et Tahta||LB|1417|124
-Tocantins||BR|1029|235
+Tocantins||BR|1029|236
 Saint-Jean-sur-Richelieu|Quebec|CA|182|34
 Akhisar||TR|814|10
 Vorkuta|Komi|RU|817|8
 Linhares|Espírito Santo|BR|535|4
 Bayside|New York|US|25|2
 Rugby||GB|7|9
-Bălţi||MD|1418|161
-Araguaína|Tocantins|BR|1029|235
+Bălţi||MD|1418|162
+Araguaína|Tocantins|BR|1029|236
 Renqiu|Hebei|CN|96|0
 Karachayevo-Cherkesiya Republic||RU|1165|8
 Santa Tecla||SV|1419|129
@@ -5231,8 +5231,8 @@ Shumen||BG|1421|86
 La Rioja||ES|1006|18
 Delray Beach|Florida|US|62|2
 Slatina||RO|1094|27
-Al Ḩawāmidīyah||EG|175|25
-Kushtia||BD|355|26
+Al Ḩawāmidīyah||EG|175|24
+Kushtia||BD|355|25
 Xinyi|Guangdong|CN|22|0
 Pīlibhīt||IN|48|1
 Changnyeong||KR|429|19
@@ -5275,7 +5275,7 @@ Temixco|Morelos|MX|666|5
 Saint Charles|Missouri|US|242|7
 Ciudad Guzmán|Jalisco|MX|235|5
 Harlingen|Texas|US|34|7
-Rafaḩ|Gaza Strip|PS|769|185
+Rafaḩ|Gaza Strip|PS|769|186
 Seosan||KR|582|19
 Asker||NO|1425|121
 Hechuan|Chongqing|CN|36|0
@@ -5380,7 +5380,7 @@ Mostar||BA|204|134
 Mansfield|Texas|US|34|7
 Assis|São Paulo|BR|29|4
 Solna||SE|46|55
-Bilqās||EG|675|25
+Bilqās||EG|675|24
 Santa Cruz|California|US|21|17
 Pico Rivera|California|US|21|17
 Madera|California|US|21|17
@@ -5413,12 +5413,12 @@ Ash Shafā||SA|95|32
 Kyosai||KR|429|19
 Montebello|California|US|21|17
 Guaíba|Rio Grande do Sul|BR|216|4
-Maluku||ID|783|194
+Maluku||ID|783|195
 Bunbury|Western Australia|AU|149|136
-Yevpatoriya||UA|776|24
+Yevpatoriya|Crimea|UA|776|161
 Fuorigrotta||IT|207|15
 Lalitpur||IN|48|1
-Melilla||ES|1440|276
+Melilla||ES|1440|277
 Kolār||IN|94|1
 Wuchang|Heilongjiang|CN|57|0
 Aalen|Baden-Wurttemberg|DE|101|6
@@ -5454,7 +5454,7 @@ Eden Prairie|Minnesota|US|232|7
 North Bergen|New Jersey|US|141|2
 Rubí|Catalonia|ES|181|18
 Palo Negro||VE|291|29
-Sonārgaon||BD|8|26
+Sonārgaon||BD|8|25
 Zárate|Buenos Aires|AR|278|33
 Yishui|Shandong|CN|42|0
 Florence-Graham|California|US|21|17
@@ -5469,7 +5469,7 @@ Satsumasendai||JP|443|3
 Hanamaki||JP|688|3
 Cinisello Balsamo||IT|123|15
 West Hartford|Connecticut|US|302|2
-Disūq||EG|1221|25
+Disūq||EG|1221|24
 Bingöl||TR|1444|10
 Rio das Ostras|Rio de Janeiro|BR|59|4
 Birobidzhan|Jewish Autonomous Oblast|RU|1445|122
@@ -5485,7 +5485,7 @@ Baijiantan|Xinjiang|CN|124|0
 Hagonoy||PH|250|11
 Kufa||IQ|642|28
 Gondiā||IN|28|1
-Kafr el-Sheikh||EG|1221|25
+Kafr el-Sheikh||EG|1221|24
 Carol City|Florida|US|62|2
 García|Nuevo León|MX|323|52
 Tordher||PK|416|13
@@ -5496,7 +5496,7 @@ Itabira|Minas Gerais|BR|117|4
 Piła||PL|450|23
 Encinitas|California|US|21|17
 Belovo|Kuzbass|RU|425|145
-Sātkhira||BD|355|26
+Sātkhira||BD|355|25
 Cà Mau||VN|1448|41
 Stafford||GB|7|9
 Votorantim|São Paulo|BR|29|4
@@ -5518,7 +5518,7 @@ Jupiter|Florida|US|62|2
 Sekondi-Takoradi||GH|1120|69
 Yala||TH|1452|36
 Umm Al Quwain City||AE|1453|74
-Yenakiyeve||UA|370|24
+Yenakiyeve|Donetsk|UA|370|26
 Pernik||BG|1454|86
 Santana de Parnaíba|São Paulo|BR|29|4
 Pergamino|Buenos Aires|AR|278|33
@@ -5535,20 +5535,20 @@ Aïn Beïda||DZ|1456|30
 Passos|Minas Gerais|BR|117|4
 Banyuwangi|East Java|ID|193|12
 North Miami|Florida|US|62|2
-Abū Kabīr||EG|860|25
+Abū Kabīr||EG|860|24
 Hamilton|Ohio|US|125|2
 Mohali||IN|255|1
 North Port|Florida|US|62|2
 Chiguayante|Biobio|CL|777|44
 Tulare|California|US|21|17
-Qalyub||EG|1134|25
+Qalyub||EG|1134|24
 Baraki||DZ|65|30
 Pālanpur||IN|109|1
 Obuase||GH|353|69
 Coon Rapids|Minnesota|US|232|7
 Salto|São Paulo|BR|29|4
 Ad-Damazin||SD|1457|53
-Sirajganj||BD|562|26
+Sirajganj||BD|562|25
 Dongcun|Shandong|CN|42|0
 Fuengirola|Andalusia|ES|148|18
 Herten|North Rhine-Westphalia|DE|51|6
@@ -5564,7 +5564,7 @@ Dam Dam||IN|103|1
 Danjiangkou|Hubei|CN|27|0
 Lake Elsinore|California|US|21|17
 Sur||OM|1458|140
-Oleksandriya||UA|938|24
+Oleksandriya|Kirovohrad|UA|938|26
 Itō||JP|371|3
 Ilioúpoli||GR|165|57
 Hardoī||IN|48|1
@@ -5595,7 +5595,7 @@ Trindade|Goiás|BR|330|4
 Arapongas|Paraná|BR|233|4
 Longquan|Yunnan|CN|92|0
 Yatou|Shandong|CN|42|0
-Akhmīm||EG|1015|25
+Akhmīm||EG|1015|24
 Olavarría|Buenos Aires|AR|278|33
 Grevenbroich|North Rhine-Westphalia|DE|51|6
 Ostrowiec Świętokrzyski||PL|868|23
@@ -5603,7 +5603,7 @@ Palwal||IN|269|1
 Cárdenas|Tabasco|MX|715|5
 Weimar|Thuringia|DE|468|6
 Al Shamkhah City||AE|146|74
-Al Maţarīyah||EG|675|25
+Al Maţarīyah||EG|675|24
 Masaya||NI|1464|123
 Lingyuan|Liaoning|CN|52|0
 Taylor|Michigan|US|184|83
@@ -5636,7 +5636,7 @@ Raigarh||IN|434|1
 Tagiura||LY|119|92
 Gaoyou|Jiangsu|CN|40|0
 Yulinshi|Shaanxi|CN|45|0
-Río Gallegos|Santa Cruz|AR|1470|268
+Río Gallegos|Santa Cruz|AR|1470|269
 Rocklin|California|US|21|17
 Kerpen|North Rhine-Westphalia|DE|51|6
 Guntakal Junction||IN|178|1
@@ -5649,11 +5649,11 @@ Kladno||CZ|879|60
 Malden|Massachusetts|US|163|2
 Hanting|Shandong|CN|42|0
 National City|California|US|21|17
-Kamchatka||RU|931|252
-Corumbá|Mato Grosso do Sul|BR|462|169
+Kamchatka||RU|931|253
+Corumbá|Mato Grosso do Sul|BR|462|170
 Silang||PH|220|11
 Tongren|Guizhou|CN|313|0
-Elbasan||AL|1471|171
+Elbasan||AL|1471|172
 Kūhdasht||IR|793|20
 Alcalá de Guadaira|Andalusia|ES|148|18
 Hakkâri||TR|1472|10
@@ -5758,7 +5758,7 @@ Hamden|Connecticut|US|302|2
 Chinandega||NI|1482|123
 Lakewood|Washington|US|177|17
 Talara||PE|799|31
-Madeira||PT|1259|254
+Madeira||PT|1259|255
 Khanpur||PK|84|13
 Wangqing|Jilin|CN|81|0
 Colmar||FR|262|14
@@ -5779,7 +5779,7 @@ Phuket||TH|1485|36
 Wrexham||GB|332|9
 Apopa||SV|299|129
 Sunzha|Ingushetiya Republic|RU|990|8
-Dār Kulayb||BH|1360|222
+Dār Kulayb||BH|1360|223
 Jetpur||IN|109|1
 Toamasina||MG|1486|94
 Great Falls|Montana|US|913|46
@@ -5787,7 +5787,7 @@ Saku||JP|590|3
 Morbi||IN|109|1
 Bukavu|South Kivu|CD|1487|67
 Hekinan||JP|136|3
-Curepipe||MU|1309|188
+Curepipe||MU|1309|189
 Vila Nova de Gaia|Porto|PT|773|63
 Oum el Bouaghi||DZ|1456|30
 Settat||MA|166|37
@@ -5795,7 +5795,7 @@ Chapel Hill|North Carolina|US|180|2
 Alto Paraná Department||PY|825|105
 Sukagawa||JP|594|3
 Pātan|Gujarat|IN|109|1
-Manzini||SZ|1488|257
+Manzini||SZ|1488|258
 Fukuchiyama||JP|208|3
 Rivas-Vaciamadrid|Madrid|ES|23|18
 Rantauprapat|North Sumatra|ID|253|12
@@ -5814,9 +5814,9 @@ Coconut Creek|Florida|US|62|2
 Nevşehir||TR|1490|10
 Khuzdar||PK|595|13
 Belawan|North Sumatra|ID|253|12
-Hurghada||EG|1491|25
+Hurghada||EG|1491|24
 Quartu Sant'Elena||IT|572|15
-Western Area||SL|348|162
+Western Area||SL|348|163
 Tsuruga||JP|765|3
 Zelenogorsk|Krasnoyarsk Krai|RU|318|128
 Most||CZ|1283|60
@@ -5824,7 +5824,7 @@ Cavite City||PH|220|11
 Majadahonda|Madrid|ES|23|18
 Zipaquirá||CO|756|21
 Tatuí|São Paulo|BR|29|4
-Idaho Falls|Idaho|US|770|200
+Idaho Falls|Idaho|US|770|201
 Khanna||IN|255|1
 San Rafael|California|US|21|17
 Hòa Bình||VN|1492|41
@@ -5853,9 +5853,9 @@ Matsutō||JP|506|3
 Lod||IL|803|75
 Brentwood|California|US|21|17
 Carlsbad Region||CZ|1495|60
-San Martín|Mendoza|AR|362|189
+San Martín|Mendoza|AR|362|190
 Yasuj||IR|1496|20
-Newfoundland and Labrador (St. John's)||CA|1192|259
+Newfoundland and Labrador (St. John's)||CA|1192|260
 Mitrovicë||XK|1497|78
 Azamgarh||IN|48|1
 Mokopane||ZA|1088|22
@@ -5870,14 +5870,14 @@ Khalándrion||GR|165|57
 Dubuque|Iowa|US|384|7
 Messaad||DZ|1204|30
 Mishan|Heilongjiang|CN|57|0
-Singkawang|West Kalimantan|ID|667|199
+Singkawang|West Kalimantan|ID|667|200
 Kopeysk|Chelyabinsk|RU|285|35
 Nenjiang|Heilongjiang|CN|57|0
 Pabianice||PL|357|23
 Gbongan||NG|708|16
 Brookline|Massachusetts|US|163|2
 Silopi||TR|1441|10
-Ternate|North Maluku|ID|1498|194
+Ternate|North Maluku|ID|1498|195
 Novi|Michigan|US|184|83
 Ar Raqqah||SY|1499|61
 Wesel|North Rhine-Westphalia|DE|51|6
@@ -5897,12 +5897,12 @@ Woodland|California|US|21|17
 Tsushima||JP|136|3
 Kāshmar||IR|189|20
 Patos|Paraíba|BR|497|42
-Bender||MD|1500|161
+Bender||MD|1500|162
 Vol’sk|Saratov Oblast|RU|333|157
 Gniezno||PL|450|23
 Horsens||DK|718|99
 Beloretsk|Bashkortostan Republic|RU|293|35
-Narva||EE|1501|197
+Narva||EE|1501|198
 Hacienda Santa Fe|Jalisco|MX|235|5
 Pavia||IT|123|15
 Bismil||TR|418|10
@@ -5910,7 +5910,7 @@ Lehi|Utah|US|337|46
 Castellammare di Stabia||IT|207|15
 Presidencia Roque Sáenz Peña|Chaco|AR|643|48
 Ishimbay|Bashkortostan Republic|RU|293|35
-Beni Suweif||EG|1064|25
+Beni Suweif||EG|1064|24
 Bahir Dar||ET|1260|73
 White Plains|New York|US|25|2
 Waterlooville||GB|7|9
@@ -5970,11 +5970,11 @@ Kanggye||KP|1507|54
 La Guajira Department||CO|1262|21
 East Kasai||CD|735|67
 Kettering|England|GB|7|9
-Andorra la Vella||AD|1508|289
+Andorra la Vella||AD|1508|290
 Santee|California|US|21|17
 Rockhampton|Queensland|AU|122|98
 Helong|Jilin|CN|81|0
-Francistown||BW|1509|190
+Francistown||BW|1509|191
 Balasore||IN|326|1
 Zadar||HR|1510|126
 Buckley||GB|332|9
@@ -6013,7 +6013,7 @@ Bento Gonçalves|Rio Grande do Sul|BR|216|4
 Ahar||IR|290|20
 Caraguatatuba|São Paulo|BR|29|4
 Dengzhou|Shandong|CN|42|0
-Zefta||EG|652|25
+Zefta||EG|652|24
 Sagunto|Valencia|ES|339|18
 Los Reyes Acaquilpan|México|MX|110|5
 Palm Harbor|Florida|US|62|2
@@ -6027,11 +6027,11 @@ Baranya||HU|1021|58
 Qufu|Shandong|CN|42|0
 Hwawŏn||KR|112|19
 Maroúsi||GR|165|57
-Khujand||TJ|1519|166
-Mangystau||KZ|1070|253
+Khujand||TJ|1519|167
+Mangystau||KZ|1070|254
 Ciénaga||CO|639|21
 Palma Soriano||CU|592|50
-Quatre Bornes||MU|1309|188
+Quatre Bornes||MU|1309|189
 Southern Darfur||SD|819|53
 Vilanova i la Geltrú|Catalonia|ES|181|18
 Hardenberg||NL|710|38
@@ -6053,7 +6053,7 @@ Drancy||FR|32|14
 Runcorn||GB|7|9
 Alessandria||IT|294|15
 Escuintla||GT|1521|79
-Honiara||SB|1522|286
+Honiara||SB|1522|287
 Głogów||PL|404|23
 Moshi||TZ|1523|45
 Mölndal||SE|391|55
@@ -6084,7 +6084,7 @@ Sosnovyy Bor|Leningradskaya Oblast'|RU|655|8
 Torremolinos|Andalusia|ES|148|18
 Chanduasi||IN|48|1
 Diamond Bar|California|US|21|17
-Larnaca|Larnaka|CY|1527|209
+Larnaca|Larnaka|CY|1527|210
 Mooka||JP|509|3
 Roman||RO|1014|27
 Bârlad||RO|1504|27
@@ -6125,7 +6125,7 @@ Marseille 14||FR|211|14
 Taman Senai|Johor|MY|365|39
 Ramla||IL|803|75
 Xiannü|Jiangsu|CN|40|0
-Adelaide Hills|South Australia|AU|224|167
+Adelaide Hills|South Australia|AU|224|168
 Ikirun||NG|708|16
 Agios Dimitrios||GR|165|57
 Trnava||SK|1530|127
@@ -6139,7 +6139,7 @@ Suriāpet||IN|145|1
 Budënnovsk|Stavropol Kray|RU|602|8
 Bangaon|West Bengal|IN|103|1
 Hasuda||JP|245|3
-Belogorsk|Amur Oblast|RU|834|183
+Belogorsk|Amur Oblast|RU|834|184
 Emmen||NL|1231|38
 Offenburg|Baden-Wurttemberg|DE|101|6
 Dawei||MM|1371|43
@@ -6165,7 +6165,7 @@ Achalpur||IN|28|1
 Planaltina|Goiás|BR|330|4
 Gualeguaychú|Entre Rios|AR|824|48
 La Línea de la Concepción|Andalusia|ES|148|18
-Ţahţā||EG|1015|25
+Ţahţā||EG|1015|24
 Crato|Ceará|BR|174|42
 Issy-les-Moulineaux||FR|32|14
 Kendale Lakes|Florida|US|62|2
@@ -6178,7 +6178,7 @@ Okrika||NG|437|16
 Apartadó||CO|201|21
 Xucheng|Guangdong|CN|22|0
 Scarborough|England|GB|7|9
-Samālūţ||EG|979|25
+Samālūţ||EG|979|24
 Piedecuesta||CO|524|21
 Bārsi||IN|28|1
 Valinhos|São Paulo|BR|29|4
@@ -6280,7 +6280,7 @@ Nemby||PY|1004|105
 Santa Cruz|Calabarzon|PH|220|11
 Hoshangābād||IN|133|1
 Göppingen|Baden-Wurttemberg|DE|101|6
-Konotop||UA|856|24
+Konotop|Sumy|UA|856|26
 Drummondville|Quebec|CA|182|34
 Ghardaïa||DZ|1539|30
 Viladecans|Catalonia|ES|181|18
@@ -6300,7 +6300,7 @@ Doğubayazıt||TR|1365|10
 Paysandú||UY|1540|135
 Chingola||ZM|946|107
 Klintsy|Bryansk Oblast|RU|540|8
-Neryungri|Sakha|RU|801|183
+Neryungri|Sakha|RU|801|184
 Tangping|Guangdong|CN|22|0
 Tosu||JP|969|3
 Leninogorsk|Tatarstan Republic|RU|276|8
@@ -6314,10 +6314,10 @@ Cypress Hills|New York|US|25|2
 Stellenbosch||ZA|127|22
 West Haven|Connecticut|US|302|2
 Cárdenas|Matanzas Province|CU|1286|50
-Baikonur||KZ|1541|227
+Baikonur||KZ|1541|228
 Phra Nakhon Si Ayutthaya||TH|1542|36
 Rosemead|California|US|21|17
-Kostyantynivka||UA|370|24
+Kostyantynivka|Donetsk|UA|370|26
 Hereford||GB|7|9
 Gukovo|Rostov|RU|281|8
 Sawai Madhopur||IN|151|1
@@ -6338,7 +6338,7 @@ Lesosibirsk|Krasnoyarsk Krai|RU|318|128
 Subang Jaya|Selangor|MY|342|39
 Dong Thap||VN|1081|41
 Mount Prospect|Illinois|US|82|7
-Farīdpur|Dhaka Division|BD|8|26
+Farīdpur|Dhaka Division|BD|8|25
 Woqooyi Galbeed||SO|959|91
 Antony||FR|32|14
 Igarassu|Pernambuco|BR|273|84
@@ -6367,10 +6367,10 @@ Jalpāiguri||IN|103|1
 Mandi Bahauddin||PK|84|13
 Shanting|Shandong|CN|42|0
 Central Sulawesi||ID|902|64
-Pocatello|Idaho|US|770|200
+Pocatello|Idaho|US|770|201
 Loughborough||GB|7|9
 Bradenton|Florida|US|62|2
-Victoria|La Rivière Anglaise|SC|1548|299
+Victoria|La Rivière Anglaise|SC|1548|300
 Welwyn Garden City||GB|7|9
 Farnborough||GB|7|9
 Ksar El Kebir||MA|557|37
@@ -6378,7 +6378,7 @@ Weymouth|Massachusetts|US|163|2
 Port Charlotte|Florida|US|62|2
 Hastings|Hawke's Bay Region|NZ|1549|117
 Normal|Illinois|US|82|7
-Apia||WS|1550|288
+Apia||WS|1550|289
 New Westminster|British Columbia|CA|279|108
 Spring|Texas|US|34|7
 La Roche-sur-Yon||FR|349|14
@@ -6395,7 +6395,7 @@ Maputo Province||MZ|827|93
 Ocaña||CO|456|21
 Grosseto||IT|347|15
 Ad Dakhiliyah||OM|1451|140
-Vlorë||AL|1552|171
+Vlorë||AL|1552|172
 Zhuanghe|Liaoning|CN|52|0
 Blue Springs|Missouri|US|242|7
 Canelones||UY|1553|135
@@ -6426,7 +6426,7 @@ Al Mithnab||SA|553|32
 Chittaurgarh||IN|151|1
 Rikaze|Tibet|CN|1296|0
 Briarwood|New York|US|25|2
-Portmore||JM|1331|165
+Portmore||JM|1331|166
 Port Coquitlam|British Columbia|CA|279|108
 Hilden|North Rhine-Westphalia|DE|51|6
 Cathedral City|California|US|21|17
@@ -6437,16 +6437,16 @@ Chinautla||GT|161|79
 Elyria|Ohio|US|125|2
 Ina||JP|590|3
 Nagahama||JP|681|3
-Balkanabat||TM|1556|163
+Balkanabat||TM|1556|164
 Wheaton|Illinois|US|82|7
 Esteio|Rio Grande do Sul|BR|216|4
-Būsh||EG|1064|25
+Būsh||EG|1064|24
 Commerce City|Colorado|US|229|46
 Wonosobo|Central Java|ID|261|12
 Marseille 12||FR|211|14
 Gangāwati||IN|94|1
 Taixing|Jiangsu|CN|40|0
-Stróvolos|Nicosia|CY|451|209
+Stróvolos|Nicosia|CY|451|210
 Mizoram||IN|999|1
 Delmas||ZA|782|22
 Hoboken|New Jersey|US|141|2
@@ -6471,7 +6471,7 @@ Khurja||IN|48|1
 Roeselare||BE|187|47
 Tikhoretsk|Krasnodar Krai|RU|397|8
 Palimanan|West Java|ID|142|12
-Demerara-Mahaica||GY|361|239
+Demerara-Mahaica||GY|361|240
 Västmanland||SE|1089|55
 Revere|Massachusetts|US|163|2
 Rossosh’|Voronezh Oblast|RU|340|8
@@ -6480,7 +6480,7 @@ Tando Allahyar||PK|39|13
 Wallasey||GB|7|9
 Pančevo||RS|695|78
 Sankt Augustin|North Rhine-Westphalia|DE|51|6
-Shkodër||AL|1559|171
+Shkodër||AL|1559|172
 Birgañj||NP|1560|111
 Jounieh||LB|1561|124
 Shouguang|Shandong|CN|42|0
@@ -6503,7 +6503,7 @@ Pandeglang|Banten|ID|312|12
 Gondar||ET|1260|73
 Wuyang|Anhui|CN|114|0
 Xiongzhou|Guangdong|CN|22|0
-Brovary||UA|937|24
+Brovary|Kyiv Oblast|UA|937|26
 Hyesan||KP|1562|54
 Gilroy|California|US|21|17
 Aleksandrov|Vladimir Oblast|RU|684|8
@@ -6541,12 +6541,12 @@ Levittown|Pennsylvania|US|150|2
 Leszno||PL|450|23
 Pessac||FR|266|14
 Palm Beach Gardens|Florida|US|62|2
-Ḩawsh ‘Īsá||EG|893|25
+Ḩawsh ‘Īsá||EG|893|24
 Ivry-sur-Seine||FR|32|14
 San Ramón de la Nueva Orán|Salta|AR|529|154
 Sông Cầu||VN|1280|41
 Badlapur||IN|28|1
-Zakarpattia||UA|1564|24
+Zakarpattia||UA|1564|26
 Gweru||ZW|1565|104
 Tabora||TZ|1566|45
 Youhao|Heilongjiang|CN|57|0
@@ -6556,9 +6556,9 @@ Chiang Rai||TH|1567|36
 Milford|Connecticut|US|302|2
 Molise||IT|1568|15
 Granollers|Catalonia|ES|181|18
-Uman||UA|848|24
+Uman|Cherkasy|UA|848|26
 Vaasa||FI|1569|89
-Chimbas|San Juan|AR|588|216
+Chimbas|San Juan|AR|588|217
 Tando Adam||PK|39|13
 Delano|California|US|21|17
 Ödemiş||TR|129|10
@@ -6571,7 +6571,7 @@ Perth Amboy|New Jersey|US|141|2
 Linping|Zhejiang|CN|53|0
 Manipur||IN|1090|1
 Ejido||VE|950|29
-Laayoune||EH||258
+Laayoune||EH||259
 Żory||PL|283|23
 Vénissieux||FR|191|14
 Cergy||FR|32|14
@@ -6606,9 +6606,9 @@ Salah ad Din||IQ|1206|28
 South Hill|Washington|US|177|17
 Kruševac||RS|88|78
 Motril|Andalusia|ES|148|18
-West Kazakhstan||KZ|926|255
+West Kazakhstan||KZ|926|256
 Borāzjān||IR|1148|20
-Sherpur||BD|1103|26
+Sherpur||BD|1103|25
 Las Piedras||UY|1553|135
 Weymouth|England|GB|7|9
 Bełchatów||PL|357|23
@@ -6674,26 +6674,26 @@ Glendora|California|US|21|17
 Jiexiu|Shanxi|CN|111|0
 Agua Prieta|Sonora|MX|441|143
 Krasnoturinsk|Sverdlovsk Oblast|RU|231|35
-Charlotte Amalie||VI|1578|290
+Charlotte Amalie||VI|1578|291
 Ioánnina||GR|1579|57
 Zushi||JP|71|3
 Kanasín|Yucatán|MX|407|138
-Cozumel|Quintana Roo|MX|486|186
+Cozumel|Quintana Roo|MX|486|187
 Koga|Fukuoka|JP|215|3
 Belebey|Bashkortostan Republic|RU|293|35
-Saint John’s|Saint John Parish|AG|1580|308
+Saint John’s|Saint John Parish|AG|1580|309
 Mariara||VE|344|29
 Burdur||TR|1581|10
 Queens Village|New York|US|25|2
 Brookhaven|Georgia|US|223|2
 Marseille 11||FR|211|14
 Hunchun|Jilin|CN|81|0
-Berdychiv||UA|882|24
+Berdychiv|Zhytomyr Oblast|UA|882|26
 Amozoc de Mota|Puebla|MX|265|5
 Levittown|New York|US|25|2
 Huangshan|Anhui|CN|114|0
 Palm Desert|California|US|21|17
-Munūf||EG|1072|25
+Munūf||EG|1072|24
 Savona||IT|413|15
 Abreu e Lima|Pernambuco|BR|273|84
 Gjakovë||XK|1582|78
@@ -6712,7 +6712,7 @@ Mormugao||IN|1176|1
 North Kazakhstan||KZ|922|70
 Rzhev|Tver Oblast|RU|571|8
 Irondequoit|New York|US|25|2
-Caldwell|Idaho|US|770|200
+Caldwell|Idaho|US|770|201
 Venado Tuerto|Santa Fe|AR|300|48
 Minnetonka|Minnesota|US|232|7
 Heves County||HU|1583|58
@@ -6732,7 +6732,7 @@ Tikhvin|Leningradskaya Oblast'|RU|655|8
 Salina Cruz|Oaxaca|MX|877|5
 Lavras|Minas Gerais|BR|117|4
 Shiogama||JP|275|3
-Ar Riqqah||KW|358|180
+Ar Riqqah||KW|358|181
 Dartford||GB|7|9
 Guigang|Guangxi|CN|395|0
 Castlereagh||GB|611|9
@@ -6741,7 +6741,7 @@ Petrodvorets|St.-Petersburg|RU|55|8
 Yangliuqing|Tianjin|CN|26|0
 Casa Grande|Arizona|US|154|71
 Nangen||KR|359|19
-Bhairab Bāzār||BD|8|26
+Bhairab Bāzār||BD|8|25
 Mott Haven|New York|US|25|2
 Dewsbury||GB|7|9
 Pianura||IT|207|15
@@ -6755,7 +6755,7 @@ Avaré|São Paulo|BR|29|4
 Schweinfurt|Bavaria|DE|83|6
 Grapevine|Texas|US|34|7
 Banjar|Bali|ID|440|64
-Shostka||UA|856|24
+Shostka|Sumy|UA|856|26
 Livingston||GB|238|9
 Stratford|Connecticut|US|302|2
 Formosa|Goiás|BR|330|4
@@ -6787,7 +6787,7 @@ Jagādhri||IN|269|1
 Quillota|Valparaiso|CL|753|44
 Pulheim|North Rhine-Westphalia|DE|51|6
 Dmitrov|Moscow Oblast|RU|213|8
-Ashmūn||EG|1072|25
+Ashmūn||EG|1072|24
 Thủ Dầu Một||VN|131|41
 Sibay|Bashkortostan Republic|RU|293|35
 Parsippany|New Jersey|US|141|2
@@ -6807,7 +6807,7 @@ Sejong-si||KR|786|19
 Klangenan|West Java|ID|142|12
 Saint-Jérôme|Quebec|CA|182|34
 The Hammocks|Florida|US|62|2
-Capital Region||IS|537|256
+Capital Region||IS|537|257
 Thaton||MM|839|43
 Yinzhu|Shandong|CN|42|0
 Ōtawara||JP|509|3
@@ -6815,7 +6815,7 @@ North Khorasan||IR|1066|20
 Saijō||JP|514|3
 Jamālpur|Bihar|IN|225|1
 Bonao||DO|1586|65
-Chaguanas||TT|1587|228
+Chaguanas||TT|1587|229
 Sfântu Gheorghe||RO|1588|27
 Buckeye|Arizona|US|154|71
 Nandurbar||IN|28|1
@@ -6829,7 +6829,7 @@ Itārsi||IN|133|1
 Catalina Foothills|Arizona|US|154|71
 Hanyū||JP|245|3
 Ahlat||TR|1516|10
-Kadiyivka||UA|649|24
+Kadiyivka|Luhansk|UA|649|26
 Tarnowskie Góry||PL|283|23
 Chaoyang|Jilin|CN|81|0
 Vasco da Gama||IN|1176|1
@@ -6839,7 +6839,7 @@ Dhamār||YE|1591|90
 Novoaltaysk|Altai Krai|RU|422|159
 Shangmei|Hunan|CN|120|0
 San Juan de la Maguana||DO|1592|65
-Svobodnyy|Amur Oblast|RU|834|183
+Svobodnyy|Amur Oblast|RU|834|184
 Sal’sk|Rostov|RU|281|8
 Stupino|Moscow Oblast|RU|213|8
 Lakewood|Ohio|US|125|2
@@ -6856,12 +6856,12 @@ Phagwāra||IN|255|1
 Falcón||VE|1171|29
 Sale|England|GB|7|9
 Gummersbach|North Rhine-Westphalia|DE|51|6
-Jelgava||LV|1594|170
+Jelgava||LV|1594|171
 Kotka||FI|1595|89
 Shivaji Nagar||IN|28|1
 Airoli||IN|28|1
 Prokhladnyy|Kabardino-Balkariya Republic|RU|748|8
-Cruzeiro do Sul|Acre|BR|904|233
+Cruzeiro do Sul|Acre|BR|904|234
 Perai|Penang|MY|731|39
 North La Crosse|Wisconsin|US|243|7
 Burien|Washington|US|177|17
@@ -6883,11 +6883,11 @@ Logan|Utah|US|337|46
 Bor|Nizhny Novgorod Oblast|RU|240|8
 Shikohābād||IN|48|1
 Yanggu|Shandong|CN|42|0
-Papeete|Îles du Vent|PF|1597|266
+Papeete|Îles du Vent|PF|1597|267
 Itumbiara|Goiás|BR|330|4
 Modakeke||NG|708|16
 Tulcán|Carchi|EC|1598|66
-Chamorro Standard Time|Saipan|MP||292
+Chamorro Standard Time|Saipan|MP||293
 Dubna|Moscow Oblast|RU|213|8
 Maricá|Rio de Janeiro|BR|59|4
 Olympia|Washington|US|177|17
@@ -6931,7 +6931,7 @@ Covasna County||RO|1588|27
 Ubatuba|São Paulo|BR|29|4
 Bojonegoro|East Java|ID|193|12
 Suixi|Anhui|CN|114|0
-Shāhzādpur||BD|562|26
+Shāhzādpur||BD|562|25
 Silao|Guanajuato|MX|304|5
 Niort||FR|266|14
 Xinmin|Liaoning|CN|52|0
@@ -6945,7 +6945,7 @@ Malindi||KE|1602|77
 Bergkamen|North Rhine-Westphalia|DE|51|6
 Yunyang|Henan|CN|77|0
 Būndi||IN|151|1
-Três Lagoas|Mato Grosso do Sul|BR|462|169
+Três Lagoas|Mato Grosso do Sul|BR|462|170
 Piekary Śląskie||PL|283|23
 Kasihan|Yogyakarta|ID|528|12
 Bama||NG|454|16
@@ -6990,7 +6990,7 @@ Abaetetuba|Pará|BR|282|101
 Bad Homburg vor der Höhe|Hesse|DE|202|6
 Sorgun||TR|1397|10
 Willich|North Rhine-Westphalia|DE|51|6
-Erdenet|Orhon|MN|1611|182
+Erdenet|Orhon|MN|1611|183
 Sartrouville||FR|32|14
 Maisons-Alfort||FR|32|14
 Sangju||KR|472|19
@@ -7000,7 +7000,7 @@ Gravesend|England|GB|7|9
 Hinganghāt||IN|28|1
 Segovia|Castille and León|ES|405|18
 Eastleigh||GB|7|9
-Northern Territory||AU|1048|265
+Northern Territory||AU|1048|266
 Slavonski Brod||HR|1613|126
 Corsica||FR|1603|14
 Dundee|KwaZulu-Natal|ZA|144|22
@@ -7035,7 +7035,7 @@ Dongkan|Jiangsu|CN|40|0
 Emden|Lower Saxony|DE|152|6
 Mérida|Extremadura|ES|724|18
 Talnakh|Krasnoyarsk Krai|RU|318|128
-Bo||SL|1616|162
+Bo||SL|1616|163
 Jiuquan|Gansu|CN|106|0
 Teluk Intan|Perak|MY|410|39
 Chino|Nagano|JP|590|3
@@ -7063,7 +7063,7 @@ Miyang|Yunnan|CN|92|0
 Lingen|Lower Saxony|DE|152|6
 Arles||FR|211|14
 San Severo||IT|297|15
-Manfalūţ||EG|673|25
+Manfalūţ||EG|673|24
 Beichengqu|Inner Mongolia|CN|185|0
 Beauvais||FR|222|14
 Krathum Baen||TH|1617|36
@@ -7092,7 +7092,7 @@ Basel-City||CH|875|80
 Guanajuato||MX|304|5
 Výronas||GR|165|57
 Al Khafjī||SA|345|32
-Fredericton|New Brunswick|CA|1144|237
+Fredericton|New Brunswick|CA|1144|238
 Cholet||FR|349|14
 Cuenca|Castille-La Mancha|ES|490|18
 Braintree||GB|7|9
@@ -7110,7 +7110,7 @@ Aurangābād|Bihar|IN|225|1
 Sāhibganj||IN|400|1
 Caidian|Hubei|CN|27|0
 Semporna|Sabah|MY|542|120
-Bakhmut||UA|370|24
+Bakhmut|Donetsk|UA|370|26
 Jataí|Goiás|BR|330|4
 São João da Boa Vista|São Paulo|BR|29|4
 Lorena|São Paulo|BR|29|4
@@ -7119,7 +7119,7 @@ Santa Cruz do Capibaribe|Pernambuco|BR|273|84
 Zgierz||PL|357|23
 Pyin Oo Lwin||MM|421|43
 Tripura||IN|1136|1
-Bhola||BD|1154|26
+Bhola||BD|1154|25
 Pandharpur||IN|28|1
 Fianarantsoa||MG|1622|94
 Hamilton|Scotland|GB|238|9
@@ -7145,7 +7145,7 @@ Gävleborg||SE|1367|55
 Sapiranga|Rio Grande do Sul|BR|216|4
 Cerignola||IT|297|15
 Torrelavega|Cantabria|ES|918|18
-Madīnat Ḩamad||BH|1624|222
+Madīnat Ḩamad||BH|1624|223
 Prilep||MK|1625|149
 Trani||IT|297|15
 Changtu|Liaoning|CN|52|0
@@ -7190,7 +7190,7 @@ Mainpuri||IN|48|1
 Krymsk|Krasnodar Krai|RU|397|8
 Khāmgaon||IN|28|1
 Diyala||IQ|1236|28
-Drohobych||UA|479|24
+Drohobych|Lviv|UA|479|26
 Brentwood|England|GB|7|9
 Kuandian|Liaoning|CN|52|0
 Rouissat||DZ|1327|30
@@ -7205,7 +7205,7 @@ Cheremkhovo|Irkutsk Oblast|RU|431|132
 Jimo|Shandong|CN|42|0
 Heidenheim an der Brenz|Baden-Wurttemberg|DE|101|6
 Cerro de Pasco||PE|1628|31
-Damietta||EG|1629|25
+Damietta||EG|1629|24
 Matadi|Bas-Congo|CD|1630|49
 Melipilla|Santiago Metropolitan|CL|18|44
 Tarbes||FR|267|14
@@ -7217,7 +7217,7 @@ Dalarna||SE|1631|55
 Fontenay-sous-Bois||FR|32|14
 Esher||GB|7|9
 Ozamiz City||PH|578|11
-Martinique||MQ|928|249
+Martinique||MQ|928|250
 Chilakalūrupet||IN|178|1
 Baiquan|Heilongjiang|CN|57|0
 Gudiyatham||IN|86|1
@@ -7255,7 +7255,7 @@ Himimachi||JP|631|3
 Carpi Centro||IT|321|15
 Esuk Oron||NG|833|16
 Khomeyn||IR|597|20
-Azimpur||BD|8|26
+Azimpur||BD|8|25
 Imola||IT|321|15
 Watampone|South Sulawesi|ID|324|64
 Bagheria||IT|244|15
@@ -7302,7 +7302,7 @@ Frontera|Coahuila|MX|447|52
 Paijat-Hame||FI|1200|89
 Welland|Ontario|CA|90|34
 Saint-Hyacinthe|Quebec|CA|182|34
-Kingstown||VC|1641|316
+Kingstown||VC|1641|317
 Kirishi|Leningradskaya Oblast'|RU|655|8
 Jiehu|Shandong|CN|42|0
 Hadejia||NG|1266|16
@@ -7331,14 +7331,14 @@ Putra Heights|Selangor|MY|342|39
 Nkongsamba||CM|402|56
 Yumbo||CO|170|21
 Staines||GB|7|9
-Bayramaly||TM|1384|163
+Bayramaly||TM|1384|164
 Baní||DO|1644|65
 Okap||HT|1645|102
 Don Torcuato|Buenos Aires|AR|278|33
 Eger||HU|1583|58
 Kedungwaru|East Java|ID|193|12
 Rif-dimashq||SY|1646|61
-Yalta||UA|776|24
+Yalta|Crimea|UA|776|161
 Temerluh|Pahang|MY|630|39
 Świętochłowice||PL|283|23
 Saint-Malo||FR|369|14
@@ -7358,7 +7358,7 @@ Solothurn||CH|1649|80
 Pruszków||PL|50|23
 Léogâne||HT|206|102
 Pengcheng|Hebei|CN|96|0
-Puerto Madryn|Chubut|AR|1150|217
+Puerto Madryn|Chubut|AR|1150|218
 Balāngīr||IN|326|1
 Vyaz’ma|Smolensk Oblast|RU|654|8
 Ōami||JP|311|3
@@ -7370,8 +7370,8 @@ Mukō||JP|208|3
 Mingguang|Anhui|CN|114|0
 Rio de Mouro|Lisbon|PT|199|63
 Ninghai|Zhejiang|CN|53|0
-Newfoundland Time|St. John's|CA||259
-Darhan|Darhan Uul|MN|1651|182
+Newfoundland Time|St. John's|CA||260
+Darhan|Darhan Uul|MN|1651|183
 João Monlevade|Minas Gerais|BR|117|4
 Sibolga|North Sumatra|ID|253|12
 Kasserine||TN|1652|97
@@ -7382,7 +7382,7 @@ Songea||TZ|1655|45
 Genteng|East Java|ID|193|12
 Odivelas|Lisbon|PT|199|63
 Bitonto||IT|297|15
-Moroni||KM|1656|243
+Moroni||KM|1656|244
 Bohicon||BJ|1657|125
 Wellingborough||GB|7|9
 Hatogaya-honchō||JP|245|3
@@ -7410,7 +7410,7 @@ Gedangan|East Java|ID|193|12
 Uromi||NG|452|16
 Anyama||CI|159|59
 Kırklareli||TR|1373|10
-Kafr az Zayyāt||EG|652|25
+Kafr az Zayyāt||EG|652|24
 Medina Estates||GH|89|69
 Dongfeng|Jilin|CN|81|0
 Al Bayḑā’||LY|1658|92
@@ -7447,7 +7447,7 @@ Roha||IN|28|1
 Bebedouro|São Paulo|BR|29|4
 Montero||BO|341|88
 Wenling|Zhejiang|CN|53|0
-Nizhyn||UA|829|24
+Nizhyn|Chernihiv Oblast|UA|829|26
 Děčín||CZ|1283|60
 Hayes||GB|7|9
 Fuqing|Fujian|CN|102|0
@@ -7478,7 +7478,7 @@ Zugdidi||GE|1667|144
 Tinsukia||IN|466|1
 Santa Cruz Xoxocotlán|Oaxaca|MX|877|5
 Liuhe|Jilin|CN|81|0
-Krasnokamensk|Zabaykalskiy (Transbaikal) Kray|RU|687|208
+Krasnokamensk|Zabaykalskiy (Transbaikal) Kray|RU|687|209
 Shahdol||IN|133|1
 Puertollano|Castille-La Mancha|ES|490|18
 Uvira|South Kivu|CD|1487|67
@@ -7496,7 +7496,7 @@ Cung Kiệm||VN|1668|41
 Arayat||PH|250|11
 Arauca||CO|1669|21
 Al Jazirah||SD|1096|53
-Malakal||SS|1670|178
+Malakal||SS|1670|179
 Bergama||TR|129|10
 Al Ḩayy||IQ|840|28
 Sasolburg||ZA|539|22
@@ -7511,7 +7511,7 @@ Sanchazi|Jilin|CN|81|0
 Anamur||TR|487|10
 Västernorrland||SE|1537|55
 Simpang Empat|Perak|MY|410|39
-Altamira|Pará|BR|282|229
+Altamira|Pará|BR|282|230
 Khemis Miliana||DZ|1672|30
 Kindia||GN|1673|95
 Contai||IN|103|1
@@ -7527,7 +7527,7 @@ Ostrołęka||PL|50|23
 Arganda|Madrid|ES|23|18
 Pindiga||NG|1119|16
 Starachowice||PL|868|23
-Sughd||TJ|1519|166
+Sughd||TJ|1519|167
 Miyako||JP|688|3
 Sangrūr||IN|255|1
 San Felipe|Valparaiso|CL|753|44
@@ -7544,11 +7544,11 @@ Teplice||CZ|1283|60
 Mufulira||ZM|946|107
 Huinan|Jilin|CN|81|0
 Vyshniy Volochëk|Tver Oblast|RU|571|8
-Tarawa|Gilbert Islands|KI|1676|287
+Tarawa|Gilbert Islands|KI|1676|288
 Tagawa||JP|215|3
 Yūki||JP|448|3
 Minokamo||JP|558|3
-Saint Catherine Parish||JM|1331|165
+Saint Catherine Parish||JM|1331|166
 Limón||CR|1677|160
 Sassandra-Marahoue||CI|1158|59
 Luoyang|Fujian|CN|102|0
@@ -7586,9 +7586,9 @@ Azuay||EC|911|66
 Užice||RS|88|78
 Zawiercie||PL|283|23
 Amora|Setúbal|PT|1155|63
-Jūrmala||LV|1680|170
+Jūrmala||LV|1680|171
 Dashitou|Jilin|CN|81|0
-Kishorganj||BD|8|26
+Kishorganj||BD|8|25
 Valvedditturai||LK|1174|103
 Martin||SK|1390|127
 Qingyang|Shandong|CN|42|0
@@ -7600,7 +7600,7 @@ Babu|Guangxi|CN|395|0
 Bārān||IN|151|1
 Votuporanga|São Paulo|BR|29|4
 Fryazevo|Moscow Oblast|RU|213|8
-Abū Tīj||EG|673|25
+Abū Tīj||EG|673|24
 La Libertad|Guayas|EC|227|66
 Tagbilaran City||PH|401|11
 Yebaishou|Liaoning|CN|52|0
@@ -7610,10 +7610,10 @@ Chichicastenango||GT|1682|79
 Shiraoka||JP|245|3
 Gölcük||TR|754|10
 Mbouda||CM|1075|56
-Saint Peter Port||GG|1683|333
+Saint Peter Port||GG|1683|334
 Taungoo||MM|1147|43
 Utrera|Andalusia|ES|148|18
-Lebap||TM|966|163
+Lebap||TM|966|164
 Musoma||TZ|1684|45
 Bianzhuang|Shandong|CN|42|0
 Paragominas|Pará|BR|282|101
@@ -7644,7 +7644,7 @@ Pedro Juan Caballero||PY|1686|105
 Horad Zhodzina||BY|1046|81
 Sattahip||TH|951|36
 Chomutov||CZ|1283|60
-Saint Croix||VI|1687|290
+Saint Croix||VI|1687|291
 Kunyang|Zhejiang|CN|53|0
 Ōi||JP|245|3
 Karangsembung|West Java|ID|142|12
@@ -7667,13 +7667,13 @@ South Pyongan||KP|1049|54
 Kankan||GN|1689|95
 Batu|East Java|ID|193|12
 Dak Lak||VN|1280|41
-Guadeloupe||GP|1690|241
+Guadeloupe||GP|1690|242
 Salaqi|Inner Mongolia|CN|185|0
 Tecate|Baja California|MX|289|130
-Saint-Paul|Reunion|RE|842|206
+Saint-Paul|Reunion|RE|842|207
 Kāmthi||IN|28|1
 Tākestān||IR|788|20
-New Providence||BS|408|242
+New Providence||BS|408|243
 Xunchang|Sichuan|CN|37|0
 Dharān||NP|1354|111
 Sinnar||SD|1268|53
@@ -7685,12 +7685,12 @@ Rohini||IN|33|1
 Viçosa|Minas Gerais|BR|117|4
 Tartagal|Salta|AR|529|154
 Changli|Hebei|CN|96|0
-Bibir Hat||BD|135|26
+Bibir Hat||BD|135|25
 São Sebastião do Paraíso|Minas Gerais|BR|117|4
 Ikere-Ekiti||NG|850|16
 Fryazino|Moscow Oblast|RU|213|8
 Kaihua|Yunnan|CN|92|0
-Montego Bay||JM|1693|165
+Montego Bay||JM|1693|166
 Jamjamāl||IQ|495|28
 Yunmeng Chengguanzhen|Hubei|CN|27|0
 Parādīp Garh||IN|326|1
@@ -7700,7 +7700,7 @@ Japekrom||GH|1694|69
 Rukban||JO|1695|100
 New Plymouth|Taranaki Region|NZ|1696|117
 Tateyama||JP|311|3
-Habiganj||BD|1071|26
+Habiganj||BD|1071|25
 Panabo||PH|367|11
 Zahlé||LB|1697|124
 Fribourg||CH|1698|80
@@ -7708,7 +7708,7 @@ Nyagan|Khanty-Mansia|RU|633|35
 Paramagudi||IN|86|1
 Lafiagi||NG|561|16
 Arashiyama||JP|208|3
-Nuuk|Sermersooq|GL|1699|303
+Nuuk|Sermersooq|GL|1699|304
 Qinggang|Heilongjiang|CN|57|0
 Kimry|Tver Oblast|RU|571|8
 Les Cayes||HT|1700|102
@@ -7720,20 +7720,20 @@ Kuala Selangor|Selangor|MY|342|39
 San Juan de los Morros||VE|1515|29
 Osmanabad||IN|28|1
 Smederevo||RS|88|78
-Izmail||UA|373|24
+Izmail|Odesa|UA|373|26
 Jefferson City|Missouri|US|242|7
 Barreiro|Setúbal|PT|1155|63
 Khushāb||PK|84|13
 Matara||LK|1570|103
 Standerton||ZA|782|22
-Shakhtarsk||UA|370|24
+Shakhtarsk|Donetsk|UA|370|26
 Sungailiat|Bangka–Belitung Islands|ID|1358|12
 Aruppukkottai||IN|86|1
 Mīnāb||IR|766|20
 Balsas|Maranhão|BR|379|42
 Kampung Bukit Baharu|Melaka|MY|983|39
 Wazirabad||PK|84|13
-Isnā||EG|956|25
+Isnā||EG|956|24
 Boma|Bas-Congo|CD|1630|49
 Itatiba|São Paulo|BR|29|4
 Moca||DO|1703|65
@@ -7757,7 +7757,7 @@ Puerto Padre||CU|1085|50
 Mabai|Yunnan|CN|92|0
 Kavála||GR|1314|57
 Battaramulla South||LK|236|103
-Nikšić||ME|1706|238
+Nikšić||ME|1706|239
 Chaniá||GR|1108|57
 Bijnor||IN|48|1
 Nanlong|Sichuan|CN|37|0
@@ -7770,7 +7770,7 @@ Dera Ismail Khan||PK|416|13
 Santa Inês|Maranhão|BR|379|42
 Xiazhuang|Shandong|CN|42|0
 Tulun|Irkutsk Oblast|RU|431|132
-Abnūb||EG|673|25
+Abnūb||EG|673|24
 Concord|New Hampshire|US|624|2
 Anakapalle||IN|178|1
 Fuding|Fujian|CN|102|0
@@ -7778,11 +7778,11 @@ Nong Khai||TH|1709|36
 Cheria||DZ|522|30
 Idlib||SY|1710|61
 Abhar||IR|760|20
-Pakse||LA|1711|213
-Pervomaysk||UA|596|24
+Pakse||LA|1711|214
+Pervomaysk|Mykolaiv|UA|596|26
 Caldas||CO|201|21
 Marilao||PH|250|11
-Mon Repos||TT|1712|228
+Mon Repos||TT|1712|229
 Samut Sakhon||TH|1617|36
 Tubarão|Santa Catarina|BR|363|4
 Valjevo||RS|88|78
@@ -7803,8 +7803,8 @@ Nakhchivan||AZ|1713|106
 Dohad||IN|109|1
 San Fernando|Ilocos|PH|644|11
 Chālūs||IR|909|20
-Al Qūşīyah||EG|673|25
-Al Jammālīyah||EG|675|25
+Al Qūşīyah||EG|673|24
+Al Jammālīyah||EG|675|24
 Khāsh||IR|567|20
 Birkhadem||DZ|65|30
 Tay Ninh||VN|1253|41
@@ -7836,7 +7836,7 @@ Tarnobrzeg||PL|668|23
 Luanshya||ZM|946|107
 Lytkarino|Moscow Oblast|RU|213|8
 Republic of Tyva||RU|1214|128
-Dayrūţ||EG|673|25
+Dayrūţ||EG|673|24
 Songyang|Henan|CN|77|0
 Zhaozhou|Heilongjiang|CN|57|0
 Yucheng|Shandong|CN|42|0
@@ -7846,27 +7846,27 @@ Menemen||TR|129|10
 Kingisepp|Leningradskaya Oblast'|RU|655|8
 Kizlyar|Dagestan|RU|496|8
 Mādabā||JO|1718|100
-Al-Khārijah||EG|1719|25
+Al-Khārijah||EG|1719|24
 Northern Borders Region||SA|1009|32
 Bothaville||ZA|539|22
 Chía||CO|756|21
-Toukh||EG|1134|25
+Toukh||EG|1134|24
 Kazanlak||BG|1106|86
 Kalininskiy|St.-Petersburg|RU|55|8
 Shuangyang|Jilin|CN|81|0
 Nianzishan|Heilongjiang|CN|57|0
 Buin|Santiago Metropolitan|CL|18|44
-Al Manzalah||EG|675|25
-San Fernando||TT|1712|228
+Al Manzalah||EG|675|24
+San Fernando||TT|1712|229
 Pingyin|Shandong|CN|42|0
 Mayabeque||CU|1720|50
 Qingshuping|Hunan|CN|120|0
-Türkmenbaşy||TM|1556|163
+Türkmenbaşy||TM|1556|164
 Zhaobaoshan|Zhejiang|CN|53|0
 Hushitai|Liaoning|CN|52|0
-Castries||LC|1721|305
+Castries||LC|1721|306
 Silivri||TR|16|10
-San Pedro de Jujuy|Jujuy|AR|759|224
+San Pedro de Jujuy|Jujuy|AR|759|225
 Maldonado||UY|1722|135
 Huoqiu Chengguanzhen|Anhui|CN|114|0
 Mudu|Jiangsu|CN|40|0
@@ -7892,14 +7892,14 @@ San Andrés Tuxtla|Veracruz|MX|620|5
 Chulucanas||PE|799|31
 Adamaoua||CM|1198|56
 Babil||IQ|889|28
-Central Kalimantan||ID|1254|199
+Central Kalimantan||ID|1254|200
 Langarūd||IR|532|20
 Lishu|Jilin|CN|81|0
 Cortazar|Guanajuato|MX|304|5
 Paulínia|São Paulo|BR|29|4
 Oroqen Zizhiqi|Inner Mongolia|CN|185|0
 Xianju|Zhejiang|CN|53|0
-Ushuaia|Tierra del Fuego|AR|1726|282
+Ushuaia|Tierra del Fuego|AR|1726|283
 Adilcevaz||TR|1516|10
 Yafran||LY|1575|92
 Jianguang|Jiangxi|CN|164|0
@@ -7908,7 +7908,7 @@ Dongning|Heilongjiang|CN|57|0
 Suicheng|Jiangsu|CN|40|0
 Kebbi||NG|1664|16
 Lajeado|Rio Grande do Sul|BR|216|4
-Madaripur||BD|8|26
+Madaripur||BD|8|25
 Ergani||TR|418|10
 Ridder|East Kazakhstan|KZ|698|70
 Vidin||BG|1727|86
@@ -7918,7 +7918,7 @@ Cruz Alta|Rio Grande do Sul|BR|216|4
 Sragen|Central Java|ID|261|12
 Taourirt||MA|790|37
 Sheki||AZ|1728|106
-Feodosiya||UA|776|24
+Feodosiya|Crimea|UA|776|161
 San Isidro||PE|1172|31
 Dāmghān||IR|1293|20
 Lamía||GR|1348|57
@@ -7927,7 +7927,7 @@ Jijiang|Chongqing|CN|36|0
 La Altagracia Province||DO|1247|65
 Aquiraz|Ceará|BR|174|42
 Kadiri||IN|178|1
-Tejen||TM|1729|163
+Tejen||TM|1729|164
 Xifeng|Liaoning|CN|52|0
 Datong|Anhui|CN|114|0
 North Kordofan||SD|1010|53
@@ -7937,23 +7937,23 @@ Yicheng|Hubei|CN|27|0
 Azua||DO|1730|65
 Khambhāt||IN|109|1
 Itacoatiara|Amazonas|BR|252|151
-Pokrovsk||UA|370|24
+Pokrovsk|Donetsk|UA|370|26
 Yanliang|Shaanxi|CN|45|0
 Tahe|Heilongjiang|CN|57|0
 Móng Cái||VN|1273|41
 Kuje||NG|329|16
-Feni||BD|135|26
+Feni||BD|135|25
 Erdaojiang|Jilin|CN|81|0
 Somogy County||HU|1536|58
-Gurupi|Tocantins|BR|1029|235
+Gurupi|Tocantins|BR|1029|236
 Erbaa||TR|1140|10
 Tavşanlı||TR|958|10
 Dunaújváros||HU|1274|58
 Tianpeng|Sichuan|CN|37|0
-Itaituba|Pará|BR|282|229
-Thakhèk||LA|1731|213
+Itaituba|Pará|BR|282|230
+Thakhèk||LA|1731|214
 Larbaâ||DZ|1109|30
-Chystyakove||UA|370|24
+Chystyakove|Donetsk|UA|370|26
 Xixiang|Henan|CN|77|0
 Schweizer-Reneke||ZA|1129|22
 Nirmal||IN|145|1
@@ -7976,7 +7976,7 @@ Kota Tinggi|Johor|MY|365|39
 Parintins|Amazonas|BR|252|151
 Ciudad Hidalgo|Michoacán|MX|414|5
 General Pico|La Pampa|AR|1303|154
-Kalush||UA|1036|24
+Kalush|Ivano-Frankivsk|UA|1036|26
 Longgang|Shandong|CN|42|0
 Kidapawan||PH|381|11
 Mila||DZ|1714|30
@@ -7988,10 +7988,10 @@ Udhampur||IN|423|1
 Pagar Alam|South Sumatra|ID|305|12
 Kairāna||IN|48|1
 Nowshera Cantonment||PK|416|13
-Smila||UA|848|24
+Smila|Cherkasy|UA|848|26
 Norzagaray||PH|250|11
 Bir el Ater||DZ|522|30
-Molepolole||BW|1734|190
+Molepolole||BW|1734|191
 Bālāghāt||IN|133|1
 Sougueur||DZ|1117|30
 Wucheng|Anhui|CN|114|0
@@ -7999,7 +7999,7 @@ Yuxia|Shaanxi|CN|45|0
 Zhijiang|Hubei|CN|27|0
 Fīrūzābād||IR|325|20
 Taozhuang|Shandong|CN|42|0
-Azores||PT|1735|267
+Azores||PT|1735|268
 Livingstone||ZM|1736|107
 Thayetmyo||MM|1573|43
 Kalmar||SE|1737|55
@@ -8030,13 +8030,13 @@ Anantnag||IN|423|1
 Laibin|Guangxi|CN|395|0
 Pucheng|Fujian|CN|102|0
 Caçador|Santa Catarina|BR|363|4
-Sokodé||TG|1740|173
+Sokodé||TG|1740|174
 Kandi|Alibori|BJ|1741|125
 Bondowoso|East Java|ID|193|12
 Malanje||AO|1742|96
 Ouro Preto|Minas Gerais|BR|117|4
 Caldas Novas|Goiás|BR|330|4
-Kenema||SL|1743|162
+Kenema||SL|1743|163
 Goh-Djiboua||CI|1502|59
 Tocumen||PA|263|150
 Irecê|Bahia|BR|155|62
@@ -8047,11 +8047,11 @@ Buskerud||NO|1159|121
 Bir el Djir||DZ|517|30
 Catalão|Goiás|BR|330|4
 Khāliş||IQ|1236|28
-Qulsary|Atyrau Oblisi|KZ|977|245
+Qulsary|Atyrau Oblisi|KZ|977|246
 Lira||UG|1608|112
 Jharsuguda||IN|326|1
 Monastir||TN|1744|97
-Lākshām||BD|135|26
+Lākshām||BD|135|25
 Pyinmana||MM|226|43
 Três Corações|Minas Gerais|BR|117|4
 Brajarajnagar||IN|326|1
@@ -8067,15 +8067,15 @@ Charsadda||PK|416|13
 Knysna||ZA|127|22
 Biu||NG|454|16
 Olupona||NG|708|16
-Ishurdi||BD|562|26
+Ishurdi||BD|562|25
 Zhaoyuan|Heilongjiang|CN|57|0
 Mingshui|Heilongjiang|CN|57|0
 Valença|Bahia|BR|155|62
-Vilhena|Rondônia|BR|807|215
-Rosetta||EG|893|25
+Vilhena|Rondônia|BR|807|216
+Rosetta||EG|893|24
 Magway||MM|1573|43
 Arakkonam||IN|86|1
-Kovel||UA|1018|24
+Kovel|Volyn|UA|1018|26
 Daet||PH|579|11
 Gannan|Heilongjiang|CN|57|0
 Hongjiang|Hunan|CN|120|0
@@ -8097,7 +8097,7 @@ Dod Ballāpur||IN|94|1
 Sidi Slimane||MA|97|37
 Xiaoweizhai|Guizhou|CN|313|0
 Bhadohi||IN|48|1
-Sarishābāri||BD|1103|26
+Sarishābāri||BD|1103|25
 Kavaklı||TR|16|10
 Ñuble||CL|1086|44
 Çarşamba||TR|593|10
@@ -8105,20 +8105,20 @@ Yopal||CO|1745|21
 Asenovgrad||BG|678|86
 Kātoya||IN|103|1
 Cataguases|Minas Gerais|BR|117|4
-Awsīm||EG|175|25
+Awsīm||EG|175|24
 Suozhen|Shandong|CN|42|0
 Barberton||ZA|782|22
 North Karelia||FI|1609|89
 Apalit||PH|250|11
-Al Fashn||EG|1064|25
+Al Fashn||EG|1064|24
 Lapland||FI|1166|89
 San Francisco|Heredia Province|CR|1746|160
-Tórshavn||FO|1747|312
+Tórshavn||FO|1747|313
 Schwyz||CH|1748|80
 Teziutlan|Puebla|MX|265|5
 Torbalı||TR|129|10
 Jamūī||IN|225|1
-Transnistria||MD|1271|161
+Transnistria||MD|1271|162
 Katumba||TZ|1116|45
 Cho Dok||VN|1020|41
 Annapolis|Maryland|US|205|2
@@ -8135,7 +8135,7 @@ Akbou||DZ|1164|30
 Kamphaeng Phet||TH|1751|36
 Chonglong|Sichuan|CN|37|0
 Xinglongshan|Jilin|CN|81|0
-Charlottetown|Prince Edward Island|CA|1752|218
+Charlottetown|Prince Edward Island|CA|1752|219
 Tongchuan|Sichuan|CN|37|0
 Pontian Kechil|Johor|MY|365|39
 Epirus||GR|1579|57
@@ -8145,8 +8145,8 @@ Hongqiao|Hunan|CN|120|0
 Contramaestre||CU|592|50
 Daltonganj||IN|400|1
 Saquarema|Rio de Janeiro|BR|59|4
-Fuwwah||EG|1221|25
-Kryvyi Rih||UA|364|24
+Fuwwah||EG|1221|24
+Kryvyi Rih|Dnipropetrovsk|UA|364|26
 Tupã|São Paulo|BR|29|4
 Dingtao|Shandong|CN|42|0
 Besbes||DZ|1753|30
@@ -8159,7 +8159,7 @@ Wukari||NG|1605|16
 Farīdkot||IN|255|1
 Tuy Hòa||VN|1280|41
 Hancheng|Shaanxi|CN|45|0
-Korosten||UA|882|24
+Korosten|Zhytomyr Oblast|UA|882|26
 Balrāmpur||IN|48|1
 Senador Canedo|Goiás|BR|330|4
 Chaiyaphum||TH|1754|36
@@ -8169,16 +8169,16 @@ Uttaradit||TH|1755|36
 Shinyanga||TZ|1756|45
 Igbo-Ora||NG|176|16
 Bāramūla||IN|423|1
-Maekel||ER|455|207
+Maekel||ER|455|208
 Acámbaro|Guanajuato|MX|304|5
 Nūrābād|Fars|IR|325|20
 Tacuarembó||UY|1757|135
 Itapira|São Paulo|BR|29|4
 Güira de Melena||CU|1758|50
-Fāqūs||EG|860|25
+Fāqūs||EG|860|24
 Consolación del Sur||CU|1131|50
 Chivilcoy|Buenos Aires|AR|278|33
-Eastern Indonesia Time|Jayapura|ID||194
+Eastern Indonesia Time|Jayapura|ID||195
 Dhuliān||IN|103|1
 Mawāna||IN|48|1
 Kalemie|Tanganyika|CD|1759|67
@@ -8190,13 +8190,13 @@ Huangpi|Hubei|CN|27|0
 Shanhecun|Heilongjiang|CN|57|0
 Manmād||IN|28|1
 Kannauj||IN|48|1
-Moundou||TD|1761|168
+Moundou||TD|1761|169
 Yantongshan|Jilin|CN|81|0
 Gravatá|Pernambuco|BR|273|84
 Nordland||NO|1762|121
 Melati|Yogyakarta|ID|528|12
 Kardzhali||BG|1763|86
-Al Khānkah||EG|1134|25
+Al Khānkah||EG|1134|24
 Malaut||IN|255|1
 Guiren|Jiangsu|CN|40|0
 Lop Buri||TH|1764|36
@@ -8214,15 +8214,15 @@ Tiébo||SN|787|82
 Jumri Tilaiyā||IN|400|1
 Dārāb||IR|325|20
 Ban Pong||TH|1460|36
-Netrakona||BD|1103|26
+Netrakona||BD|1103|25
 Azul|Buenos Aires|AR|278|33
 Fengxian|Jiangsu|CN|40|0
-Khartsyzk||UA|370|24
+Khartsyzk|Donetsk|UA|370|26
 Wenxing|Hunan|CN|120|0
 Kalmykiya Republic||RU|1222|8
-Mersa Matruh||EG|1767|25
+Mersa Matruh||EG|1767|24
 Konnagar||IN|103|1
-Ramallah|West Bank|PS|1008|196
+Ramallah|West Bank|PS|1008|197
 Güines||CU|1720|50
 Sahagún||CO|859|21
 Fundación||CO|639|21
@@ -8236,7 +8236,7 @@ Ninghai|Shandong|CN|42|0
 Hingoli||IN|28|1
 Jacona de Plancarte|Michoacán|MX|414|5
 Jinji|Guangxi|CN|395|0
-Al Qurayn||EG|860|25
+Al Qurayn||EG|860|24
 Bodināyakkanūr||IN|86|1
 Weining|Guizhou|CN|313|0
 Robāţ Karīm||IR|14|20
@@ -8252,7 +8252,7 @@ Gamping Lor|Yogyakarta|ID|528|12
 Daokou|Henan|CN|77|0
 Yashan|Guangxi|CN|395|0
 Río Tercero|Cordoba|AR|249|48
-Sampit|Central Kalimantan|ID|1254|199
+Sampit|Central Kalimantan|ID|1254|200
 Goma|North Kivu|CD|1468|67
 Los Polvorines|Buenos Aires|AR|278|33
 Sidi Khaled||DZ|1770|30
@@ -8273,11 +8273,11 @@ Riberalta||BO|1702|88
 Montagnes||CI|1443|59
 Itauguá||PY|1004|105
 Artemisa||CU|1758|50
-Abū Qurqāş||EG|979|25
+Abū Qurqāş||EG|979|24
 Tanintharyi Region||MM|1371|43
-Al Manshāh||EG|1015|25
-Port-Vila||VU|1772|295
-Rubizhne||UA|649|24
+Al Manshāh||EG|1015|24
+Port-Vila||VU|1772|296
+Rubizhne|Luhansk|UA|649|26
 Isieke||NG|1531|16
 Kisela Voda||MK|274|149
 Gaogou|Jiangsu|CN|40|0
@@ -8287,7 +8287,7 @@ Mercedes|Buenos Aires|AR|278|33
 San Andrés||CO|1773|21
 Gūdūr||IN|178|1
 San Felipe|Yaracuy|VE|1681|29
-Pryluky||UA|829|24
+Pryluky|Chernihiv Oblast|UA|829|26
 South Dakota (Rapid City)||US|878|46
 Itapetinga|Bahia|BR|155|62
 Ankleshwar||IN|109|1
@@ -8303,7 +8303,7 @@ Caucasia||CO|201|21
 Maharagama||LK|236|103
 Veles||MK|1774|149
 Santa Catarina Pinula||GT|161|79
-Río Grande|Tierra del Fuego|AR|1726|282
+Río Grande|Tierra del Fuego|AR|1726|283
 Dalianwan|Liaoning|CN|52|0
 Changling|Jilin|CN|81|0
 Mianwali||PK|84|13
@@ -8317,9 +8317,9 @@ Tolna County||HU|1775|58
 Sivakasi||IN|86|1
 Dover|Delaware|US|1156|2
 San Luis|Santiago de Cuba Province|CU|592|50
-Druzhkivka||UA|370|24
+Druzhkivka|Donetsk|UA|370|26
 Pilkhua||IN|48|1
-Lozova||UA|292|24
+Lozova|Kharkiv|UA|292|26
 Aïn Sefra||DZ|1776|30
 Myitkyina||MM|1777|43
 Chauk||MM|1573|43
@@ -8333,7 +8333,7 @@ Heidelberg|Gauteng|ZA|80|22
 Kawit||PH|220|11
 Chumphon||TH|1779|36
 Sidi Qacem||MA|97|37
-Nuevo Casas Grandes|Chihuahua|MX|284|174
+Nuevo Casas Grandes|Chihuahua|MX|284|175
 Bela||IN|48|1
 La Mohammedia||TN|219|97
 Pisco||PE|942|31
@@ -8341,7 +8341,7 @@ Bodhan||IN|145|1
 Anjiang|Hunan|CN|120|0
 Xinqing|Heilongjiang|CN|57|0
 Bougara||DZ|1109|30
-Kousa||EG|956|25
+Kousa||EG|956|24
 Rabkavi||IN|94|1
 Santa Rosa|Rio Grande do Sul|BR|216|4
 Balanga||PH|250|11
@@ -8355,22 +8355,22 @@ Guanambi|Bahia|BR|155|62
 Karauli||IN|151|1
 Hamma Bouziane||DZ|656|30
 Savarkundla||IN|109|1
-Pogradec||AL|1780|171
+Pogradec||AL|1780|172
 Pátzcuaro|Michoacán|MX|414|5
 Chaman||PK|595|13
-Roraima||BR|945|261
+Roraima||BR|945|262
 Shāhābād|Uttar Pradesh|IN|48|1
 Bayan|Heilongjiang|CN|57|0
 Ifo||NG|700|16
-Kolomyia||UA|1036|24
+Kolomyia|Ivano-Frankivsk|UA|1036|26
 Chāndpur||IN|48|1
 Agboville||CI|1781|59
 Kandhkot||PK|39|13
 Gokak||IN|94|1
 Namibe||AO|1782|96
 Sikandarābād||IN|48|1
-Kawm Umbū||EG|939|25
-Antratsyt||UA|649|24
+Kawm Umbū||EG|939|24
+Antratsyt|Luhansk|UA|649|26
 Shilin|Yunnan|CN|92|0
 Huangnihe|Jilin|CN|81|0
 Virudunagar||IN|86|1
@@ -8383,7 +8383,7 @@ Hasilpur||PK|84|13
 Lingcheng|Guangxi|CN|395|0
 Sabinas|Coahuila|MX|447|52
 Nyaunglebin||MM|1147|43
-Stryi||UA|479|24
+Stryi|Lviv|UA|479|26
 Manzhouli|Inner Mongolia|CN|185|0
 Kalasin||TH|1784|36
 Ifrane||MA|438|37
@@ -8398,12 +8398,12 @@ Al Marsá||TN|219|97
 Ninh Binh||VN|1107|41
 Capas||PH|250|11
 Morón|Ciego de Ávila Province|CU|1306|50
-Tulum|Quintana Roo|MX|486|186
+Tulum|Quintana Roo|MX|486|187
 Ambikāpur||IN|434|1
 Igede-Ekiti||NG|850|16
 Reguiba||DZ|1301|30
 Butwāl||NP|1785|111
-Ariquemes|Rondônia|BR|807|215
+Ariquemes|Rondônia|BR|807|216
 Mudon||MM|839|43
 Foumban||CM|1075|56
 Zanzibar Urban/West||TZ|952|45
@@ -8421,7 +8421,7 @@ Dharapuram||IN|86|1
 Espinal||CO|645|21
 Zinacantepec|México|MX|110|5
 Mianke Mor||PK|84|13
-Banjul||GM|1054|211
+Banjul||GM|1054|212
 Farroupilha|Rio Grande do Sul|BR|216|4
 Godean|Yogyakarta|ID|528|12
 Turbaco||CO|368|21
@@ -8439,9 +8439,9 @@ Esfarāyen||IR|1066|20
 Asadābād||IR|585|20
 Barranqueras|Chaco|AR|643|48
 Atacama||CL|1162|44
-Patos|Fier County|AL|1787|171
+Patos|Fier County|AL|1787|172
 Lençóis Paulista|São Paulo|BR|29|4
-Yerba Buena|Tucuman|AR|389|191
+Yerba Buena|Tucuman|AR|389|192
 Chintamani||IN|94|1
 Farīdpur|Uttar Pradesh|IN|48|1
 Msaken||TN|1191|97
@@ -8456,8 +8456,8 @@ Madhubani||IN|225|1
 Bragança|Pará|BR|282|101
 Arcoverde|Pernambuco|BR|273|84
 Tissemsilt||DZ|1788|30
-Fāraskūr||EG|1629|25
-Mubārak al Kabīr||KW|988|180
+Fāraskūr||EG|1629|24
+Mubārak al Kabīr||KW|988|181
 Santiago Teyahualco|México|MX|110|5
 Sirsilla||IN|145|1
 An Nuhūd||SD|1789|53
@@ -8468,14 +8468,14 @@ Atbara||SD|1790|53
 Coatepec|Veracruz|MX|620|5
 Bishoftu||ET|1061|73
 Vapi||IN|109|1
-Banī Mazār||EG|979|25
+Banī Mazār||EG|979|24
 Skanes||TN|1744|97
 Cereté||CO|859|21
 Papantla de Olarte|Veracruz|MX|620|5
 Mariano||PH|578|11
 Tanjung Pandan|Bangka–Belitung Islands|ID|1358|12
 Araure||VE|1379|29
-Abepura|Papua|ID|1318|194
+Abepura|Papua|ID|1318|195
 Zarand||IR|544|20
 Danao||PH|401|11
 Vacaria|Rio Grande do Sul|BR|216|4
@@ -8508,11 +8508,11 @@ Epe||NG|60|16
 Santorini||GR|1679|57
 Dādri||IN|48|1
 Gamboru||NG|454|16
-Joypur Hāt||BD|562|26
-Kara||TG|1796|173
+Joypur Hāt||BD|562|25
+Kara||TG|1796|174
 Auraiya||IN|48|1
 Colón|Matanzas Province|CU|1286|50
-Wau||SS|1797|178
+Wau||SS|1797|179
 Agadez||NE|1798|156
 Taroudant||MA|548|37
 Pwani||TZ|1799|45
@@ -8520,7 +8520,7 @@ Ogaminana||NG|792|16
 Dhofar||OM|973|140
 Wulingyuan|Hunan|CN|120|0
 Veliko Tarnovo||BG|1599|86
-Khomas Region||NA|483|203
+Khomas Region||NA|483|204
 Meftah||DZ|1109|30
 Tha Maka||TH|1708|36
 West Jerusalem||IL|338|75
@@ -8537,18 +8537,18 @@ Essaouira||MA|489|37
 Slawi|Central Java|ID|261|12
 Funza||CO|756|21
 Shan State||MM|1422|43
-Minyat an Naşr||EG|675|25
+Minyat an Naşr||EG|675|24
 Boufarik||DZ|1109|30
 Talipparamba||IN|314|1
 Neuchâtel||CH|1801|80
 Itapipoca|Ceará|BR|174|42
 Tindivanam||IN|86|1
-Ponta Porã|Mato Grosso do Sul|BR|462|169
+Ponta Porã|Mato Grosso do Sul|BR|462|170
 Wa||GH|1802|69
-Shibīn al Qanāţir||EG|1134|25
+Shibīn al Qanāţir||EG|1134|24
 Magalang||PH|250|11
 Pecangaan|Central Java|ID|261|12
-Korçë||AL|1780|171
+Korçë||AL|1780|172
 Ciudad Choluteca||HN|1803|116
 Güigüe||VE|344|29
 Songling|Hebei|CN|96|0
@@ -8557,7 +8557,7 @@ Møre og Romsdal||NO|1804|121
 Libon||PH|579|11
 Xai-Xai||MZ|1805|93
 Matamoros|Coahuila|MX|447|52
-Cacoal|Rondônia|BR|807|215
+Cacoal|Rondônia|BR|807|216
 Taxco de Alarcón|Guerrero|MX|467|5
 Mtwara||TZ|1806|45
 Shirpur||IN|28|1
@@ -8571,7 +8571,7 @@ Arica y Parinacota Region||CL|981|44
 Kertosono|East Java|ID|193|12
 Ihiala||NG|722|16
 São Gabriel|Rio Grande do Sul|BR|216|4
-Dededo Village||GU|1808|272
+Dededo Village||GU|1808|273
 Tiflet||MA|97|37
 Concórdia|Santa Catarina|BR|363|4
 Basoda||IN|133|1
@@ -8581,9 +8581,9 @@ Pacatuba|Ceará|BR|174|42
 Ban Talat Yai||TH|1485|36
 Viedma|Rio Negro|AR|1207|154
 Savanes District||CI|1330|59
-Esch-sur-Alzette||LU|1809|244
+Esch-sur-Alzette||LU|1809|245
 KwaDukuza||ZA|144|22
-Al Qanāţir al Khayrīyah||EG|1134|25
+Al Qanāţir al Khayrīyah||EG|1134|24
 Jorhat||IN|466|1
 Viana|Espírito Santo|BR|535|4
 Pitalito||CO|741|21
@@ -8596,7 +8596,7 @@ Sig||DZ|1226|30
 Catbalogan||PH|745|11
 Xankandi||AZ|1811|106
 Pamplona|Norte de Santander Department|CO|456|21
-Novovolynsk||UA|1018|24
+Novovolynsk|Volyn|UA|1018|26
 Sindhnūr||IN|94|1
 Ed Damer||SD|1790|53
 Chichawatni||PK|84|13
@@ -8607,7 +8607,7 @@ Grisons||CH|1812|80
 Calbayog City||PH|745|11
 Seropédica|Rio de Janeiro|BR|59|4
 Bargarh||IN|326|1
-Thākurgaon||BD|887|26
+Thākurgaon||BD|887|25
 Cabedelo|Paraíba|BR|497|42
 Wāshīm||IN|28|1
 Visnagar||IN|109|1
@@ -8623,8 +8623,8 @@ Kānnangād||IN|314|1
 Uriangato|Guanajuato|MX|304|5
 Subic||PH|250|11
 Ushirombo||TZ|1800|45
-Coyhaique|Aysén|CL|1813|291
-Nova Scotia (Sydney)||CA|569|277
+Coyhaique|Aysén|CL|1813|292
+Nova Scotia (Sydney)||CA|569|278
 Malārd||IR|14|20
 Ksar Chellala||DZ|1117|30
 Maha Sarakham||TH|1814|36
@@ -8635,18 +8635,18 @@ Bīsalpur||IN|48|1
 Bislig||PH|830|11
 Tanuku||IN|178|1
 Teoloyucan|México|MX|110|5
-Selebi-Phikwe||BW|1815|190
+Selebi-Phikwe||BW|1815|191
 Anuradhapura||LK|1816|103
 Penápolis|São Paulo|BR|29|4
 Attili||IN|178|1
-Basyūn||EG|652|25
+Basyūn||EG|652|24
 Mairiporã|São Paulo|BR|29|4
 Balotra||IN|151|1
 Bhakkar||PK|84|13
 City of Isabela||PH|356|11
 Mossel Bay||ZA|127|22
-Belize City||BZ|1817|274
-Indiana (Jeffersonville)||US|296|220
+Belize City||BZ|1817|275
+Indiana (Jeffersonville)||US|296|221
 Pithampur||IN|133|1
 Santa Lucía Cotzumalguapa||GT|1521|79
 Sengkang|South Sulawesi|ID|324|64
@@ -8656,7 +8656,7 @@ Munnar||IN|314|1
 Chamrajnagar||IN|94|1
 Pattukkottai||IN|86|1
 Acayucan|Veracruz|MX|620|5
-Central Equatoria||SS|521|178
+Central Equatoria||SS|521|179
 Taraba State||NG|1605|16
 Sidi Moussa||DZ|65|30
 Montenegro|Rio Grande do Sul|BR|216|4
@@ -8668,23 +8668,23 @@ Jaisalmer||IN|151|1
 Zumpango|México|MX|110|5
 Denov|Surxondaryo Region|UZ|1392|133
 Pathum Thani||TH|1304|36
-Samannūd||EG|652|25
+Samannūd||EG|652|24
 Arāria||IN|225|1
 Dinalupihan||PH|250|11
-Fier||AL|1787|171
+Fier||AL|1787|172
 Vas County||HU|1429|58
 Fort Beaufort||ZA|385|22
 Vavuniya||LK|1174|103
 Harda Khās||IN|133|1
 Baki|Central Java|ID|261|12
 Sangamner||IN|28|1
-Mindelo||CV|1819|250
+Mindelo||CV|1819|251
 Hetauda||NP|153|111
 Jaora||IN|133|1
 Phetchabun||TH|1820|36
 Paita||PE|799|31
-Shirbīn||EG|675|25
-Ida-Virumaa||EE|1501|197
+Shirbīn||EG|675|24
+Ida-Virumaa||EE|1501|198
 Aïn Temouchent||DZ|1821|30
 West Raleigh|North Carolina|US|180|2
 Bantul|Yogyakarta|ID|528|12
@@ -8699,17 +8699,17 @@ Kraaifontein||ZA|127|22
 Weleri|Central Java|ID|261|12
 Calapan||PH|852|11
 Campos do Jordão|São Paulo|BR|29|4
-Santa Cruz||AR|1470|268
+Santa Cruz||AR|1470|269
 Ughelli||NG|749|16
 Bellampalli||IN|145|1
 Channapatna||IN|94|1
 Ratangarh||IN|151|1
 Camaquã|Rio Grande do Sul|BR|216|4
-Saint-Pierre|Reunion|RE|842|206
+Saint-Pierre|Reunion|RE|842|207
 Tigray||ET|1341|73
 Isiro|Haut-Uele|CD|1825|67
-Famagusta|Ammochostos|CY|1826|280
-Dishnā||EG|956|25
+Famagusta|Ammochostos|CY|1826|281
+Dishnā||EG|956|24
 Polewali|West Sulawesi|ID|1827|64
 Lumbini Province||NP|1785|111
 Ābyek||IR|597|20
@@ -8732,7 +8732,7 @@ Kafanchan||NG|351|16
 Crateús|Ceará|BR|174|42
 Chāībāsa||IN|400|1
 Jatiwangi|West Java|ID|142|12
-Snizhne||UA|370|24
+Snizhne|Donetsk|UA|370|26
 Baekrajan|Central Java|ID|261|12
 Oulad Teïma||MA|548|37
 Mandamarri||IN|145|1
@@ -8740,7 +8740,7 @@ Kilosa||TZ|1202|45
 Agustín Codazzi||CO|794|21
 Villa Hayes||PY|1830|105
 Bến Tre||VN|1503|41
-Farshūţ||EG|956|25
+Farshūţ||EG|956|24
 Palani||IN|86|1
 Narnaul||IN|269|1
 Singosari|East Java|ID|193|12
@@ -8751,7 +8751,7 @@ South Savo||FI|1831|89
 Toliara||MG|1832|94
 Ikom||NG|805|16
 Foumbot||CM|1075|56
-Nouadhibou||MR|1833|192
+Nouadhibou||MR|1833|193
 North Lebanon||LB|1025|124
 Abancay||PE|1834|31
 Agulu||NG|722|16
@@ -8759,25 +8759,25 @@ Madhyapur Thimi||NP|153|111
 Palāsa||IN|178|1
 Basavakalyan||IN|94|1
 San Cristobal|Artemisa|CU|1758|50
-Red Sea||EG|1491|25
+Red Sea||EG|1491|24
 Chingleput||IN|86|1
 Manacapuru|Amazonas|BR|252|151
 Gostivar||MK|1835|149
 Tam Kỳ||VN|485|41
 Layyah||PK|84|13
 Andradina|São Paulo|BR|29|4
-Barra do Garças|Mato Grosso|BR|576|179
+Barra do Garças|Mato Grosso|BR|576|180
 Chopda||IN|28|1
 Panaji||IN|1176|1
 Cascavel|Ceará|BR|174|42
 Maxixe||MZ|1836|93
-Boryspil||UA|937|24
+Boryspil|Kyiv Oblast|UA|937|26
 Thenkasi||IN|86|1
 Ash Shāmīyah||IQ|835|28
 Yadgir||IN|94|1
 Caquetá||CO|1263|21
 Talavera||PH|250|11
-Pālang||BD|8|26
+Pālang||BD|8|25
 Kabanjahe|North Sumatra|ID|253|12
 Gangārāmpur||IN|103|1
 Ramanathapuram||IN|86|1
@@ -8785,7 +8785,7 @@ Jagraon||IN|255|1
 Al Hindīyah||IQ|701|28
 Daura||NG|1463|16
 Alīpur Duār||IN|103|1
-Khatlon Province||TJ|1837|166
+Khatlon Province||TJ|1837|167
 Huacho||PE|1172|31
 Moquegua||PE|1838|31
 Concepcion|Central Luzon|PH|250|11
@@ -8804,11 +8804,11 @@ Koutiala||ML|1627|141
 Mbarara||UG|1842|112
 Bījār||IR|772|20
 Pīshvā||IR|14|20
-Karakol||KG|1843|164
+Karakol||KG|1843|165
 Bongaigaon||IN|466|1
 Turbo||CO|201|21
 Ferizaj||XK|1844|78
-Juneau|Alaska|US|608|311
+Juneau|Alaska|US|608|312
 Malkāpur||IN|28|1
 Madrid|Cundinamarca|CO|756|21
 Pare|East Java|ID|193|12
@@ -8831,7 +8831,7 @@ Bhawānipatna||IN|326|1
 Khopoli||IN|28|1
 Karwar||IN|94|1
 San Antonio|Central Department|PY|1004|105
-Chornomors’k||UA|373|24
+Chornomors’k|Odesa|UA|373|26
 Içara|Santa Catarina|BR|363|4
 Bezerros|Pernambuco|BR|273|84
 Kangāvar||IR|457|20
@@ -8856,7 +8856,7 @@ Dar‘ā||SY|1849|61
 Wellington|Western Cape|ZA|127|22
 Horizonte|Ceará|BR|174|42
 Chinnachowk||IN|178|1
-Izyum||UA|292|24
+Izyum|Kharkiv|UA|292|26
 Pandak|Yogyakarta|ID|528|12
 Bishnupur||IN|103|1
 Sector 3||RO|41|27
@@ -8873,7 +8873,7 @@ Rolândia|Paraná|BR|233|4
 Manp’o||KP|1507|54
 Hauts-Bassins||BF|1065|139
 Glogovac||XK|277|78
-Rovenky||UA|649|24
+Rovenky|Luhansk|UA|649|26
 Hendala||LK|236|103
 Moro||PK|39|13
 South Ethiopia Regional State||ET|1850|73
@@ -8882,7 +8882,7 @@ Heilbron||ZA|539|22
 Lower Juba||SO|1372|91
 Tura||IN|1412|1
 Chust|Namangan|UZ|768|87
-Diyarb Najm||EG|860|25
+Diyarb Najm||EG|860|24
 Bandar-e Genāveh||IR|1148|20
 Kasai-Central||CD|1037|67
 Béja||TN|1851|97
@@ -8891,7 +8891,7 @@ Mara||TZ|1684|45
 Tingo María||PE|1220|31
 Surxondaryo Region||UZ|1392|133
 Amuntai|South Kalimantan|ID|574|64
-Savannakhet||LA|1852|213
+Savannakhet||LA|1852|214
 Borūjen||IR|1311|20
 Kayin State||MM|1143|43
 Rājsamand||IN|151|1
@@ -8901,14 +8901,14 @@ La Villa del Rosario||VE|237|29
 Mian Channun||PK|84|13
 Caaguazú||PY|1853|105
 Marechal Deodoro|Alagoas|BR|372|119
-At Tall al Kabīr||EG|860|25
+At Tall al Kabīr||EG|860|24
 Ejura||GH|353|69
 Bafang||CM|1075|56
 São Roque|São Paulo|BR|29|4
 Tandur||IN|145|1
 Lokossa||BJ|1854|125
 Coari|Amazonas|BR|252|151
-Talā||EG|1072|25
+Talā||EG|1072|24
 Dar Chioukh||DZ|1204|30
 Wedi|Central Java|ID|261|12
 Shahr-e Bābak||IR|544|20
@@ -8923,13 +8923,13 @@ Cepu|Central Java|ID|261|12
 Turbat||PK|595|13
 Mbalmayo||CM|172|56
 Ode||NG|857|16
-Lalmonirhat||BD|887|26
+Lalmonirhat||BD|887|25
 Tinongan||PH|376|11
 Arni||IN|86|1
 Kannur||IN|314|1
 Sunyani||GH|1694|69
 Meïganga||CM|1198|56
-Ibshawāy||EG|818|25
+Ibshawāy||EG|818|24
 Jiaojiang|Zhejiang|CN|53|0
 Minglanilla||PH|401|11
 Presidente Franco||PY|825|105
@@ -8940,19 +8940,19 @@ Shahdad Kot||PK|39|13
 Dabou||CI|1781|59
 Kitale||KE|1856|77
 Nabeul||TN|1823|97
-Lubny||UA|816|24
+Lubny|Poltava|UA|816|26
 Sonsonate||SV|1857|129
 Ho||GH|1858|69
 Meybod||IR|614|20
 Dhuburi||IN|466|1
 Salekhard|Yamalo-Nenets|RU|1175|35
 Puliyangudi||IN|86|1
-Rāipur|Chittagong|BD|135|26
+Rāipur|Chittagong|BD|135|25
 Sheopur||IN|133|1
 Renukūt||IN|48|1
 Sedrata||DZ|1188|30
-Bimbo||CF|1859|177
-Butare||RW|1860|176
+Bimbo||CF|1859|178
+Butare||RW|1860|177
 Techiman||GH|1861|69
 Lạng Sơn||VN|1862|41
 San Antonio de Los Altos||VE|647|29
@@ -8973,21 +8973,21 @@ Jinja||UG|1864|112
 Puerto Barrios||GT|1865|79
 Hassi Messaoud||DZ|1327|30
 Āzādshahr||IR|585|20
-Avarua||CK|1866|338
+Avarua||CK|1866|339
 Shirak||AM|1173|142
 Telemark||NO|1546|121
 Bandundu|Kwilu|CD|1607|49
 Djamaa||DZ|1867|30
-Bryanka||UA|649|24
+Bryanka|Luhansk|UA|649|26
 Soio||AO|1868|96
 Harar||ET|1869|73
 Igbara-Odo||NG|850|16
 Malappuram||IN|314|1
 Chuquisaca Department||BO|554|88
 Rāth||IN|48|1
-Kŭlob||TJ|1837|166
+Kŭlob||TJ|1837|167
 Jamkhandi||IN|94|1
-Horishni Plavni||UA|816|24
+Horishni Plavni|Poltava|UA|816|26
 Sirsi||IN|94|1
 Gemena|Sud-Ubangi|CD|1870|49
 Candelaria||PH|220|11
@@ -8996,14 +8996,14 @@ Khalkhāl||IR|699|20
 Vriddhāchalam||IN|86|1
 Aku||NG|616|16
 Bouïra||DZ|1828|30
-Zhovti Vody||UA|364|24
+Zhovti Vody|Dnipropetrovsk|UA|364|26
 Prachuap Khiri Khan||TH|1822|36
 Machiques||VE|237|29
 Tarma||PE|746|31
 Oyan||NG|708|16
 Kogon Shahri|Bukhara|UZ|1038|133
 Cần Giờ||VN|131|41
-Dayr al Balaḩ|Gaza Strip|PS|769|185
+Dayr al Balaḩ|Gaza Strip|PS|769|186
 Kampong Chhnang||KH|1871|113
 Vinukonda||IN|178|1
 Tan-Tan||MA|1614|37
@@ -9019,22 +9019,22 @@ Badin||PK|39|13
 Placetas||CU|984|50
 Oshnavīyeh||IR|545|20
 Sector 6||RO|41|27
-Balkan||TM|1556|163
-Gitarama||RW|1860|176
+Balkan||TM|1556|164
+Gitarama||RW|1860|177
 San Marcos||GT|1873|79
 Tiptūr||IN|94|1
 Sahaswān||IN|48|1
-Rundu||NA|1874|203
+Rundu||NA|1874|204
 Khorramdarreh||IR|760|20
 Port Shepstone||ZA|144|22
-Fastiv||UA|937|24
+Fastiv|Kyiv Oblast|UA|937|26
 Sampang|East Java|ID|193|12
 Koppal||IN|94|1
 Sirhind||IN|255|1
 Dabra||IN|133|1
 Cumbum||IN|86|1
-Manokwari|West Papua|ID|1875|194
-Le Tampon||RE|842|206
+Manokwari|West Papua|ID|1875|195
+Le Tampon||RE|842|207
 Ouidah||BJ|976|125
 Tanjungagung|South Sumatra|ID|305|12
 Miragoâne||HT|1876|102
@@ -9048,7 +9048,7 @@ Pano Aqil||PK|39|13
 San José de Guanipa||VE|774|29
 Ségou||ML|1878|141
 Helena|Montana|US|913|46
-New Kingston||JM|1879|165
+New Kingston||JM|1879|166
 San José de las Lajas||CU|1720|50
 Balagtas||PH|250|11
 Telerghma||DZ|1714|30
@@ -9058,8 +9058,8 @@ Nabatieh||LB|1417|124
 Kotri||PK|39|13
 Tando Muhammad Khan||PK|39|13
 Nipāni||IN|28|1
-Nova Kakhovka||UA|809|24
-Musanze||RW|1881|176
+Nova Kakhovka|Kherson|UA|809|26
+Musanze||RW|1881|177
 Borsad||IN|109|1
 Kasai||CD|1381|67
 Phu Tho||VN|1492|41
@@ -9068,14 +9068,14 @@ Koratla||IN|145|1
 Kīratpur||IN|48|1
 Harunabad||PK|84|13
 Vrindāvan||IN|48|1
-Nuku‘alofa||TO|1883|298
+Nuku‘alofa||TO|1883|299
 Sumbawa Besar|West Nusa Tenggara|ID|832|64
 Hāveri||IN|94|1
 El Tarf||DZ|1753|30
 Ressano Garcia||MZ|827|93
 Volta||GH|1858|69
-Tungipara||BD|8|26
-Marhanets||UA|364|24
+Tungipara||BD|8|25
+Marhanets|Dnipropetrovsk|UA|364|26
 Terbanggi Besar|Lampung|ID|460|12
 Lichinga||MZ|1841|93
 Supaul||IN|225|1
@@ -9092,7 +9092,7 @@ North Lakhimpur||IN|466|1
 Bỉm Sơn||VN|1446|41
 Gisborne||NZ|1885|117
 Manaoag||PH|644|11
-Bilhorod-Dnistrovskyi||UA|373|24
+Bilhorod-Dnistrovskyi|Odesa|UA|373|26
 Bắc Giang||VN|1668|41
 Kagera||TZ|1886|45
 Tohāna||IN|269|1
@@ -9103,7 +9103,7 @@ San Francisco El Alto||GT|1766|79
 Hammamet||TN|1823|97
 Abkhazia||GE|1596|144
 Nuevitas||CU|806|50
-Lakshmīpur||BD|135|26
+Lakshmīpur||BD|135|25
 Latacunga|Cotopaxi|EC|1888|66
 Fiditi||NG|176|16
 Bañga||PH|381|11
@@ -9112,12 +9112,12 @@ Aflao||GH|1858|69
 Kottayam||IN|314|1
 Pemba||MZ|1889|93
 Mangalagiri||IN|178|1
-Les Abymes||GP|1690|241
+Les Abymes||GP|1690|242
 Bagamoyo||TZ|1799|45
 Kepanjen|East Java|ID|193|12
 Narasapur||IN|178|1
 Coronel Oviedo||PY|1853|105
-Lautoka||FJ|1890|264
+Lautoka||FJ|1890|265
 Orita-Eruwa||NG|176|16
 Blora|Central Java|ID|261|12
 Sangāreddi||IN|145|1
@@ -9131,7 +9131,7 @@ Armavir||AM|1892|142
 Eha Amufu||NG|616|16
 Māngrol||IN|109|1
 Gola Gokarannāth||IN|48|1
-Roseau||DM|1893|304
+Roseau||DM|1893|305
 Modāsa||IN|109|1
 Sodo||ET|1850|73
 Malumfashi||NG|838|16
@@ -9139,16 +9139,16 @@ South Hwanghae||KP|1467|54
 Sofia||BG|1894|86
 Tezpur||IN|466|1
 Shashemenē||ET|1061|73
-Lae|Morobe Province|PG|1895|212
+Lae|Morobe Province|PG|1895|213
 Natitingou||BJ|1896|125
 Yangiyŭl|Tashkent Region|UZ|1095|87
 Thiruvarur||IN|86|1
 Sour el Ghozlane||DZ|1828|30
 Attur||IN|86|1
-Bayt Lāhyā|Gaza Strip|PS|769|185
+Bayt Lāhyā|Gaza Strip|PS|769|186
 Chidambaram||IN|86|1
 Metlili Chaamba||DZ|1539|30
-Papua||ID|1318|194
+Papua||ID|1318|195
 Banes||CU|854|50
 Tarn Taran||IN|255|1
 An Nuqat al Khams||LY|1297|92
@@ -9165,19 +9165,19 @@ Coyah||GN|1673|95
 Shāhāda||IN|28|1
 Comal|Central Java|ID|261|12
 Nawalgarh||IN|151|1
-Rîbniţa||MD|1271|161
-Tokmok||KG|1899|164
+Rîbniţa||MD|1271|162
+Tokmok||KG|1899|165
 Lomami||CD|1601|67
-Îles du Vent||PF|1597|266
+Îles du Vent||PF|1597|267
 Nedumangād||IN|314|1
-Gisenyi||RW|1900|176
-Sarh||TD|1901|168
+Gisenyi||RW|1900|177
+Sarh||TD|1901|169
 Chenab Nagar||PK|84|13
 Kattaqo’rg’on Shahri|Samarqand Region|UZ|921|133
 Kaura Namoda||NG|1177|16
 Bono||GH|1694|69
 Ouezzane||MA|557|37
-Kara-Balta||KG|1899|164
+Kara-Balta||KG|1899|165
 Santo Tomas||PH|220|11
 Nīmbāhera||IN|151|1
 Kadi||IN|109|1
@@ -9274,10 +9274,10 @@ Lubao||PH|250|11
 Jesús Menéndez||CU|1085|50
 Bankra||IN|103|1
 Dabhoi||IN|109|1
-Paphos|Pafos|CY|1914|209
+Paphos|Pafos|CY|1914|210
 Bogale||MM|1160|43
 Koudougou||BF|1915|139
-Litoral||GQ|1121|232
+Litoral||GQ|1121|233
 Ezza-Ohu||NG|1531|16
 El Hatillo||VE|647|29
 Bāri|Rajasthan|IN|151|1
@@ -9308,7 +9308,7 @@ Adzopé||CI|1781|59
 P'yŏngan-bukto||KP|1302|54
 Asaka|Andijan Region|UZ|923|87
 Lower Shabeelle||SO|1386|91
-Maulavi Bāzār||BD|1071|26
+Maulavi Bāzār||BD|1071|25
 Cartago Province||CR|1917|160
 Puerto Francisco de Orellana|Orellana Province|EC|1918|66
 Krasnogvargeisky|St.-Petersburg|RU|55|8
@@ -9325,7 +9325,7 @@ Wanparti||IN|145|1
 San Carlos del Zulia||VE|237|29
 Sāmalkot||IN|178|1
 Frankfort|Kentucky|US|470|2
-Gitega||BI|1920|219
+Gitega||BI|1920|220
 Deçan||XK|1582|78
 Anjangaon||IN|28|1
 Riau Islands||ID|1098|12
@@ -9336,24 +9336,24 @@ Kāndi|West Bengal|IN|103|1
 Ghazieh||LB|1208|124
 Bouaflé||CI|1158|59
 Shujaabad||PK|84|13
-Majuro|Majuro Atoll|MH|1922|309
-National Capital||PG|573|212
+Majuro|Majuro Atoll|MH|1922|310
+National Capital||PG|573|213
 Tiquipaya||BO|461|88
 Lualaba||CD|1100|67
 P’yŏngsŏng||KP|1049|54
 Okanagan|British Columbia|CA|279|108
-Basseterre|Saint George Basseterre|KN|1923|315
+Basseterre|Saint George Basseterre|KN|1923|316
 Usulután||SV|1924|129
 Ghātāl||IN|103|1
 Queenstown|Otago|NZ|1145|117
-Néma||MR|1925|192
+Néma||MR|1925|193
 Masvingo||ZW|1926|104
-Atakpamé||TG|1927|173
+Atakpamé||TG|1927|174
 Unjha||IN|109|1
 Tiznit||MA|548|37
 Sendhwa||IN|133|1
 Ulster||IE|1928|118
-Walvis Bay||NA|1929|203
+Walvis Bay||NA|1929|204
 Blekinge||SE|1930|55
 Tiruttangal||IN|86|1
 Bafia||CM|172|56
@@ -9367,7 +9367,7 @@ Akim Oda||GH|1692|69
 Batac City||PH|644|11
 Tungurahua Province||EC|1215|66
 Marienthal|Hamburg|DE|160|6
-Brikama||GM|1931|211
+Brikama||GM|1931|212
 Comayagua||HN|1932|116
 Wokha||IN|1401|1
 Wum||CM|929|56
@@ -9397,7 +9397,7 @@ Masaurhi Buzurg||IN|225|1
 Ghotki||PK|39|13
 Limay||PH|250|11
 Nūzvīd||IN|178|1
-Rāmganj||BD|135|26
+Rāmganj||BD|135|25
 Al Ḩasakah||SY|1936|61
 Shājāpur||IN|133|1
 Puttūr||IN|94|1
@@ -9408,7 +9408,7 @@ Sololá||GT|1937|79
 Mubarakpur||IN|48|1
 Sibi||PK|595|13
 Chocó||CO|1618|21
-Narail||BD|355|26
+Narail||BD|355|25
 Phaltan||IN|28|1
 Sandīla||IN|48|1
 Sāgar||IN|94|1
@@ -9417,7 +9417,7 @@ Lohārdagā||IN|400|1
 Jampur||PK|84|13
 Sudurpashchim Pradesh||NP|1783|111
 Deolāli||IN|28|1
-Kweneng||BW|1734|190
+Kweneng||BW|1734|191
 Shāhābād|Karnataka|IN|94|1
 Suchitepeque||GT|1938|79
 Kakamega||KE|1939|77
@@ -9428,7 +9428,7 @@ Central District||IL|803|75
 Mpanda||TZ|1940|45
 Konch||IN|48|1
 Bwizibwera||UG|1842|112
-Larnaka (Larnaca)||CY|1527|209
+Larnaka (Larnaca)||CY|1527|210
 Hamburg-Nord|Hamburg|DE|160|6
 Lunglei||IN|999|1
 Bilecik||TR|1691|10
@@ -9439,7 +9439,7 @@ Tuni||IN|178|1
 Sihor||IN|109|1
 Dīglūr||IN|28|1
 Barbil||IN|326|1
-Pirojpur||BD|1154|26
+Pirojpur||BD|1154|25
 Biswān||IN|48|1
 Nkwerre||NG|1209|16
 Kosi||IN|48|1
@@ -9473,7 +9473,7 @@ Jinotega||NI|1945|123
 Kayes|Bouenza|CG|1946|146
 Chiplūn||IN|28|1
 Changanācheri||IN|314|1
-Region of Magallanes||CL|1225|278
+Region of Magallanes||CL|1225|279
 Benito Juárez|Mexico City|MX|3|5
 Kayes||ML|1947|141
 Bangangté||CM|1075|56
@@ -9489,14 +9489,14 @@ Dapitan||PH|728|11
 Nepalgunj||NP|1785|111
 Sillod||IN|28|1
 Mācherla||IN|178|1
-'Ali Sabieh||DJ|1950|214
+'Ali Sabieh||DJ|1950|215
 Mbale||UG|1864|112
 Ad Dhahirah||OM|1227|140
 Tūndla||IN|48|1
 Mannārakkāt||IN|314|1
 Ottappālam||IN|314|1
 Bukoba||TZ|1886|45
-Kpalimé||TG|1927|173
+Kpalimé||TG|1927|174
 Ma'an||JO|1951|100
 Bawku||GH|1952|69
 Goālpāra||IN|466|1
@@ -9512,9 +9512,9 @@ Dumraon||IN|225|1
 Kabirwala||PK|84|13
 Lokoja||NG|792|16
 Mahāsamund||IN|434|1
-Kaédi||MR|1954|192
+Kaédi||MR|1954|193
 Gajraula||IN|48|1
-Sandwīp||BD|135|26
+Sandwīp||BD|135|25
 Kampong Cham||KH|1955|113
 Rubio||VE|1045|29
 Ābu Road||IN|151|1
@@ -9522,38 +9522,38 @@ Siddharthanagar||NP|1785|111
 Nanjangūd||IN|94|1
 Tucupita||VE|1956|29
 Hohoe||GH|1858|69
-Sātkania||BD|135|26
+Sātkania||BD|135|25
 Altai||RU|1660|159
 Sālūr||IN|178|1
 Alaghsas||NE|1798|156
 El Viejo||NI|1482|123
 Borgou||BJ|1481|125
 Bhongīr||IN|145|1
-Mariehamn||AX|1957|322
+Mariehamn||AX|1957|323
 Bumba|Mongala|CD|1958|49
 Aonla||IN|48|1
 Beruniy|Karakalpakstan|UZ|1083|133
 Zhangjiakou Shi Xuanhua Qu|Hebei|CN|96|0
-Muharraq||BH|1223|222
+Muharraq||BH|1223|223
 Ekpoma||NG|452|16
-Patiya||BD|135|26
+Patiya||BD|135|25
 Nueva Guinea||NI|1959|123
 Bac Ninh||VN|1668|41
-Bioko Norte||GQ|628|232
+Bioko Norte||GQ|628|233
 Aosta Valley||IT|1960|15
-Byumba||RW|1881|176
+Byumba||RW|1881|177
 San Mateo|Aragua|VE|291|29
-Koidu||SL|1743|162
+Koidu||SL|1743|163
 Xo‘jayli Shahri|Karakalpakstan|UZ|1083|133
 Santarém||PT|1716|63
 Kalulushi||ZM|946|107
 Yamethin||MM|421|43
-Makeni||SL|1961|162
+Makeni||SL|1961|163
 Bolgatanga||GH|1952|69
-Khagrachhari||BD|135|26
+Khagrachhari||BD|135|25
 Santa Elena||EC|1962|66
 Danané||CI|1443|59
-Naryn||KG|1963|164
+Naryn||KG|1963|165
 Atsinanana||MG|1486|94
 Atlántida Department||HN|1480|116
 Jewish Autonomous Oblast||RU|1445|122
@@ -9578,7 +9578,7 @@ Myaydo||MM|1573|43
 Altona|Hamburg|DE|160|6
 Troms||NO|1529|121
 Mazabuka||ZM|1736|107
-Northern Bahr al Ghazal||SS|1267|178
+Northern Bahr al Ghazal||SS|1267|179
 Tipitapa||NI|192|123
 Juigalpa||NI|1966|123
 Ciudad Sandino||NI|192|123
@@ -9619,21 +9619,21 @@ Kotayk||AM|1978|142
 Kasese||UG|1842|112
 Kolda||SN|1979|82
 Casanare Department||CO|1745|21
-Urban Municipality of Maribor||SI|1270|187
+Urban Municipality of Maribor||SI|1270|188
 Bosaso||SO|1980|91
 Zou||BJ|1657|125
 Manawatu-Wanganui||NZ|1413|117
 Ādīgrat||ET|1341|73
-Belmopan||BZ|1981|274
+Belmopan||BZ|1981|275
 Labé||GN|1982|95
-Cyangugu||RW|1900|176
+Cyangugu||RW|1900|177
 Nord||HT|1645|102
 Tharyarwady||MM|1147|43
 Pasrur||PK|84|13
-Guyane||GF|1233|269
-Gilbert Islands Time|Tarawa|KI||287
+Guyane||GF|1233|270
+Gilbert Islands Time|Tarawa|KI||288
 Chinhoyi||ZW|1911|104
-Sharm el-Sheikh||EG|1983|25
+Sharm el-Sheikh||EG|1983|24
 Latina|Madrid|ES|23|18
 East Jerusalem|West Bank|PS|1008|75
 Yanggang-do||KP|1562|54
@@ -9663,7 +9663,7 @@ Khanabad||AF|1615|72
 Thongwa||MM|139|43
 Kyaiklat||MM|1160|43
 Pursat||KH|1989|113
-Whitehorse|Yukon|CA|1990|324
+Whitehorse|Yukon|CA|1990|325
 Neue Neustadt|Saxony-Anhalt|DE|426|6
 Nyeri||KE|1991|77
 Pasco||PE|1628|31
@@ -9674,11 +9674,11 @@ Montana||BG|1992|86
 Ta Khmau||KH|1993|113
 Sinop||TR|1994|10
 Kumbo||CM|929|56
-Mandan|North Dakota|US|1050|327
-North Maluku||ID|1498|194
+Mandan|North Dakota|US|1050|328
+North Maluku||ID|1498|195
 Rajanpur||PK|84|13
 Gulariyā||NP|1785|111
-Abéché||TD|1995|168
+Abéché||TD|1995|169
 Rohri||PK|39|13
 Chililabombwe||ZM|946|107
 Tachilek||MM|1422|43
@@ -9687,65 +9687,65 @@ Puente de Vallecas|Madrid|ES|23|18
 Zhob||PK|595|13
 Arunachal Pradesh||IN|1996|1
 Entebbe||UG|194|112
-Birkirkara||MT|1997|240
-Vinnytsia||UA|1998|24
-Kaafu Atoll||MV|730|271
+Birkirkara||MT|1997|241
+Vinnytsia||UA|1998|26
+Kaafu Atoll||MV|730|272
 Matli||PK|39|13
-Bassar||TG|1796|173
+Bassar||TG|1796|174
 Utena||LT|1999|148
 Yuktae-dong||KP|932|54
 Touggourt||DZ|2000|30
-Kyrenia|Keryneia|CY|2001|280
+Kyrenia|Keryneia|CY|2001|281
 Manyara||TZ|2002|45
 As Safīrah||SY|403|61
 Artibonite||HT|1904|102
 Guelmim-Oued Noun||MA|1614|37
 Rawalakot||PK|600|13
 Shida Kartli||GE|2003|144
-Istaravshan||TJ|1519|166
-Sofifi|North Maluku|ID|1498|194
+Istaravshan||TJ|1519|167
+Sofifi|North Maluku|ID|1498|195
 Banff|Alberta|CA|268|131
 Yevlax City||AZ|1269|106
 Njeru||UG|194|112
 Kainuu||FI|2004|89
 Niassa Province||MZ|1841|93
 Zermatt||CH|1473|80
-Flacq||MU|2005|188
+Flacq||MU|2005|189
 Kyaukse||MM|421|43
 Sisak-Moslavina||HR|2006|126
 Debre Mark’os||ET|1260|73
 Bexley||GB|7|9
-Keren||ER|2007|207
+Keren||ER|2007|208
 Marondera||ZW|2008|104
 Muhafazat Hadramaout||YE|1288|90
 Aspen|Colorado|US|229|46
-Al Asimah||KW|853|180
+Al Asimah||KW|853|181
 Hpa-An||MM|1143|43
 António Enes||MZ|1111|93
 Lao Cai||VN|1551|41
 Sant Martí|Catalonia|ES|181|18
-Pago Pago||AS|2009|306
+Pago Pago||AS|2009|307
 Antanifotsy||MG|1555|94
 Inhambane||MZ|1836|93
 Diepsloot||ZA|80|22
 Surt||LY|1315|92
 Al Butnan||LY|1345|92
-Issyk-Kul||KG|1843|164
-Tierra del Fuego||AR|1726|282
+Issyk-Kul||KG|1843|165
+Tierra del Fuego||AR|1726|283
 Azogues|Canar|EC|2010|66
 Cuamba||MZ|1841|93
-Chuy Region||KG|1899|164
+Chuy Region||KG|1899|165
 Ionian Islands||GR|2011|57
 Mar’ino|Moscow|RU|2|8
 San Juan Province||DO|1592|65
 Rukwa||TZ|1847|45
-Dakhla||EH||258
+Dakhla||EH||259
 Debre Birhan||ET|1260|73
-North Sinai||EG|1299|25
+North Sinai||EG|1299|24
 Montepuez||MZ|1889|93
 Nkoteng||CM|172|56
-Konibodom||TJ|1519|166
-Valletta||MT|2012|240
+Konibodom||TJ|1519|167
+Valletta||MT|2012|241
 Putumayo Department||CO|2013|21
 Afgooye||SO|1386|91
 Marijampolė County||LT|2014|148
@@ -9757,13 +9757,13 @@ Bāzārak||AF|2017|72
 Khulm||AF|1196|72
 Jijiga||ET|2018|73
 Chachoengsao||TH|2019|36
-Ahal||TM|1729|163
+Ahal||TM|1729|164
 Cojedes||VE|1738|29
 Banfora||BF|2020|139
 Hongwŏn||KP|932|54
 Archway||GB|7|9
 Favoriten||AT|38|76
-Ogooué-Maritime||GA|1380|198
+Ogooué-Maritime||GA|1380|199
 Valverde Province||DO|2021|65
 As-Suwayda||SY|2022|61
 Mahdia Governorate||TN|2023|97
@@ -9771,7 +9771,7 @@ Mongu||ZM|2024|107
 Taloqan||AF|2025|72
 Simiyu||TZ|2026|45
 Kamina|Haut-Lomami|CD|2027|67
-Nayarit (San José del Valle)||MX|751|281
+Nayarit (San José del Valle)||MX|751|282
 Kyustendil||BG|2028|86
 Coclé||PA|2029|150
 Ambovombe||MG|2030|94
@@ -9781,28 +9781,28 @@ Buseresere||TZ|1800|45
 Veraguas Province||PA|2032|150
 Kitgum||UG|1608|112
 Fuencarral-El Pardo|Madrid|ES|23|18
-Pamplemousses||MU|2033|188
+Pamplemousses||MU|2033|189
 Itapúa||PY|1688|105
-Tsévié||TG|320|173
+Tsévié||TG|320|174
 Ālbū Kamāl||SY|1294|61
-Faaa|Îles du Vent|PF|1597|266
+Faaa|Îles du Vent|PF|1597|267
 Soroti||UG|1864|112
 Petén||GT|2034|79
 Daraa||SY|1849|61
-Mafeteng||LS|2035|248
+Mafeteng||LS|2035|249
 Sector 1||RO|41|27
-Khovd|Hovd|MN|2036|285
+Khovd|Hovd|MN|2036|286
 Gaza Province||MZ|1805|93
 Norton||ZW|1911|104
-Rawson|Chubut|AR|1150|217
-Bujumbura Mairie||BI|1338|219
+Rawson|Chubut|AR|1150|218
+Bujumbura Mairie||BI|1338|220
 Bāmyān||AF|2016|72
 Arua||UG|1608|112
-Vaduz||LI|2037|310
+Vaduz||LI|2037|311
 Umm Ruwaba||SD|1010|53
 Gaalkacyo||SO|2038|91
 Lisala|Mongala|CD|1958|49
-Glace Bay|Nova Scotia|CA|569|277
+Glace Bay|Nova Scotia|CA|569|278
 Bunda||TZ|1684|45
 Nueva Esparta||VE|1705|29
 Lovech||BG|2039|86
@@ -9819,13 +9819,13 @@ Laascaanood||SO|2042|91
 Atsimo-Andrefana||MG|1832|94
 Merelani||TZ|1030|45
 Donaustadt||AT|38|76
-Southwest Papua||ID|1361|194
-Plateaux||TG|1927|173
+Southwest Papua||ID|1361|195
+Plateaux||TG|1927|174
 Diana||MG|1964|94
 Lodja|Sankuru|CD|2043|67
-North Battleford|Saskatchewan|CA|831|294
+North Battleford|Saskatchewan|CA|831|295
 Al Mayādīn||SY|1294|61
-Vincennes|Indiana|US|296|293
+Vincennes|Indiana|US|296|294
 Vykhino-Zhulebino|Moscow|RU|2|8
 Shendi||SD|1790|53
 Byron Bay|New South Wales|AU|47|68
@@ -9838,15 +9838,15 @@ Manica||MZ|1377|93
 Santa Rosa Department||GT|2045|79
 Jutiapa||GT|2046|79
 Colonia||UY|2047|135
-Ölgii|Bayan-Ölgii Province|MN|2048|285
+Ölgii|Bayan-Ölgii Province|MN|2048|286
 Chokwé||MZ|1805|93
 Kilju||KP|1210|54
 Ar Rastan||SY|686|61
 Tak||TH|2049|36
-Brunei-Muara District||BN|808|275
+Brunei-Muara District||BN|808|276
 Garoowe||SO|2050|91
-Ulaangom|Uvs Province|MN|2051|285
-Rivière du Rempart||MU|2052|188
+Ulaangom|Uvs Province|MN|2051|286
+Rivière du Rempart||MU|2052|189
 Inda Silasē||ET|1341|73
 East New York|New York|US|25|2
 Al Batinah South||OM|1394|140
@@ -9857,8 +9857,8 @@ Phichit||TH|2055|36
 Pul-e Khumrī||AF|1840|72
 Northland||NZ|1671|117
 Lekki||NG|60|16
-Ponta Delgada|Azores|PT|1735|267
-Broken Hill|New South Wales|AU|47|331
+Ponta Delgada|Azores|PT|1735|268
+Broken Hill|New South Wales|AU|47|332
 Vasyl'evsky Ostrov|St.-Petersburg|RU|55|8
 Tadmur||SY|686|61
 Shibirghān||AF|2056|72
@@ -9869,31 +9869,31 @@ Hollywood|California|US|21|17
 Toa Baja||PR|2059|147
 Cergy-Pontoise||FR|32|14
 Zabīd||YE|800|90
-Anjouan||KM|2060|243
+Anjouan||KM|2060|244
 Severnyy|Moscow|RU|2|8
 Mount Lebanon||LB|1561|124
 Boeny||MG|1674|94
-Saint-Pierre|Saint-Pierre|PM|2061|347
+Saint-Pierre|Saint-Pierre|PM|2061|348
 Nebraska (Scottsbluff)||US|471|46
 ‘Ayn al ‘Arab||SY|403|61
 Kipushi|Haut-Katanga|CD|530|67
 Sa'dah||YE|2062|90
 Blue Nile||SD|1457|53
 Whakatane|Bay of Plenty|NZ|1163|117
-Basse-Terre|Guadeloupe|GP|1690|241
+Basse-Terre|Guadeloupe|GP|1690|242
 Chibuto||MZ|1805|93
-Mbaïki||CF|2063|177
+Mbaïki||CF|2063|178
 Nangarhar||AF|1477|72
-Republican Subordination||TJ|2064|166
-Bayanhongor|Bayankhongor|MN|2065|182
+Republican Subordination||TJ|2064|167
+Bayanhongor|Bayankhongor|MN|2065|183
 Charikar||AF|2066|72
 Trujillo||VE|1648|29
 Ambilobe||MG|1964|94
 Upper Matsiatra||MG|1622|94
-Fort St. John|British Columbia|CA|279|313
+Fort St. John|British Columbia|CA|279|314
 Preah Sihanouk||KH|1436|113
 Alabama (Phenix City)||US|322|2
-Muyinga||BI|2067|219
+Muyinga||BI|2067|220
 Al Buraimi||OM|1438|140
 Varaždin||HR|2068|126
 West Sulawesi||ID|1827|64
@@ -9902,14 +9902,14 @@ Dadra and Nagar Haveli and Daman and Diu||IN|2069|1
 Sants-Montjuïc|Catalonia|ES|181|18
 Interlaken||CH|516|80
 Neukölln|State of Berlin|DE|20|6
-Arvayheer|Övörhangay|MN|2070|182
+Arvayheer|Övörhangay|MN|2070|183
 Babruysk||BY|658|81
 Tipaza||DZ|2071|30
 Floridsdorf||AT|38|76
 Sar-e Pul||AF|2072|72
 Taranaki Region||NZ|1696|117
 Qoryooley||SO|1386|91
-Arawa|Bougainville|PG|2073|300
+Arawa|Bougainville|PG|2073|301
 Upper East||GH|1952|69
 Umm Al Quwain||AE|1453|74
 Mingacevir City||AZ|1455|106
@@ -9919,19 +9919,19 @@ Si Sa Ket||TH|2074|36
 Alibori||BJ|1741|125
 Peravia||DO|1644|65
 Kamirenjaku||JP|5|3
-Erongo Region||NA|1929|203
+Erongo Region||NA|1929|204
 Central Ostrobothnia||FI|2075|89
-Indiana (Vincennes)||US|296|293
+Indiana (Vincennes)||US|296|294
 Carchi||EC|1598|66
-Manuel Ojinaga|Chihuahua|MX|284|302
-Belait||BN|2076|275
+Manuel Ojinaga|Chihuahua|MX|284|303
+Belait||BN|2076|276
 Fendou|Heilongjiang|CN|57|0
 Buriram||TH|2077|36
 Espaillat Province||DO|1703|65
 Carrefour||HT|206|102
 Santiago de Surco||PE|1172|31
-San José del Valle|Nayarit|MX|751|281
-Prince Edward Island||CA|1752|218
+San José del Valle|Nayarit|MX|751|282
+Prince Edward Island||CA|1752|219
 Izabal Department||GT|1865|79
 Nong Bua Lamphu||TH|2078|36
 Andaman and Nicobar||IN|1528|1
@@ -9939,53 +9939,53 @@ Maniema||CD|1791|67
 Uva Province||LK|2079|103
 Perlis||MY|1610|39
 Adrar||DZ|2080|30
-Berbérati||CF|2081|177
-Sühbaatar|Selenge Province|MN|2082|182
-Haut-Ogooué||GA|2083|198
+Berbérati||CF|2081|178
+Sühbaatar|Selenge Province|MN|2082|183
+Haut-Ogooué||GA|2083|199
 Ilha de Moçambique||MZ|1111|93
 Nar'yan-Mar|Nenets|RU|2084|8
-Saint Michael||BB|845|283
-Kamianske||UA|364|24
+Saint Michael||BB|845|284
+Kamianske|Dnipropetrovsk|UA|364|26
 Yasenevo|Moscow|RU|2|8
-Ojinaga|Chihuahua|MX|284|302
+Ojinaga|Chihuahua|MX|284|303
 Amparafaravola||MG|2085|94
 Southland||NZ|1723|117
-Qatar||QA||210
+Qatar||QA||211
 Chaeryŏng-ŭp||KP|1467|54
 Yellowknife|Northwest Territories|CA|2086|131
 Monseñor Nouel||DO|1586|65
 Islands||HK|2087|51
 Retalhuleu||GT|2088|79
 Horta-Guinardó|Catalonia|ES|181|18
-Champasak Province||LA|1711|213
+Champasak Province||LA|1711|214
 Šibenik-Knin||HR|2089|126
-As Sālimīyah||KW|908|180
+As Sālimīyah||KW|908|181
 Kasongo|Maniema|CD|1791|67
 North West||ZA|1129|22
 Puyo|Pastaza Province|EC|2090|66
 Herrera Province||PA|2091|150
 Nou Barris|Catalonia|ES|181|18
-City of Francistown||BW|1509|190
+City of Francistown||BW|1509|191
 Cabo Delgado Province||MZ|1889|93
 Collines||BJ|1919|125
-Berat County||AL|2092|171
+Berat County||AL|2092|172
 Vila Real||PT|2093|63
 Kachin State||MM|1777|43
 Southern Kordofan||SD|1902|53
 Lyublino|Moscow|RU|2|8
-Gustavia||BL||352
+Gustavia||BL||353
 Smolyan||BG|2094|86
 Zambezia Province||MZ|1576|93
 Prenzlauer Berg|State of Berlin|DE|20|6
-Road Town||VG||344
+Road Town||VG||345
 Analanjirofo||MG|2095|94
 Nueva Loja|Sucumbíos|EC|2096|66
-Centrale||TG|1740|173
+Centrale||TG|1740|174
 North Kalimantan||ID|1533|64
 Hortaleza|Madrid|ES|23|18
 Kreuzberg|State of Berlin|DE|20|6
-Saint George's||GD|2097|329
-Freeport||BS|2098|242
+Saint George's||GD|2097|330
+Freeport||BS|2098|243
 Jura||CH|2099|80
 Pierre|South Dakota|US|878|7
 Dubrovnik-Neretva||HR|1396|126
@@ -9994,25 +9994,25 @@ Monte Plata Province||DO|2100|65
 Sirdaryo Region||UZ|1942|87
 Međimurje||HR|2101|126
 Choluteca Department||HN|1803|116
-Saskatchewan (North Battleford)||CA|831|294
+Saskatchewan (North Battleford)||CA|831|295
 Anju||KP|1049|54
 Uiju||KP|1302|54
 Tanganyika||CD|1759|67
-Aysén||CL|1813|291
+Aysén||CL|1813|292
 Macas|Morona-Santiago Province|EC|2102|66
-Kaga-Bandoro||CF|2103|177
+Kaga-Bandoro||CF|2103|178
 Central Department||PY|1004|105
 San Blas-Canillejas|Madrid|ES|23|18
 Yiyang|Hunan|CN|120|0
-Swift Current|Saskatchewan|CA|831|294
+Swift Current|Saskatchewan|CA|831|295
 Van Nuys|California|US|21|17
 Western Darfur||SD|1547|53
 Niari||CG|1654|146
 Koulikoro||ML|2104|141
 Apure||VE|1760|29
-Grand Port||MU|2105|188
+Grand Port||MU|2105|189
 Tetuán de las Victorias|Madrid|ES|23|18
-Pafos||CY|1914|209
+Pafos||CY|1914|210
 Southern District||IL|795|75
 San José Department||UY|2106|135
 Kef Governorate||TN|2107|97
@@ -10021,7 +10021,7 @@ Gbadolite|Nord-Ubangi|CD|2108|49
 Centre||CM|172|56
 Uitenhage||ZA|385|22
 Phrae||TH|2109|36
-Pärnumaa||EE|2110|197
+Pärnumaa||EE|2110|198
 Santa Bárbara Department||HN|2111|116
 Buta|Bas-Uele|CD|2112|67
 Razgrad||BG|2113|86
@@ -10040,9 +10040,9 @@ Amambay Department||PY|1686|105
 Hưng Yên Province||VN|1891|41
 Portalegre||PT|2115|63
 Admiralteisky|St.-Petersburg|RU|55|8
-Mount Hagen|Western Highlands Province|PG|2116|212
+Mount Hagen|Western Highlands Province|PG|2116|213
 Huíla||AO|1633|96
-Cayman||KY||297
+Cayman||KY||298
 Soriano||UY|2117|135
 Karlovac||HR|2118|126
 City Center|Madrid|ES|23|18
@@ -10051,7 +10051,7 @@ Central Region||UG|194|112
 Arganzuela|Madrid|ES|23|18
 Sud-Est||HT|1634|102
 Zacapa||GT|2120|79
-San Marino||SM|2121|318
+San Marino||SM|2121|319
 Guaranda|Bolívar|EC|2122|66
 Apurímac Department||PE|1834|31
 Targovishte||BG|2123|86
@@ -10073,8 +10073,8 @@ Malir Cantonment||PK|39|13
 Baja Verapaz||GT|2128|79
 Arecibo||PR|2129|147
 Krabi||TH|2130|36
-Grande Comore||KM|1656|243
-Brunei||BN||275
+Grande Comore||KM|1656|244
+Brunei||BN||276
 Zhulebino|Moscow|RU|2|8
 Koreatown|California|US|21|17
 Thị Xã Phú Mỹ||VN|131|41
@@ -10082,19 +10082,19 @@ Bjelovar-Bilogora||HR|2131|126
 El Paraíso Department||HN|2132|116
 Skudai|Johor|MY|365|39
 Richmond|Tasman District|NZ|2133|117
-Orhon||MN|1611|182
-Saynshand|East Gobi Aymag|MN|2134|182
-Saint James Parish||JM|1693|165
+Orhon||MN|1611|183
+Saynshand|East Gobi Aymag|MN|2134|183
+Saint James Parish||JM|1693|166
 Usera|Madrid|ES|23|18
 Madre de Dios||PE|2135|31
 Södermalm||SE|46|55
-Malta||MT||240
+Malta||MT||241
 Bella Vista||DO|43|65
 El Mghair||DZ|1867|30
 Ang Thong||TH|2136|36
-Hhohho Region||SZ|1033|257
+Hhohho Region||SZ|1033|258
 Balqa||JO|1732|100
-Ammochostos (Famagusta)||CY|1826|280
+Ammochostos (Famagusta)||CY|1826|281
 Karak||JO|2137|100
 Chiquimula||GT|2138|79
 Bay||SO|1749|91
@@ -10105,32 +10105,32 @@ Novyye Kuz’minki|Moscow|RU|2|8
 Kuz’minki|Moscow|RU|2|8
 Canar||EC|2010|66
 Chertanovo Yuzhnoye|Moscow|RU|2|8
-Andorra||AD||289
+Andorra||AD||290
 Cordillera Department||PY|2140|105
 Struga||MK|2141|149
 Hermanas Mirabal||DO|2142|65
 Harlem|New York|US|25|2
 Lamphun||TH|2143|36
-Darhan Uul||MN|1651|182
-Isle of Man||IM||301
+Darhan Uul||MN|1651|183
+Isle of Man||IM||302
 Shirvan||AZ|1653|106
 Central Ethiopia Regional State||ET|1944|73
 Northern District||IL|1518|75
 Al Jabal al Akhdar||LY|1658|92
 Charlottenburg|State of Berlin|DE|20|6
-Bahrain||BH||222
+Bahrain||BH||223
 Bergedorf|Hamburg|DE|160|6
 Budapest XI. kerület||HU|49|58
 Artigas||UY|2144|135
 Tauragė County||LT|2145|148
-Logone Occidental||TD|1761|168
+Logone Occidental||TD|1761|169
 Amazonas||PE|2146|31
 Quang Ngai||VN|2147|41
-New Valley||EG|1719|25
-Batken||KG|2148|164
+New Valley||EG|1719|24
+Batken||KG|2148|165
 Gosāba||IN|103|1
 Loei||TH|2149|36
-Upper Nile||SS|1670|178
+Upper Nile||SS|1670|179
 Mongala||CD|1958|49
 Bocas del Toro Province||PA|2150|150
 Friedrichshain|State of Berlin|DE|20|6
@@ -10138,41 +10138,41 @@ Androy||MG|2030|94
 Haut-Uele||CD|1825|67
 Syunik||AM|2151|142
 Bekaa||LB|1697|124
-Guyana||GY||239
+Guyana||GY||240
 Woroba||CI|1973|59
 Jalapa||GT|2152|79
 Chontales Department||NI|1966|123
 Schöneberg|State of Berlin|DE|20|6
 Villaverde|Madrid|ES|23|18
-Popondetta|Oro Province|PG|2153|212
+Popondetta|Oro Province|PG|2153|213
 Kakheti||GE|2154|144
 Retiro|Madrid|ES|23|18
-Saint Croix Island||VI|1687|290
+Saint Croix Island||VI|1687|291
 Manouba||TN|2155|97
 Lusambo|Sankuru|CD|2043|67
 Alaotra Mangoro||MG|2085|94
-Moka||MU|2156|188
+Moka||MU|2156|189
 Sa Kaeo||TH|2157|36
 Balvanera|Buenos Aires F.D.|AR|0|33
 Springs||ZA|80|22
-Eirunepé|Amazonas|BR|252|317
+Eirunepé|Amazonas|BR|252|318
 Petrogradka|St.-Petersburg|RU|55|8
-St. Thomas||VI||290
-Yukon Time|Whitehorse|CA||324
+St. Thomas||VI||291
+Yukon Time|Whitehorse|CA||325
 Nippes|North Rhine-Westphalia|DE|51|6
 Ramenki|Moscow|RU|2|8
 Qapqal|Xinjiang|CN|124|0
-Matruh||EG|1767|25
-Bulgan||MN|2158|182
+Matruh||EG|1767|24
+Bulgan||MN|2158|183
 Puerto Rico||PR||147
 Los Santos Province||PA|2159|150
 Zyablikovo|Moscow|RU|2|8
 East York|Ontario|CA|90|34
-Madang||PG|2160|212
-Opština Nikšić||ME|1706|238
+Madang||PG|2160|213
+Opština Nikšić||ME|1706|239
 Aragatsotn||AM|2161|142
-Lezhë County||AL|2162|171
-Ngwaketsi||BW|2163|190
+Lezhë County||AL|2162|172
+Ngwaketsi||BW|2163|191
 Rocha Department||UY|2164|135
 Olancho Department||HN|2165|116
 Zugló||HU|49|58
@@ -10184,7 +10184,7 @@ Mucumpiz||VE|950|29
 Nueva Segovia Department||NI|2167|123
 Gràcia|Catalonia|ES|181|18
 Banteay Meanchey||KH|1845|113
-Morobe Province||PG|1895|212
+Morobe Province||PG|1895|213
 Boyeros||CU|63|50
 Katavi||TZ|1940|45
 Universal City|California|US|21|17
@@ -10192,18 +10192,18 @@ Siliana Governorate||TN|2168|97
 Copán Department||HN|2169|116
 Nakhon Phanom||TH|2170|36
 Tyoply Stan|Moscow|RU|2|8
-Sakhalin||RU||234
+Sakhalin||RU||235
 Hato Mayor Province||DO|2171|65
 Luapula Province||ZM|2172|107
 Shaki City||AZ|1728|106
 Tavush||AM|2173|142
-Jericho|West Bank|PS|1008|196
+Jericho|West Bank|PS|1008|197
 Boké Region||GN|2174|95
-Kokopo|East New Britain Province|PG|2175|212
-Khammouane Province||LA|1731|213
-Mendi|Southern Highlands Province|PG|2176|212
+Kokopo|East New Britain Province|PG|2175|213
+Khammouane Province||LA|1731|214
+Mendi|Southern Highlands Province|PG|2176|213
 Tsaritsyno|Moscow|RU|2|8
-Ammochostos (Protaras)||CY|1826|209
+Ammochostos (Protaras)||CY|1826|210
 Tunceli||TR|2177|10
 Bari||SO|1980|91
 Mashonaland East Province||ZW|2008|104
@@ -10213,13 +10213,13 @@ Moncloa-Aravaca|Madrid|ES|23|18
 Veshnyaki|Moscow|RU|2|8
 Presnenskiy|Moscow|RU|2|8
 Budapest III. kerület||HU|49|58
-Savanne||MU|2178|188
-Uliastay|Dzabkhan|MN|2179|182
+Savanne||MU|2178|189
+Uliastay|Dzabkhan|MN|2179|183
 María Trinidad Sánchez||DO|2180|65
 Chinatown|California|US|21|17
-Otjozondjupa Region||NA|2181|203
+Otjozondjupa Region||NA|2181|204
 Zyuzino|Moscow|RU|2|8
-Dawson Creek|British Columbia|CA|279|313
+Dawson Creek|British Columbia|CA|279|314
 British Columbia (Cranbrook)||CA|279|131
 Tena|Napo|EC|2182|66
 Mendip||GB|7|9
@@ -10228,53 +10228,53 @@ Boucle du Mouhoun||BF|2183|139
 Orellana Province||EC|1918|66
 Ciudad Camilo Cienfuegos||CU|63|50
 Belgrano|Buenos Aires F.D.|AR|0|33
-Aruba||AW||284
+Aruba||AW||285
 Songwe||TZ|2184|45
 Jerash||JO|2185|100
 Marzahn|State of Berlin|DE|20|6
-Clarendon||JM|2186|165
+Clarendon||JM|2186|166
 Grand'Anse||HT|1829|102
 Atakora||BJ|1896|125
 Ladakh||IN|2187|1
 Simmering||AT|38|76
 Uthai Thani||TH|2188|36
-Marigot||MF||353
-Aqtobe||KZ||236
+Marigot||MF||354
+Aqtobe||KZ||237
 Troparëvo|Moscow|RU|2|8
-Baruun-Urt|Sühbaatar|MN|2189|182
-Altai|Govi-Altai Province|MN|2190|182
-Belize District||BZ|1817|274
+Baruun-Urt|Sühbaatar|MN|2189|183
+Altai|Govi-Altai Province|MN|2190|183
+Belize District||BZ|1817|275
 Nord||BF|2015|139
-Guam||GU||272
+Guam||GU||273
 Tozeur Governorate||TN|2191|97
 Samtskhe-Javakheti||GE|2192|144
 Tuyen Quang||VN|2193|41
 Al Kufrah||LY|2194|92
-Övörhangay||MN|2070|182
+Övörhangay||MN|2070|183
 Sánchez Ramírez||DO|2195|65
 Taganskiy|Moscow|RU|2|8
 Delicias|Aragon|ES|378|18
 Colón Department||HN|2196|116
-Labrador City|Newfoundland and Labrador|CA|1192|332
+Labrador City|Newfoundland and Labrador|CA|1192|333
 Sud-Ubangi||CD|1870|49
-Mandalgovi|Middle Govĭ|MN|2197|182
+Mandalgovi|Middle Govĭ|MN|2197|183
 Zamora|Michoacán|MX|414|5
 Ouled Djellal||DZ|1770|30
-Mahé||SC||299
+Mahé||SC||300
 Takhar||AF|2025|72
-Gjirokastër County||AL|2198|171
+Gjirokastër County||AL|2198|172
 Kultali||IN|103|1
 Presidente Hayes||PY|1830|105
-Ontario (Kenora)||CA|90|201
+Ontario (Kenora)||CA|90|202
 Meidling||AT|38|76
 Ochakovo-Matveyevskoye|Moscow|RU|2|8
-Ombella-M'Poko||CF|1859|177
+Ombella-M'Poko||CF|1859|178
 San Andres y Providencia||CO|1773|21
 Lavalleja||UY|2199|135
-Michigan (Menominee)||US|184|307
+Michigan (Menominee)||US|184|308
 Mai-Ndombe||CD|2166|49
-Dalandzadgad|Ömnögovĭ|MN|2200|182
-Maldives||MV||271
+Dalandzadgad|Ömnögovĭ|MN|2200|183
+Maldives||MV||272
 Sabaragamuwa Province||LK|2201|103
 Luebo|Kasai|CD|1381|67
 Budapest XIII. kerület||HU|49|58
@@ -10283,17 +10283,17 @@ Monte Cristi Province||DO|2202|65
 Jiashan|Zhejiang|CN|53|0
 Fukayachō||JP|245|3
 Arizona (Tuba City)||US|154|46
-Western Bahr al Ghazal||SS|1797|178
+Western Bahr al Ghazal||SS|1797|179
 Sar-e Pol Province||AF|2072|72
 Moratalaz|Madrid|ES|23|18
 Sidi Bouzid Governorate||TN|2203|97
-Undurkhaan|Hentiy|MN|2204|182
+Undurkhaan|Hentiy|MN|2204|183
 Becontree||GB|7|9
-Dzuunmod|Central Aimak|MN|2205|182
+Dzuunmod|Central Aimak|MN|2205|183
 Cabo|Pernambuco|BR|273|84
 Helmand||AF|2206|72
 Bouenza||CG|1946|146
-Curaçao||CW||279
+Curaçao||CW||280
 Chinatown|New York|US|25|2
 Mykonos||GR|1679|57
 Sandy Hills|Utah|US|337|46
@@ -10301,11 +10301,11 @@ Wilmersdorf|State of Berlin|DE|20|6
 Ciutat Vella|Catalonia|ES|181|18
 Mono||BJ|1854|125
 Zamora|Zamora Chinchipe|EC|2207|66
-Sitka|Alaska|US|608|325
-Serravalle||SM|2208|318
+Sitka|Alaska|US|608|326
+Serravalle||SM|2208|319
 Jaffa||IL|515|75
 Centre-Est||BF|2209|139
-Mauritius||MU||188
+Mauritius||MU||189
 Prachin Buri||TH|2210|36
 Costa Rica||CR||160
 Upper West||GH|1802|69
@@ -10317,59 +10317,58 @@ Xankǝndi||AZ|1811|106
 Mamuju|West Sulawesi|ID|1827|64
 West Town|Illinois|US|82|7
 Izmaylovo|Moscow|RU|2|8
-Selibe Phikwe||BW|1815|190
+Selibe Phikwe||BW|1815|191
 Kebili Governorate||TN|2214|97
-Alaska (Juneau)||US|608|311
-Anadyr|Chukotka|RU|2215|320
+Alaska (Juneau)||US|608|312
+Anadyr|Chukotka|RU|2215|321
 Akademicheskoe|Leningradskaya Oblast'|RU|655|8
 Near North Side|Illinois|US|82|7
 Bogorodskoye|Moscow|RU|2|8
-Faroe Islands||FO||312
-Karas Region||NA|2216|203
-Moyen-Chari||TD|1901|168
+Faroe Islands||FO||313
+Karas Region||NA|2216|204
+Moyen-Chari||TD|1901|169
 Kichevo||MK|2217|149
-São Vicente||CV|1819|250
+São Vicente||CV|1819|251
 Boende|Tshuapa|CD|2218|49
 La Paz Department||SV|2219|129
 Shchukino|Moscow|RU|2|8
 Brateyevo|Moscow|RU|2|8
-Bahía de Banderas||MX||281
-Matamoros||MX||153
+Bahía de Banderas||MX||282
 High Peak||GB|7|9
 Abşeron||AZ|2220|106
 Amsterdam-Zuidoost||NL|115|38
 Ryazanskiy|Moscow|RU|2|8
 Novyye Cherëmushki|Moscow|RU|2|8
-Menominee|Michigan|US|184|307
+Menominee|Michigan|US|184|308
 El Progreso||GT|2221|79
-Dakhlet Nouadhibou||MR|1833|192
+Dakhlet Nouadhibou||MR|1833|193
 Xaçmaz||AZ|2222|106
 Tekstil’shchiki|Moscow|RU|2|8
 Greymouth|West Coast|NZ|2223|117
 Togdheer||SO|1887|91
 Sapucaia|Rio Grande do Sul|BR|216|4
 Guairá||PY|2224|105
-Gagauzia||MD|2225|161
+Gagauzia||MD|2225|162
 North Caribbean Coast||NI|2226|123
 Dosso Region||NE|2227|156
-Trarza||MR|2228|192
+Trarza||MR|2228|193
 Mashonaland Central||ZW|2229|104
 Tutamandahostel|Pichincha|EC|99|66
 Nippes||HT|1876|102
 Ahuachapan||SV|2230|129
 Villa Lugano|Buenos Aires F.D.|AR|0|33
-Manchester||JM|2231|165
+Manchester||JM|2231|166
 Gesundbrunnen|State of Berlin|DE|20|6
 Budapest IV. kerület||HU|49|58
 Rivas Department||NI|2232|123
 Sanaa Governorate||YE|1985|90
 Vatovavy Region||MG|2233|94
 Faryab||AF|1975|72
-Tahiti||PF||266
+Tahiti||PF||267
 Fitovinany Region||MG|2234|94
 Derry||GB|611|9
 Belmont Cragin|Illinois|US|82|7
-Koror||PW|2235|319
+Koror||PW|2235|320
 Trans Nzoia||KE|1856|77
 Matabeleland North||ZW|2236|104
 Ozerki|St.-Petersburg|RU|55|8
@@ -10379,33 +10378,33 @@ La Union||SV|2237|129
 Paktia||AF|1863|72
 Plateau||BJ|2238|125
 San Pedro|California|US|21|17
-Syevyerodonets’k||UA|649|24
+Syevyerodonets’k|Luhansk|UA|649|26
 Harari||ET|1869|73
 Fès al Bali||MA|438|37
 North Hollywood|California|US|21|17
 Alandur||IN|86|1
 Mitte|State of Berlin|DE|20|6
-British Columbia (Fort St. John)||CA|279|313
-Kavango East||NA|1874|203
-West Papua||ID|1875|194
+British Columbia (Fort St. John)||CA|279|314
+Kavango East||NA|1874|204
+West Papua||ID|1875|195
 Laikipia||KE|2239|77
 Turkestan|Turkistan|KZ|1643|70
 Lichterfelde|State of Berlin|DE|20|6
 Tillabéri Region||NE|2240|156
 Budapest XVIII. kerület||HU|49|58
-Ust-Nera|Sakha|RU|801|342
-Barbados||BB||283
+Ust-Nera|Sakha|RU|801|343
+Barbados||BB||284
 Montpelier|Vermont|US|1024|2
 Yaroslavskiy|Moscow|RU|2|8
 Lefortovo|Moscow|RU|2|8
-Chihuahua (Manuel Ojinaga)||MX|284|302
-Gilbert Islands||KI|1676|287
+Chihuahua (Manuel Ojinaga)||MX|284|303
+Gilbert Islands||KI|1676|288
 Taita Taveta||KE|2241|77
-Sloviansk||UA|370|24
+Sloviansk|Donetsk|UA|370|26
 Wedding|State of Berlin|DE|20|6
 Haut-Lomami||CD|2027|67
 Boaco Department||NI|2242|123
-St. Lucia||LC||305
+St. Lucia||LC||306
 Biryulëvo Zapadnoye|Moscow|RU|2|8
 Atsimo-Atsinanana||MG|2243|94
 South Lawndale|Illinois|US|82|7
@@ -10413,18 +10412,18 @@ Dongxing|Heilongjiang|CN|57|0
 Bogenhausen|Bavaria|DE|83|6
 Willowdale|Ontario|CA|90|34
 Logan Square|Illinois|US|82|7
-Kimbe|West New Britain Province|PG|2244|212
+Kimbe|West New Britain Province|PG|2244|213
 Salihorsk||BY|1046|81
 Khowst||AF|1906|72
 San Vicente Department||SV|2245|129
 Budapest II. kerület||HU|49|58
-Tell City|Indiana|US|296|343
+Tell City|Indiana|US|296|344
 Sankuru||CD|2043|67
 Navapolatsk||BY|705|81
 Faranah||GN|2246|95
 Machakos County||KE|2247|77
 West Ridge|Illinois|US|82|7
-Goroka|Eastern Highlands Province|PG|2248|212
+Goroka|Eastern Highlands Province|PG|2248|213
 Omran||YE|1909|90
 Algorta|Basque Country|ES|475|18
 Saint-Laurent|Quebec|CA|182|34
@@ -10435,13 +10434,13 @@ Lianozovo|Moscow|RU|2|8
 Babushkin|Moscow|RU|2|8
 Valle Department||HN|2249|116
 Hellersdorf|State of Berlin|DE|20|6
-Fiji||FJ||264
+Fiji||FJ||265
 Barkā’||OM|1394|140
 Tanashichō||JP|5|3
-Wewak|East Sepik Province|PG|2250|212
+Wewak|East Sepik Province|PG|2250|213
 Svetlanovskiy|Leningradskaya Oblast'|RU|655|8
-Uzhgorod||UA|1564|24
-North Bank||GM|2251|211
+Uzhgorod|Zakarpattia|UA|1564|26
+North Bank||GM|2251|212
 Centre||BF|241|139
 West||CM|1075|56
 Laayoune-Sakia El Hamra||MA|2252|37
@@ -10450,12 +10449,12 @@ Woodland Hills|California|US|21|17
 Yurga|Kuzbass|RU|425|145
 Komendantsky aerodrom|St.-Petersburg|RU|55|8
 Ridgewood|New York|US|25|2
-Oshana Region||NA|2253|203
+Oshana Region||NA|2253|204
 Indiana (Bright)||US|296|2
-Hodh Ech Chargi||MR|1925|192
-Cockburn Town||TC||359
+Hodh Ech Chargi||MR|1925|193
+Cockburn Town||TC||360
 Steglitz|State of Berlin|DE|20|6
-Schaan||LI|2254|310
+Schaan||LI|2254|311
 La Haute-Saint-Charles|Quebec|CA|182|34
 Battersea||GB|7|9
 Northridge|California|US|21|17
@@ -10464,51 +10463,51 @@ Bas-Uele||CD|2112|67
 Saint-Léonard|Quebec|CA|182|34
 Centre-Nord||BF|2256|139
 Moabit|State of Berlin|DE|20|6
-Selenge Province||MN|2082|182
+Selenge Province||MN|2082|183
 Colonia Lindavista|México|MX|110|5
 Budapest VIII. kerület||HU|49|58
 Lincoln Park|Illinois|US|82|7
-Longyearbyen||SJ|2257|369
+Longyearbyen||SJ|2257|370
 Canary Wharf||GB|7|9
 Kungsholmen||SE|46|55
-Kralendijk||BQ|2258|339
+Kralendijk||BQ|2258|340
 El Salvador||SV||129
-Lower Prince’s Quarter||SX||336
+Lower Prince’s Quarter||SX||337
 Fili|Moscow|RU|2|8
-Gorno-Badakhshan||TJ|2259|166
+Gorno-Badakhshan||TJ|2259|167
 Sikkim||IN|2260|1
 Mamou Region||GN|2261|95
 Dehri||IN|225|1
 Budapest XV. kerület||HU|49|58
 Est||BF|2262|139
-Jamaica||JM||165
+Jamaica||JM||166
 Muchinga||ZM|2263|107
 Marlborough||NZ|1971|117
 Park Slope|New York|US|25|2
 Teshi Old Town||GH|89|69
 Peckham||GB|7|9
-Antigua||AG||308
+Antigua||AG||309
 Portage Park|Illinois|US|82|7
 Alekseyevka|Moscow Oblast|RU|213|8
-Dominica||DM||304
+Dominica||DM||305
 Amazonas||VE|1948|29
 Rason||KP|2041|54
 Koh Kong||KH|2264|113
 Kőbánya||HU|49|58
 Budapest XVII. kerület||HU|49|58
 Ituri||CD|1953|67
-Gorgol||MR|1954|192
-Jersey||JE||321
+Gorgol||MR|1954|193
+Jersey||JE||322
 Delta Amacuro||VE|1956|29
 Amoron'i Mania||MG|2265|94
-Central Papua||ID|2266|194
+Central Papua||ID|2266|195
 Nagornyy|Moscow|RU|2|8
 Zhengjiatun|Jilin|CN|81|0
-Keryneia||CY|2001|280
+Keryneia||CY|2001|281
 Józsefváros||HU|49|58
 East Village|New York|US|25|2
-Chukotka||RU|2215|320
-Ouadaï||TD|1995|168
+Chukotka||RU|2215|321
+Ouadaï||TD|1995|169
 Budapest XXI. kerület||HU|49|58
 Hiiraan||SO|2057|91
 Notre-Dame-de-Grâce|Quebec|CA|182|34
@@ -10521,28 +10520,28 @@ San Carlo All'Arena||IT|207|15
 Karnali Pradesh||NP|2269|111
 Tasman District||NZ|2133|117
 Morona-Santiago Province||EC|2102|66
-Choyr|Govĭ-Sumber|MN|2270|182
+Choyr|Govĭ-Sumber|MN|2270|183
 Rossendale||GB|7|9
-Stanley||FK||368
+Stanley||FK||369
 Meru County||KE|2271|77
 Baise City|Guangxi|CN|395|0
 Financial District|New York|US|25|2
-Monticello|Kentucky|US|470|351
+Monticello|Kentucky|US|470|352
 Jowzjan||AF|2056|72
 West Hollywood|Florida|US|62|2
 Canoga Park|California|US|21|17
 Dachnoye|St.-Petersburg|RU|55|8
 Brixton||GB|7|9
 Arenella||IT|207|15
-Kamianets-Podilskyi||UA|714|24
-Cape Verde||CV||250
+Kamianets-Podilskyi|Khmelnytskyi|UA|714|26
+Cape Verde||CV||251
 West Pokot County||KE|1968|77
 Finlyandskiy|Leningradskaya Oblast'|RU|655|8
 Rancho Penasquitos|California|US|21|17
 Valley Glen|California|US|21|17
-Daru|Western Province|PG|2272|212
+Daru|Western Province|PG|2272|213
 Yingchuan|Henan|CN|77|0
-Alaska (Sitka)||US|608|325
+Alaska (Sitka)||US|608|326
 Grazhdanka|St.-Petersburg|RU|55|8
 Menabe||MG|2273|94
 Kurortnyy|Leningradskaya Oblast'|RU|655|8
@@ -10551,23 +10550,23 @@ Central City|Arizona|US|154|71
 Nugaal||SO|2050|91
 Vicálvaro|Madrid|ES|23|18
 Sumedang Utara|West Java|ID|142|12
-Yukon (Whitehorse)||CA|1990|324
+Yukon (Whitehorse)||CA|1990|325
 Mudug||SO|2038|91
-Lobaye||CF|2063|177
-Ar Rumaythīyah||KW|908|180
+Lobaye||CF|2063|178
+Ar Rumaythīyah||KW|908|181
 Center City|Pennsylvania|US|150|2
 Köpenick|State of Berlin|DE|20|6
-St. Kitts||KN||315
-São Tomé Island||ST|1403|296
+St. Kitts||KN||316
+São Tomé Island||ST|1403|297
 North Hills|California|US|21|17
-Iqaluit|Nunavut|CA|2274|350
+Iqaluit|Nunavut|CA|2274|351
 Zürich (Kreis 11)||CH|536|80
 Berlin Köpenick|State of Berlin|DE|20|6
 Villa de Vallecas|Madrid|ES|23|18
 Irving Park|Illinois|US|82|7
-Kavieng|New Ireland|PG|2275|212
+Kavieng|New Ireland|PG|2275|213
 Dorogomilovo|Moscow|RU|2|8
-Khandyga|Sakha|RU|801|330
+Khandyga|Sakha|RU|801|331
 Melbourne City Centre|Victoria|AU|56|85
 Kouffo||BJ|2276|125
 Badakhshan||AF|2277|72
@@ -10579,34 +10578,34 @@ Hernals||AT|38|76
 Alamar||CU|63|50
 Zehlendorf|State of Berlin|DE|20|6
 Chicago Lawn|Illinois|US|82|7
-Funafuti||TV|2278|349
-Tongatapu||TO||298
+Funafuti||TV|2278|350
+Tongatapu||TO||299
 Parnas|Leningradskaya Oblast'|RU|655|8
 Barracas|Buenos Aires F.D.|AR|0|33
 Uptown|Illinois|US|82|7
 Sosnovka|St.-Petersburg|RU|55|8
-Tandjilé||TD|2279|168
+Tandjilé||TD|2279|169
 Edgewater|Illinois|US|82|7
 Eiguliai||LT|570|148
 Las Cumbres||PA|263|150
 North-West||CM|929|56
 Encanto|Arizona|US|154|71
-Weno|Chuuk|FM|2280|326
+Weno|Chuuk|FM|2280|327
 Chelsea||GB|7|9
-Ebaye|Kwajalein Atoll|MH|2281|337
+Ebaye|Kwajalein Atoll|MH|2281|338
 Rogers Park|Illinois|US|82|7
 Pankow|State of Berlin|DE|20|6
 Sahel||BF|2282|139
-Krasnyy Luch||UA|649|24
+Krasnyy Luch|Luhansk|UA|649|26
 East Pensacola Heights|Florida|US|62|7
 Tempelhof|State of Berlin|DE|20|6
 Elegeyo-Marakwet||KE|2283|77
 Kandal||KH|1993|113
 Kampong Baharu Balakong|Selangor|MY|342|39
-North Dakota (Mandan)||US|1050|327
-New Salem||US||327
+North Dakota (Mandan)||US|1050|328
+New Salem||US||328
 Daska Kalan||PK|84|13
-Eastern Equatoria||SS|2284|178
+Eastern Equatoria||SS|2284|179
 La Habana Vieja||CU|63|50
 Kotlovka|Moscow|RU|2|8
 Homa Bay County||KE|2285|77
@@ -10615,39 +10614,39 @@ Al Hārithah||IQ|179|28
 Jardim Paulista|São Paulo|BR|29|4
 Sherman Oaks|California|US|21|17
 Hietzing||AT|38|76
-Puerto Ayora|Galápagos|EC|2286|335
+Puerto Ayora|Galápagos|EC|2286|336
 Cascades Region||BF|2020|139
 Gamonal|Castille and León|ES|405|18
 Albany Park|Illinois|US|82|7
 Parwan||AF|2066|72
 Budapest XX. kerület||HU|49|58
-Anseba||ER|2007|207
+Anseba||ER|2007|208
 South Shore|Illinois|US|82|7
 Centre-Sud||BF|2287|139
-Mayotte||YT||270
+Mayotte||YT||271
 Nenets||RU|2084|8
-Sisimiut|Qeqqata|GL|2288|303
+Sisimiut|Qeqqata|GL|2288|304
 Jonquière|Quebec|CA|182|34
 Neu-Hohenschönhausen|State of Berlin|DE|20|6
 Erzsébetváros||HU|49|58
 la Nova Esquerra de l'Eixample|Catalonia|ES|181|18
-Alaska (Unalaska)||US|608|328
+Alaska (Unalaska)||US|608|329
 Budapest XIX. kerület||HU|49|58
 Juchitán de Zaragoza|Oaxaca|MX|877|5
 Āfar||ET|2289|73
 Kispest||HU|49|58
 Greifswald|Mecklenburg-Vorpommern|DE|607|6
 South Croydon||GB|7|9
-Chervonohrad||UA|479|24
+Chervonohrad|Lviv|UA|479|26
 Sviblovo|Moscow|RU|2|8
 Ostankinskiy|Moscow|RU|2|8
-St. Vincent||VC||316
+St. Vincent||VC||317
 Guixi|Jiangxi|CN|164|0
 Barri de Sant Andreu|Catalonia|ES|181|18
-Amazonas (Eirunepé)||BR|252|317
+Amazonas (Eirunepé)||BR|252|318
 Panjshir||AF|2017|72
 Somali||ET|2018|73
-Mukacheve||UA|1564|24
+Mukacheve|Zakarpattia|UA|1564|26
 Dingcheng|Henan|CN|77|0
 Winterhude|Hamburg|DE|160|6
 Kunar||AF|2290|72
@@ -10658,7 +10657,7 @@ Crosby||GB|7|9
 Southern Region||MW|895|158
 Sokol’niki|Moscow|RU|2|8
 Sokol|Moscow|RU|2|8
-Hovd||MN|2036|285
+Hovd||MN|2036|286
 Reservoir|Victoria|AU|56|85
 Craigieburn|Victoria|AU|56|85
 Chernaya Rechka|Leningradskaya Oblast'|RU|655|8
@@ -10668,49 +10667,49 @@ Budapest XII. kerület||HU|49|58
 Binhe|Henan|CN|77|0
 Middle Shabele||SO|2291|91
 Central Region||MW|393|158
-Upper River||GM|2292|211
+Upper River||GM|2292|212
 Rybatskoye|Leningradskaya Oblast'|RU|655|8
 Uritsk|St.-Petersburg|RU|55|8
 Zamoskvorech’ye|Moscow|RU|2|8
 Pokrovskoye-Streshnëvo|Moscow|RU|2|8
 Sool||SO|2042|91
 Alvand|Zanjan|IR|760|20
-Bougainville||PG|2073|300
+Bougainville||PG|2073|301
 Itasy||MG|2293|94
-Sermersooq||GL|1699|303
+Sermersooq||GL|1699|304
 Kupchino|St.-Petersburg|RU|55|8
-Unalaska|Alaska|US|608|328
+Unalaska|Alaska|US|608|329
 Sagrada Família|Catalonia|ES|181|18
 Altuf’yevskiy|Moscow|RU|2|8
-Western Equatoria||SS|2294|178
-Nicosia (Mórfou)||CY|451|280
+Western Equatoria||SS|2294|179
+Nicosia (Mórfou)||CY|451|281
 Mmabatho||ZA|1129|22
-Creston|British Columbia|CA|279|355
-Comoros||KM||243
+Creston|British Columbia|CA|279|356
+Comoros||KM||244
 Epworth||ZW|158|104
 Beidaihehaibin|Hebei|CN|96|0
 Xiangcheng Chengguanzhen|Henan|CN|77|0
 la Vila de Gràcia|Catalonia|ES|181|18
 Xincheng|Henan|CN|77|0
-Efate||VU||295
-Bayan-Ölgii Province||MN|2048|285
-Novomoskovs’k|Dnipropetrovsk|UA|364|24
-Vanimo|Sandaun Province|PG|2295|212
+Efate||VU||296
+Bayan-Ölgii Province||MN|2048|286
+Novomoskovs’k|Dnipropetrovsk|UA|364|26
+Vanimo|Sandaun Province|PG|2295|213
 Eminönü||TR|16|10
-Uvs Province||MN|2051|285
+Uvs Province||MN|2051|286
 Levoberezhnyy|Moscow|RU|2|8
-Ilulissat|Avannaata|GL|2296|303
-Palau||PW||319
+Ilulissat|Avannaata|GL|2296|304
+Palau||PW||320
 Baihe|Guangxi|CN|395|0
 Plateau-Central||BF|2297|139
 Western Region||UG|1842|112
 Western||GH|1120|69
-Guadalcanal||SB||286
-Mambéré-Kadéï||CF|2081|177
-New South Wales (Broken Hill)||AU|47|331
+Guadalcanal||SB||287
+Mambéré-Kadéï||CF|2081|178
+New South Wales (Broken Hill)||AU|47|332
 Songnim||KP|1251|54
 Tesistán|Jalisco|MX|235|5
-Fort Nelson|British Columbia|CA|279|356
+Fort Nelson|British Columbia|CA|279|357
 Jinghong|Yunnan|CN|92|0
 Binzhou|Heilongjiang|CN|57|0
 Pumiao|Guangxi|CN|395|0
@@ -10728,385 +10727,384 @@ Kozeyevo|Moscow|RU|2|8
 Akademgorodok|Novosibirsk Oblast|RU|218|152
 Metrogorodok|Moscow|RU|2|8
 Untolovo|Leningradskaya Oblast'|RU|655|8
-Newfoundland and Labrador (Labrador City)||CA|1192|332
-Goose Bay||CA||332
+Newfoundland and Labrador (Labrador City)||CA|1192|333
+Goose Bay||CA||333
 South Governorate||LB|1208|124
 Budapest XXII. kerület||HU|49|58
-Mandoul||TD|2298|168
+Mandoul||TD|2298|169
 Middle Juba||SO|2299|91
-Sverdlovs’k||UA|649|24
+Sverdlovs’k|Luhansk|UA|649|26
 Colegiales|Buenos Aires F.D.|AR|0|33
-Bayankhongor||MN|2065|182
+Bayankhongor||MN|2065|183
 Farah||AF|2300|72
 Runing|Henan|CN|77|0
 Eastern Province||LK|1469|103
 Diffa||NE|2301|156
 South-West||CM|1520|56
 Colonia Nativitas|Mexico City|MX|3|5
-Oregon (Ontario)||US|317|200
+Oregon (Ontario)||US|317|201
 Huazhou|Henan|CN|77|0
-Dzabkhan||MN|2179|182
+Dzabkhan||MN|2179|183
 Northern||GH|906|69
 Fuli|Heilongjiang|CN|57|0
 Mingyue|Jilin|CN|81|0
 El Cafetal||VE|647|29
 Merter Keresteciler||TR|16|10
 Güngören Merter||TR|16|10
-Alotau|Milne Bay Province|PG|2302|212
-Warrap||SS|2303|178
+Alotau|Milne Bay Province|PG|2302|213
+Warrap||SS|2303|179
 Anxiang|Hunan|CN|120|0
 Puerto Eldorado|Misiones|AR|736|48
 Northern Region||UG|1608|112
 Suileng|Heilongjiang|CN|57|0
 Baj Baj||IN|103|1
-Tofol|Kosrae|FM|2304|341
-Nome|Alaska|US|608|328
+Tofol|Kosrae|FM|2304|342
+Nome|Alaska|US|608|329
 Central||GH|1435|69
 Zijinglu|Henan|CN|77|0
-Mayo-Kebbi Ouest||TD|2305|168
-Sakha (Khandyga)||RU|801|330
-Guéra||TD|2306|168
+Mayo-Kebbi Ouest||TD|2305|169
+Sakha (Khandyga)||RU|801|331
+Guéra||TD|2306|169
 Sofia||MG|2307|94
-Fier-Çifçi||AL|1787|171
-Saint-Augustin|Quebec|CA|182|358
-Guernsey||GG||333
+Fier-Çifçi||AL|1787|172
+Saint-Augustin|Quebec|CA|182|359
+Guernsey||GG||334
 Zamora Chinchipe||EC|2207|66
-Kundiawa|Chimbu Province|PG|2308|212
-Tsetserleg|Arkhangai Province|MN|2309|182
+Kundiawa|Chimbu Province|PG|2308|213
+Tsetserleg|Arkhangai Province|MN|2309|183
 Eastern||GH|1692|69
 West Coast||NZ|2223|117
 Pastaza Province||EC|2090|66
 Makoko||NG|60|16
 Southern Province||LK|1570|103
-Knox|Indiana|US|296|346
+Knox|Indiana|US|296|347
 Napo||EC|2182|66
 Zacapu|Michoacán|MX|414|5
-Jalal-Abad||KG|2310|164
+Jalal-Abad||KG|2310|165
 Sucumbíos||EC|2096|66
-Philipsburg||SX||336
+Philipsburg||SX||337
 Villa Francisca||DO|43|65
 Eastern Region||UG|1864|112
-Ouaka||CF|2311|177
-Nana-Grébizi||CF|2103|177
-Beulah|North Dakota|US|1050|348
+Ouaka||CF|2311|178
+Nana-Grébizi||CF|2103|178
+Beulah|North Dakota|US|1050|349
 Polanco|Mexico City|MX|3|5
-Novohrad-Volynskyi||UA|882|24
-Energodar||UA|446|24
-Oro Province||PG|2153|212
-El Aaiún||EH||258
-East New Britain Province||PG|2175|212
-Southern Governorate||BH|1360|222
-Western Highlands Province||PG|2116|212
-Sakha (Cherskiy)||RU|801|334
+Novohrad-Volynskyi|Zhytomyr Oblast|UA|882|26
+Energodar|Zaporizhzhia|UA|446|26
+Oro Province||PG|2153|213
+El Aaiún||EH||259
+East New Britain Province||PG|2175|213
+Southern Governorate||BH|1360|223
+Western Highlands Province||PG|2116|213
+Sakha (Cherskiy)||RU|801|335
 Central Province||LK|1447|103
-Southern Highlands Province||PG|2176|212
+Southern Highlands Province||PG|2176|213
 Bolívar||EC|2122|66
 Kalamassery||IN|314|1
-Tari|Hela Province|PG|2312|212
+Tari|Hela Province|PG|2312|213
 Nungua||GH|89|69
-Atikokan|Ontario|CA|90|360
-Qaqortoq|Kujalleq|GL|2313|303
+Atikokan|Ontario|CA|90|361
+Qaqortoq|Kujalleq|GL|2313|304
 East||CM|1244|56
-East Gobi Aymag||MN|2134|182
-Cherskiy|Sakha|RU|801|334
-The Valley||AI|2314|362
-Grenada||GD||329
-Central||BW|2315|190
-Larnaka (Pérgamos)||CY|1527|280
-Aasiaat|Qeqertalik|GL|2316|303
+East Gobi Aymag||MN|2134|183
+Cherskiy|Sakha|RU|801|335
+The Valley||AI|2314|363
+Grenada||GD||330
+Central||BW|2315|191
+Larnaka (Pérgamos)||CY|1527|281
+Aasiaat|Qeqertalik|GL|2316|304
 Kot Malik Barkhurdar||PK|595|13
 Caucaguita||VE|647|29
-Colonia|Yap State|FM|2317|326
-Hamilton|Hamilton city|BM|2318|365
-Srednekolymsk|Sakha|RU|801|334
+Colonia|Yap State|FM|2317|327
+Hamilton|Hamilton city|BM|2318|366
+Srednekolymsk|Sakha|RU|801|335
 Triyuga||NP|1354|111
 Inaruwa||NP|1354|111
-Inuvik|Northwest Territories|CA|2086|357
-Sakhalin Oblast (Yuzhno-Kurilsk)||RU|953|273
+Inuvik|Northwest Territories|CA|2086|358
+Sakhalin Oblast (Yuzhno-Kurilsk)||RU|953|274
 La Dolorita||VE|647|29
 Nuevo León (Anáhuac)||MX|323|153
 Dakhla|Souss-Massa|MA|548|37
 Khiwa|Xorazm Region|UZ|1344|133
-Joymontop||BD|8|26
-Leeward Islands||PF|2319|266
-Eastern Highlands Province||PG|2248|212
-Rarotonga||CK||338
-South Province||NC|761|263
-Qŭrghonteppa||TJ|1837|166
-Central Aimak||MN|2205|182
-Hanga Roa|Valparaiso|CL|753|361
-Kingston||NF||379
-Hagåtña||GU|2320|272
-Puerto Baquerizo Moreno|Galápagos|EC|2286|335
-Sühbaatar||MN|2189|182
-Govi-Altai Province||MN|2190|182
-Winamac|Indiana|US|296|366
-Kolonia|Pohnpei State|FM|2321|340
-Middle Govĭ||MN|2197|182
-Petersburg|Indiana|US|296|367
-Ömnögovĭ||MN|2200|182
-Uturoa|Leeward Islands|PF|2319|266
-Majuro Atoll||MH|1922|309
+Joymontop||BD|8|25
+Leeward Islands||PF|2319|267
+Eastern Highlands Province||PG|2248|213
+Rarotonga||CK||339
+South Province||NC|761|264
+Qŭrghonteppa||TJ|1837|167
+Central Aimak||MN|2205|183
+Hanga Roa|Valparaiso|CL|753|362
+Kingston||NF||380
+Hagåtña||GU|2320|273
+Puerto Baquerizo Moreno|Galápagos|EC|2286|336
+Sühbaatar||MN|2189|183
+Govi-Altai Province||MN|2190|183
+Winamac|Indiana|US|296|367
+Kolonia|Pohnpei State|FM|2321|341
+Middle Govĭ||MN|2197|183
+Petersburg|Indiana|US|296|368
+Ömnögovĭ||MN|2200|183
+Uturoa|Leeward Islands|PF|2319|267
+Majuro Atoll||MH|1922|310
 Southern Province||ZM|1736|107
-Hentiy||MN|2204|182
-Lorengau|Manus Province|PG|2322|212
-Galápagos||EC|2286|335
-Vatican City||VA||380
+Hentiy||MN|2204|183
+Lorengau|Manus Province|PG|2322|213
+Galápagos||EC|2286|336
+Vatican City||VA||381
 Sakha (Batagay)||RU|801|122
-Kerema|Gulf Province|PG|2323|212
-Indiana (Tell City)||US|296|343
-Eastern Province||SL|1743|162
+Kerema|Gulf Province|PG|2323|213
+Indiana (Tell City)||US|296|344
+Eastern Province||SL|1743|163
 Tshuapa||CD|2218|49
 Magas|Ingushetiya Republic|RU|990|8
-Indiana (Knox)||US|296|346
-Saint George|Saint George|BM|2324|365
+Indiana (Knox)||US|296|347
+Saint George|Saint George|BM|2324|366
 Central Province||ZM|1385|107
-East Sepik Province||PG|2250|212
-Qeqqata||GL|2288|303
-Yaren||NR|2325|345
-West New Britain Province||PG|2244|212
+East Sepik Province||PG|2250|213
+Qeqqata||GL|2288|304
+Yaren||NR|2325|346
+West New Britain Province||PG|2244|213
 Kansas (Goodland)||US|380|46
-Fernando de Noronha|Pernambuco|BR|273|363
+Fernando de Noronha|Pernambuco|BR|273|364
 South||CM|1810|56
-Sakha (Ust-Nera)||RU|801|342
-Southern Province||SL|1616|162
-Murun-kuren||MN||182
-Vevay|Indiana|US|296|371
-Avannaata||GL|2296|303
-Sandaun Province||PG|2295|212
-Khövsgöl Province||MN|2326|182
-North Dakota (Beulah)||US|1050|348
+Sakha (Ust-Nera)||RU|801|343
+Southern Province||SL|1616|163
+Murun-kuren||MN||183
+Vevay|Indiana|US|296|372
+Avannaata||GL|2296|304
+Sandaun Province||PG|2295|213
+Khövsgöl Province||MN|2326|183
+North Dakota (Beulah)||US|1050|349
 Northern Region||MW|1606|158
-Kujalleq||GL|2313|303
-Wabag|Enga Province|PG|2327|212
-Govĭ-Sumber||MN|2270|182
-Kentucky (Monticello)||US|470|351
-Chuuk||FM|2280|326
-Northern Province||SL|1961|162
-Southern Province||RW|1860|176
-Nunavut (Iqaluit)||CA|2274|350
-New Ireland||PG|2275|212
-Metlakatla|Alaska|US|608|374
-Flying Fish Cove||CX||384
-Arijejen||NR|2328|345
-Büsingen|Baden-Wurttemberg|DE|101|372
-Western Province||RW|1900|176
-Kwajalein Atoll||MH|2281|337
-Mata-Utu||WF|2329|370
+Kujalleq||GL|2313|304
+Wabag|Enga Province|PG|2327|213
+Govĭ-Sumber||MN|2270|183
+Kentucky (Monticello)||US|470|352
+Chuuk||FM|2280|327
+Northern Province||SL|1961|163
+Southern Province||RW|1860|177
+Nunavut (Iqaluit)||CA|2274|351
+New Ireland||PG|2275|213
+Metlakatla|Alaska|US|608|375
+Flying Fish Cove||CX||385
+Arijejen||NR|2328|346
+Büsingen|Baden-Wurttemberg|DE|101|373
+Western Province||RW|1900|177
+Kwajalein Atoll||MH|2281|338
+Mata-Utu||WF|2329|371
 Kwango||CD|2330|49
-Western||FJ|1890|264
+Western||FJ|1890|265
 Southeastern Governorate||OM|1458|140
-Nauru||NR||345
-Dawson City|Yukon|CA|1990|375
-Pohnpei State||FM|2321|340
-Pohnpei||FM||340
+Nauru||NR||346
+Dawson City|Yukon|CA|1990|376
+Pohnpei State||FM|2321|341
+Pohnpei||FM||341
 North Western Province||LK|2331|103
-St. Barthélemy||BL||352
-Tortola||VG||344
-Milne Bay Province||PG|2302|212
-Atuona|Marquesas Islands|PF|2332|364
-British Columbia (Creston)||CA|279|355
-Northern Province||RW|1881|176
+St. Barthélemy||BL||353
+Tortola||VG||345
+Milne Bay Province||PG|2302|213
+Atuona|Marquesas Islands|PF|2332|365
+British Columbia (Creston)||CA|279|356
+Northern Province||RW|1881|177
 Nevada (West Wendover)||US|354|46
-Qeqertalik||GL|2316|303
-British Columbia (Fort Nelson)||CA|279|356
+Qeqertalik||GL|2316|304
+British Columbia (Fort Nelson)||CA|279|357
 Northern Province||ZM|1824|107
 Northeastern Governorate||OM|2333|140
-Northern||BH|1624|222
-Kosrae||FM|2304|341
-Alofi||NU||382
-Northwest Territories (Inuvik)||CA|2086|357
-Quebec (Saint-Augustin)||CA|182|358
-Blanc-Sablon||CA||358
-Chimbu Province||PG|2308|212
-Arkhangai Province||MN|2309|182
+Northern||BH|1624|223
+Kosrae||FM|2304|342
+Alofi||NU||383
+Northwest Territories (Inuvik)||CA|2086|358
+Quebec (Saint-Augustin)||CA|182|359
+Blanc-Sablon||CA||359
+Chimbu Province||PG|2308|213
+Arkhangai Province||MN|2309|183
 Eastern Province||ZM|1855|107
 North Central Province||LK|1816|103
-Central||FJ|1007|264
+Central||FJ|1007|265
 Western Province||ZM|2024|107
-Western||GM|1931|211
-Hela Province||PG|2312|212
-North-West||BW|2334|190
-Ontario (Atikokan)||CA|90|360
-Taiohae|Marquesas Islands|PF|2332|364
-Brades||MS|2335|378
-Arno|Arno Atoll|MH|2336|309
-Yap State||FM|2317|326
-Bermuda||BM||365
-Jamestown||SH|2337|373
-Rikitea|Tuamotu-Gambier Islands|PF|2338|376
-Tabwakea Village|Line Islands|KI|2339|354
+Western||GM|1931|212
+Hela Province||PG|2312|213
+North-West||BW|2334|191
+Ontario (Atikokan)||CA|90|361
+Taiohae|Marquesas Islands|PF|2332|365
+Brades||MS|2335|379
+Arno|Arno Atoll|MH|2336|310
+Yap State||FM|2317|327
+Bermuda||BM||366
+Jamestown||SH|2337|374
+Rikitea|Tuamotu-Gambier Islands|PF|2338|377
+Tabwakea Village|Line Islands|KI|2339|355
 North-Western||ZM|2340|107
-South-East||BW|2341|190
-Eastern Province||RW|2342|176
-English|Indiana|US|296|381
-Valparaiso (Hanga Roa)||CL|753|361
-Easter Island||CL||361
-Indiana (Winamac)||US|296|366
-Indiana (Petersburg)||US|296|367
-Grand Turk||TC||359
-Manus Province||PG|2322|212
-Center|North Dakota|US|1050|383
-Gulf Province||PG|2323|212
-Enga Province||PG|2327|212
-Pernambuco (Fernando de Noronha)||BR|273|363
-Marquesas Islands||PF|2332|364
-Line Islands||KI|2339|354
-Kiritimati||KI||354
+South-East||BW|2341|191
+Eastern Province||RW|2342|177
+English|Indiana|US|296|382
+Valparaiso (Hanga Roa)||CL|753|362
+Easter Island||CL||362
+Indiana (Winamac)||US|296|367
+Indiana (Petersburg)||US|296|368
+Grand Turk||TC||360
+Manus Province||PG|2322|213
+Center|North Dakota|US|1050|384
+Gulf Province||PG|2323|213
+Enga Province||PG|2327|213
+Pernambuco (Fernando de Noronha)||BR|273|364
+Marquesas Islands||PF|2332|365
+Line Islands||KI|2339|355
+Kiritimati||KI||355
 Northern State||SD|2343|53
-Jabor|Jaluit Atoll|MH|2344|309
-Indiana (Vevay)||US|296|371
-Whitsundays|Queensland|AU|122|411
-Anguilla||AI||362
+Jabor|Jaluit Atoll|MH|2344|310
+Indiana (Vevay)||US|296|372
+Whitsundays|Queensland|AU|122|412
+Anguilla||AI||363
 Centre||HT|2345|102
-Alaska (Metlakatla)||US|608|374
-Baden-Wurttemberg (Büsingen)||DE|101|372
-West Island||CC||386
-Wotje|Wotje Atoll|MH|2346|309
-Mili|Mili Atoll|MH|2347|309
-Yukon (Dawson City)||CA|1990|375
-Namdrik|Namdrik Atoll|MH|2348|309
-Waitangi|Chatham Islands|NZ|2349|385
-Ebon|Ebon Atoll|MH|2350|309
-Line Islands Time|Kiritimati|KI||354
-Western Province||PG|2272|212
-Kili|Kili Island|MH|2351|309
-Rankin Inlet|Nunavut|CA|2274|393
-Atafu Village||TK|2352|377
-Norfolk Island||NF||379
-Montserrat||MS||378
-Arno Atoll||MH|2336|309
-Wallis & Futuna||WF||370
-Tuamotu-Gambier Islands||PF|2338|376
-Gambier||PF||376
-Likiep|Likiep Atoll|MH|2353|309
-Austral Islands||PF|2354|266
-Ailuk|Ailuk Atoll|MH|2355|309
-Ujae|Ujae Atoll|MH|2356|309
-Aur|Aur Atoll|MH|2357|309
-Indiana (English)||US|296|381
-Marengo||US||381
-Utrik|Utrik Atoll|MH|2358|309
-North Dakota (Center)||US|1050|383
-St. Helena||SH||373
-McMurdo Station||AQ||403
-Adamstown||PN||387
-Port-aux-Français||TF|2359|388
-Kugluktuk|Nunavut|CA|2274|391
-Christmas Island||CX||384
-Lae|Lae Atoll|MH|2360|309
-Mejit|Mejit Island|MH|2361|309
-Jaluit Atoll||MH|2344|309
-Fakaofo||TK||377
-Wotje Atoll||MH|2346|309
-Niue||NU||382
-Mili Atoll||MH|2347|309
-Namdrik Atoll||MH|2348|309
-Chatham Islands||NZ|2349|385
-Ebon Atoll||MH|2350|309
-Wotho|Wotho Atoll|MH|2362|309
-Kili Island||MH|2351|309
-Likiep Atoll||MH|2353|309
-Lib|Lib Island|MH|2363|309
-Ailuk Atoll||MH|2355|309
-Jabat|Jabat Island|MH|2364|309
-Ujae Atoll||MH|2356|309
-Aur Atoll||MH|2357|309
-Utrik Atoll||MH|2358|309
-Lae Atoll||MH|2360|309
-Cocos Islands||CC||386
-Mejit Island||MH|2361|309
-Wotho Atoll||MH|2362|309
-Choibalsan|East Aimak|MN|2365|182
-Pitcairn Islands||PN||387
-Lib Island||MH|2363|309
-Kerguelen Islands||TF||388
-Jabat Island||MH|2364|309
-East Aimak||MN|2365|182
-Rongelap|Rongelap Atoll|MH|2366|309
-Grytviken||GS||389
-French Southern & Antarctic Time|Kerguelen Islands|TF||388
-Rongelap Atoll||MH|2366|309
-South Georgia||GS||389
-Palikir|Pohnpei State|FM|2321|340
+Alaska (Metlakatla)||US|608|375
+Baden-Wurttemberg (Büsingen)||DE|101|373
+West Island||CC||387
+Wotje|Wotje Atoll|MH|2346|310
+Mili|Mili Atoll|MH|2347|310
+Yukon (Dawson City)||CA|1990|376
+Namdrik|Namdrik Atoll|MH|2348|310
+Waitangi|Chatham Islands|NZ|2349|386
+Ebon|Ebon Atoll|MH|2350|310
+Line Islands Time|Kiritimati|KI||355
+Western Province||PG|2272|213
+Kili|Kili Island|MH|2351|310
+Rankin Inlet|Nunavut|CA|2274|394
+Atafu Village||TK|2352|378
+Norfolk Island||NF||380
+Montserrat||MS||379
+Arno Atoll||MH|2336|310
+Wallis & Futuna||WF||371
+Tuamotu-Gambier Islands||PF|2338|377
+Gambier||PF||377
+Likiep|Likiep Atoll|MH|2353|310
+Austral Islands||PF|2354|267
+Ailuk|Ailuk Atoll|MH|2355|310
+Ujae|Ujae Atoll|MH|2356|310
+Aur|Aur Atoll|MH|2357|310
+Indiana (English)||US|296|382
+Marengo||US||382
+Utrik|Utrik Atoll|MH|2358|310
+North Dakota (Center)||US|1050|384
+St. Helena||SH||374
+McMurdo Station||AQ||404
+Adamstown||PN||388
+Port-aux-Français||TF|2359|389
+Kugluktuk|Nunavut|CA|2274|392
+Christmas Island||CX||385
+Lae|Lae Atoll|MH|2360|310
+Mejit|Mejit Island|MH|2361|310
+Jaluit Atoll||MH|2344|310
+Fakaofo||TK||378
+Wotje Atoll||MH|2346|310
+Niue||NU||383
+Mili Atoll||MH|2347|310
+Namdrik Atoll||MH|2348|310
+Chatham Islands||NZ|2349|386
+Ebon Atoll||MH|2350|310
+Wotho|Wotho Atoll|MH|2362|310
+Kili Island||MH|2351|310
+Likiep Atoll||MH|2353|310
+Lib|Lib Island|MH|2363|310
+Ailuk Atoll||MH|2355|310
+Jabat|Jabat Island|MH|2364|310
+Ujae Atoll||MH|2356|310
+Aur Atoll||MH|2357|310
+Utrik Atoll||MH|2358|310
+Lae Atoll||MH|2360|310
+Cocos Islands||CC||387
+Mejit Island||MH|2361|310
+Wotho Atoll||MH|2362|310
+Choibalsan|East Aimak|MN|2365|183
+Pitcairn Islands||PN||388
+Lib Island||MH|2363|310
+Kerguelen Islands||TF||389
+Jabat Island||MH|2364|310
+East Aimak||MN|2365|183
+Rongelap|Rongelap Atoll|MH|2366|310
+Grytviken||GS||390
+French Southern & Antarctic Time|Kerguelen Islands|TF||389
+Rongelap Atoll||MH|2366|310
+South Georgia||GS||390
+Palikir|Pohnpei State|FM|2321|341
 Tanjung Selor|North Kalimantan|ID|1533|64
-Taroa|Maloelap Atoll|MH|2367|309
-Enewetak|Enewetak Atoll|MH|2368|309
-Airuk|Ailinglaplap Atoll|MH|2369|309
-Loen|Namu Atoll|MH|2370|309
-Plymouth|Saint Anthony|MS|2371|378
-Kurumul|Jiwaka Province|PG|2372|212
-Buka|Bougainville|PG|2073|300
-Ngerulmud||PW|2373|319
+Taroa|Maloelap Atoll|MH|2367|310
+Enewetak|Enewetak Atoll|MH|2368|310
+Airuk|Ailinglaplap Atoll|MH|2369|310
+Loen|Namu Atoll|MH|2370|310
+Plymouth|Saint Anthony|MS|2371|379
+Kurumul|Jiwaka Province|PG|2372|213
+Buka|Bougainville|PG|2073|301
+Ngerulmud||PW|2373|320
 Amir Timur|Tashkent Region|UZ|1095|87
-Queensland (Whitsundays)||AU|122|411
-Nunavut (Rankin Inlet)||CA|2274|393
-Nunavut (Kugluktuk)||CA|2274|391
-Highland Papua||ID|2374|194
-South Papua||ID|2375|194
-Maloelap Atoll||MH|2367|309
-Enewetak Atoll||MH|2368|309
-Ailinglaplap Atoll||MH|2369|309
-Namu Atoll||MH|2370|309
-Jiwaka Province||PG|2372|212
-Central Province||PG|2376|212
-Adak||US||390
-Cambridge Bay||CA||391
-Danmarkshavn||GL||392
-Resolute||CA||394
-Ittoqqortoormiit||GL||395
-Thule||GL||396
-Yakutat||US||397
-Casey Station||AQ||398
-Davis||AQ||399
-Dumont d’Urville Station||AQ||400
-Macquarie Island||AU||401
-Mawson Station||AQ||402
-Palmer Land||AQ||404
-Rothera Station||AQ||405
-Showa Station||AQ||406
-Troll Station||AQ||407
-Vostok Station||AQ||408
-Xinjiang time||CN||409
-Eucla||AU||410
-Lindeman||AU||411
-Lord Howe||AU||412
-GMT||||413
-UTC−1||||414
-UTC−10||||415
-UTC−11||||416
-UTC−12||||417
-UTC−2||||418
-UTC−3||||419
-UTC−4||||420
-UTC−5||||421
-UTC−6||||422
-UTC−7||||423
-UTC−8||||424
-UTC−9||||425
-UTC+1||||426
-UTC+10||||427
-UTC+11||||428
-UTC+12||||429
-UTC+13||||430
-UTC+14||||431
-UTC+2||||432
-UTC+3||||433
-UTC+4||||434
-UTC+5||||435
-UTC+6||||436
-UTC+7||||437
-UTC+8||||438
-UTC+9||||439
-Simferopol||RU||440
+Queensland (Whitsundays)||AU|122|412
+Nunavut (Rankin Inlet)||CA|2274|394
+Nunavut (Kugluktuk)||CA|2274|392
+Highland Papua||ID|2374|195
+South Papua||ID|2375|195
+Maloelap Atoll||MH|2367|310
+Enewetak Atoll||MH|2368|310
+Ailinglaplap Atoll||MH|2369|310
+Namu Atoll||MH|2370|310
+Jiwaka Province||PG|2372|213
+Central Province||PG|2376|213
+Adak||US||391
+Cambridge Bay||CA||392
+Danmarkshavn||GL||393
+Resolute||CA||395
+Ittoqqortoormiit||GL||396
+Thule||GL||397
+Yakutat||US||398
+Casey Station||AQ||399
+Davis||AQ||400
+Dumont d’Urville Station||AQ||401
+Macquarie Island||AU||402
+Mawson Station||AQ||403
+Palmer Land||AQ||405
+Rothera Station||AQ||406
+Showa Station||AQ||407
+Troll Station||AQ||408
+Vostok Station||AQ||409
+Xinjiang time||CN||410
+Eucla||AU||411
+Lindeman||AU||412
+Lord Howe||AU||413
+GMT||||414
+UTC−1||||415
+UTC−10||||416
+UTC−11||||417
+UTC−12||||418
+UTC−2||||419
+UTC−3||||420
+UTC−4||||421
+UTC−5||||422
+UTC−6||||423
+UTC−7||||424
+UTC−8||||425
+UTC−9||||426
+UTC+1||||427
+UTC+10||||428
+UTC+11||||429
+UTC+12||||430
+UTC+13||||431
+UTC+14||||432
+UTC+2||||433
+UTC+3||||434
+UTC+4||||435
+UTC+5||||436
+UTC+6||||437
+UTC+7||||438
+UTC+8||||439
+UTC+9||||440
 Chagos Archipelago||IO||441
 Canton Island||KI||442
 Midway Atoll||UM||443
 Wake Island||UM||444
 UTC||||445
-Australian Central Western Time|Eucla|AU||410
-Greenwich Mean Time||||413
-Hawaii-Aleutian Time|Adak|US||390
+Australian Central Western Time|Eucla|AU||411
+Greenwich Mean Time||||414
+Hawaii-Aleutian Time|Adak|US||391
 Indian Ocean Time|Chagos Archipelago|IO||441
 Phoenix Islands Time|Canton Island|KI||442
 `;
