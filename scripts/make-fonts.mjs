@@ -1,7 +1,9 @@
-// Cuts Inter down to the Latin letters and signs that the app draws.
+// Cuts Inter down to the Latin letters and signs that the app draws, and writes
+// down the widths of those that figures are made of.
 import { copyFileSync, readFileSync, writeFileSync } from "node:fs";
+import { create } from "fontkit";
 import subsetFont from "subset-font";
-import { inProject, require } from "./files.mjs";
+import { inProject, require, writeData } from "./files.mjs";
 
 const range = (first, last) =>
   String.fromCodePoint(
@@ -11,8 +13,14 @@ const range = (first, last) =>
 const characters = [
   range(0x20, 0x7e),
   range(0xa0, 0x17f),
-  "ȘșȚț‘’“”–—…•−≈≤≥€₩₹₽₺₫\u202f",
+  "ȘșȚț‘’“”–—…•−≈↵≤≥€₩₹₽₺₫\u202f",
 ].join("");
+
+// Digits, signs, and every mark that src/numbers/marks.js lets a region have.
+const MEASURED = "0123456789e+-−×÷=≈%().,'’ \u00a0\u202f";
+
+/** For each glyph, its tabular width in ems in the wider of the two weights. */
+const widths = {};
 
 const outputs = [
   { folder: "assets/fonts", extension: "ttf", targetFormat: "truetype" },
@@ -21,6 +29,11 @@ const outputs = [
 
 for (const name of ["Inter-Regular", "Inter-Bold"]) {
   const source = readFileSync(require.resolve(`inter-ui/web/${name}.woff2`));
+  const face = create(source);
+  for (const glyph of MEASURED) {
+    const ems = face.layout(glyph, ["tnum"]).advanceWidth / face.unitsPerEm;
+    widths[glyph] = Math.max(widths[glyph] ?? 0, Number(ems.toFixed(3)));
+  }
   for (const { folder, extension, targetFormat } of outputs) {
     const font = await subsetFont(source, characters, {
       targetFormat,
@@ -29,6 +42,8 @@ for (const name of ["Inter-Regular", "Inter-Bold"]) {
     writeFileSync(inProject(`${folder}/${name}.${extension}`), font);
   }
 }
+
+writeData("src/ui/data/glyphWidths.json", widths);
 
 for (const { folder } of outputs) {
   copyFileSync(

@@ -1,20 +1,12 @@
-// Widths in ems of Inter's tabular glyphs. With them figures are sized, and a
-// tap is placed, without measuring text.
-const FIGURE = 0.648;
-const OTHERS = {
-  ".": 0.269,
-  ",": 0.269,
-  " ": 0.269,
-  "\u00a0": 0.269,
-  "\u202f": 0.182,
-  "(": 0.391,
-  ")": 0.391,
-  "%": 0.982,
-  e: 0.596,
-};
+import widths from "./data/glyphWidths.json";
 
+/**
+ * The width in ems of a text in Inter's tabular glyphs, any other taken for a
+ * digit. With it figures are sized, and a tap is placed, without measuring text.
+ */
 export const textWidth = (text) => {
   let width = 0;
-  for (const character of text) width += OTHERS[character] ?? FIGURE;
+  for (let index = 0; index < text.length; index++)
+    width += widths[text[index]] ?? widths[0];
   return width;
 };
