@@ -7,7 +7,6 @@ import { useColumn } from "../../ui/frame/useColumn";
 import { style } from "./CalculatorScreen.style";
 import { Display } from "./display/Display";
 import { MAX_TEXT_SCALE } from "./display/Display.style";
-import { Tape } from "./display/Tape";
 import { Keypad } from "./keypad/Keypad";
 import { TALL_PAD, WIDE_PAD } from "./keypad/keys";
 import { useHardwareKeys } from "./keypad/useHardwareKeys";
@@ -31,6 +30,7 @@ export const CalculatorScreen = () => {
     <Screen
       title="Calculator"
       bare
+      placesToasts
       maxWidth={maxWidth}
       actions={
         <IconButton
@@ -42,7 +42,6 @@ export const CalculatorScreen = () => {
     >
       <View style={[isLow ? style.wide : style.tall, column.padding]}>
         <View style={isLow ? { width } : style.tallDisplay}>
-          <Tape width={width} scale={scale} />
           <Display width={width} scale={scale} />
         </View>
         <View style={isLow ? style.widePad : style.tallPad}>

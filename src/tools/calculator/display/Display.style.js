@@ -2,51 +2,77 @@ import { StyleSheet } from "react-native";
 import { remembered } from "../../../memo/remembered";
 import { RADIUS, themed, TOUCH } from "../../../ui/theme";
 
+export const ARROW_SIZE = 16;
 export const CARET_WIDTH = 2;
-export const EXPRESSION_SIZES = [32, 20];
+export const SUM_SIZES = [32, 20];
 export const RESULT_SIZES = [48, 24];
 export const MAX_TEXT_SCALE = 1.3;
 
-/** A style for each font size in use, which is cheaper to apply than an inline one. */
-export const sized = remembered(
-  (fontSize) => StyleSheet.create({ text: { fontSize } }).text,
+const SUM_HEIGHT = 52;
+const RESULT_HEIGHT = 68;
+
+export const lineHeightAt = (fontSize) =>
+  Math.min(Math.ceil(fontSize * 1.4), SUM_HEIGHT);
+
+/** The styles for each font size in use, which are cheaper to apply than inline ones. */
+export const sized = remembered((fontSize) =>
+  StyleSheet.create({
+    text: { fontSize, minWidth: 1, minHeight: 1, userSelect: "none" },
+    line: {
+      height: lineHeightAt(fontSize),
+      flexDirection: "row",
+      alignItems: "center",
+      justifyContent: "flex-end",
+    },
+  }),
 );
 
 export const useStyle = themed((colors) => ({
+  display: { flex: 1, justifyContent: "flex-end", overflow: "hidden" },
+  scrollerContent: { flexGrow: 1 },
   more: {
     position: "absolute",
-    top: 0,
-    bottom: 0,
     justifyContent: "center",
     backgroundColor: colors.page,
     pointerEvents: "none",
   },
-  scrollerContent: { flexGrow: 1 },
-  line: {
+  left: { left: 0, top: 0, bottom: 0 },
+  right: { right: 0, top: 0, bottom: 0 },
+  above: { left: 0, top: 0 },
+  below: { left: 0, bottom: 0 },
+  // Where room runs out, the sum gives way first, and then the result's margins.
+  sum: { flexShrink: 1000, minHeight: TOUCH },
+  resultLine: { flexShrink: 1, height: RESULT_HEIGHT, minHeight: TOUCH },
+  expression: {
+    flexGrow: 1,
+    minHeight: SUM_HEIGHT,
+    justifyContent: "center",
+    // Android gives a tap's place within the text under it, unless that takes no touches.
+    pointerEvents: "box-only",
+  },
+  caret: { width: CARET_WIDTH, height: "80%", backgroundColor: colors.accent },
+  result: {
     flexGrow: 1,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "flex-end",
+    borderRadius: RADIUS,
   },
-  expression: { height: 52 },
-  typed: { userSelect: "none", pointerEvents: "none" },
-  caret: {
-    width: CARET_WIDTH,
-    height: 36,
-    backgroundColor: colors.accent,
-    pointerEvents: "none",
-  },
-  result: { height: 68, borderRadius: RADIUS },
-  answer: { minWidth: 1, minHeight: 1 },
   error: { flexShrink: 1, fontSize: 22, textAlign: "right" },
+  offer: { minHeight: TOUCH, justifyContent: "center", borderRadius: RADIUS },
+  offerText: { textAlign: "right" },
+  paste: { position: "absolute", left: 0, bottom: RESULT_HEIGHT + 4 },
   menu: {
     position: "absolute",
     zIndex: 1,
     right: 0,
     bottom: 6,
+    maxWidth: "100%",
     minHeight: 56,
-    alignItems: "center",
     flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "center",
     borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: colors.accent,
@@ -55,8 +81,10 @@ export const useStyle = themed((colors) => ({
   tape: { flex: 1, justifyContent: "flex-end", overflow: "hidden" },
   tapeRow: {
     height: TOUCH,
-    justifyContent: "center",
-    alignItems: "flex-end",
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
     borderRadius: RADIUS,
   },
+  tapeName: { flexShrink: 1, textAlign: "right" },
 }));

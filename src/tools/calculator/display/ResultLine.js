@@ -1,29 +1,28 @@
 import { Platform } from "react-native";
-import {
-  KINDS,
-  formatNumber,
-  withoutSeparators,
-} from "../../../numbers/formatNumber";
+import { formatNumber, KINDS } from "../../../numbers/formatNumber";
 import { useNumberFormat } from "../../../state/settings";
 import { Touchable } from "../../../ui/Button";
-import { copy } from "../../../ui/feedback/copy";
 import { Text } from "../../../ui/Text";
-import { ABOVE_KEYS, getSum, useSum } from "../sum/currentSum";
-import { evaluate } from "../sum/evaluate";
+import { textWidth } from "../../../ui/textWidth";
+import { onHeld } from "../onHeld";
+import { getSum, useSum } from "../sum/currentSum";
+import { workOut } from "../sum/evaluate";
+import { copyResult } from "../sum/sumActions";
 import { RESULT_SIZES, sized, useStyle } from "./Display.style";
-import { fitText } from "./fitting";
-import { SideScroller } from "./SideScroller";
+import { fitSize } from "./fitting";
+import { Scroller } from "./Scroller";
 
 // Phones are told the answer by `press`, which a browser cannot do.
 const SPOKEN = Platform.select({ web: { "aria-live": "polite" } });
 
-const Figures = ({ width }) => {
-  const style = useStyle();
-  const sum = useSum();
-  const format = useNumberFormat();
-  const { value, error } = evaluate(sum);
+const NO_RESULT = { role: "img", "aria-label": "No result" };
 
-  if (sum.failed && error) {
+const Figures = ({ width, format }) => {
+  const style = useStyle();
+  const { cells, answered, failed } = useSum();
+  const { value, error } = workOut(cells);
+
+  if (failed && error) {
     return (
       <Text
         testID="result"
@@ -37,53 +36,45 @@ const Figures = ({ width }) => {
     );
   }
 
-  const blank = sum.cells.length === 0 ? "0" : "";
+  const blank = cells.length === 0 ? "0" : "";
   const shown = value ? formatNumber(value, KINDS.sum, format) : blank;
+  const fontSize = fitSize(textWidth(shown), width, ...RESULT_SIZES);
 
   return (
     <Text
       // As a new element, the answer is spoken even if the live result was the same.
-      key={sum.answered}
+      key={SPOKEN && answered}
       testID="result"
-      {...(!shown && { role: "img", "aria-label": "No result" })}
+      {...(!shown && NO_RESULT)}
       bold
       figures
       allowFontScaling={false}
-      tone={sum.answered ? "accent" : value ? undefined : "quiet"}
-      style={[
-        style.answer,
-        sized(fitText(shown, width, ...RESULT_SIZES).fontSize),
-      ]}
+      tone={answered ? "accent" : value ? undefined : "quiet"}
+      style={sized(fontSize).text}
     >
       {shown}
     </Text>
   );
 };
 
+const copyCurrentResult = () => {
+  const { value } = workOut(getSum().cells);
+  if (value) copyResult(value);
+};
+
 /** The live result, the answer, or why "=" was refused. A half-typed sum shows no error. */
 export const ResultLine = ({ width, onHold }) => {
   const style = useStyle();
-  const format = useNumberFormat();
-
-  const copyResult = () => {
-    const { value } = evaluate(getSum());
-    if (value)
-      copy(
-        withoutSeparators(formatNumber(value, KINDS.sum, format)),
-        ABOVE_KEYS,
-      );
-  };
-
   return (
-    <SideScroller {...SPOKEN} width={width}>
+    <Scroller {...SPOKEN} horizontal style={style.resultLine}>
       <Touchable
         accessibilityHint="Copies the result"
-        style={[style.line, style.result]}
-        onPress={copyResult}
-        onLongPress={onHold}
+        style={style.result}
+        onPress={copyCurrentResult}
+        onLongPress={onHeld(onHold)}
       >
-        <Figures width={width} />
+        <Figures width={width} format={useNumberFormat()} />
       </Touchable>
-    </SideScroller>
+    </Scroller>
   );
 };

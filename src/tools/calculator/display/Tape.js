@@ -1,49 +1,59 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import { useNumberFormat } from "../../../state/settings";
 import { Touchable } from "../../../ui/Button";
 import { Text } from "../../../ui/Text";
+import { textWidth } from "../../../ui/textWidth";
 import { TOUCH } from "../../../ui/theme";
 import { formatEntry } from "../history/formatEntry";
 import { history } from "../history/history";
-import { insertResultOf } from "../sum/currentSum";
+import { insertResultOf } from "../sum/sumActions";
 import { useStyle } from "./Display.style";
-import { fitText } from "./fitting";
 
 const MOST_ROWS = 4;
 
-const TapeRow = ({ entry, width, scale }) => {
+const QUIET = { tone: "quiet", allowFontScaling: false };
+
+const TapeRow = memo(function TapeRow({ entry, format, width, scale }) {
   const style = useStyle();
-  const { expression, result } = formatEntry(entry, useNumberFormat());
+  const { name } = entry;
+  const { expression, result } = formatEntry(entry, format);
   const size = 16 * scale;
-  // A sum too long for the line is left out whole, not cut.
-  const lead = fitText(`${expression} = ${result}`, width, size, size - 2)
-    .overflows
-    ? ""
-    : `${expression} `;
-  const font = {
-    fontSize: fitText(`${lead}= ${result}`, width, size, 12).fontSize,
-  };
+  const sizeFor = (text) => Math.min(size, Math.floor(width / textWidth(text)));
+  // A name stands for its sum. A sum too long for the line is left out whole, not cut.
+  const hasSum = !name && sizeFor(`${expression} = ${result}`) >= size - 2;
+  const lead = `${hasSum ? expression : ""}\u00a0=\u00a0`;
+  const font = { fontSize: sizeFor(lead + result) };
 
   return (
     <Touchable
-      aria-label={`${expression} = ${result}, insert`}
+      aria-label={`${name || expression} = ${result}, insert`}
       style={style.tapeRow}
       onPress={() => insertResultOf(entry)}
     >
-      <Text figures tone="quiet" allowFontScaling={false} style={font}>
-        {`${lead}= `}
-        <Text bold figures tone="quiet" allowFontScaling={false} style={font}>
+      {name !== "" && (
+        <Text
+          {...QUIET}
+          numberOfLines={scale > 1 ? 1 : 2}
+          style={[style.tapeName, { fontSize: size }]}
+        >
+          {name}
+        </Text>
+      )}
+      <Text {...QUIET} figures style={font}>
+        {lead}
+        <Text {...QUIET} bold figures style={font}>
           {result}
         </Text>
       </Text>
     </Touchable>
   );
-};
+});
 
 /** The latest entries, as many as there is room for, with the newest nearest the sum. */
 export const Tape = (sizes) => {
   const style = useStyle();
+  const format = useNumberFormat();
   const entries = history.useValue();
   const [rows, setRows] = useState(0);
 
@@ -60,7 +70,7 @@ export const Tape = (sizes) => {
         .slice(0, rows)
         .reverse()
         .map((entry) => (
-          <TapeRow key={entry.id} entry={entry} {...sizes} />
+          <TapeRow key={entry.id} entry={entry} format={format} {...sizes} />
         ))}
     </View>
   );

@@ -2,35 +2,10 @@ import { useEffect, useRef } from "react";
 import { View } from "react-native";
 import { listen } from "../../../ui/platform/listen";
 
-const POINTER_EVENTS = [
-  "pointerover",
-  "pointerdown",
-  "gotpointercapture",
-  "pointerup",
-  "lostpointercapture",
-  "pointerout",
-];
-
-/** The keys use no pointer events, and React would walk the whole tree for each. */
-export const KeyArea = (props) => {
-  const ref = useRef(null);
-
-  useEffect(() => {
-    const area = ref.current;
-    const stop = (event) =>
-      area.contains(event.target) && event.stopPropagation();
-    return listen(
-      window,
-      Object.fromEntries(POINTER_EVENTS.map((type) => [type, stop])),
-      true,
-    );
-  }, []);
-
-  return <View {...props} ref={ref} />;
-};
+export const KeyArea = View;
 
 /** Listens on the element itself, so that a press costs no render and every finger counts. */
-export const KeySurface = ({ onDown, onUp, pressedColor, ...props }) => {
+export const KeySurface = ({ finger, color, pressedColor, ...props }) => {
   const ref = useRef(null);
 
   useEffect(() => {
@@ -41,22 +16,20 @@ export const KeySurface = ({ onDown, onUp, pressedColor, ...props }) => {
     // cancelling a mouse press keeps the focus off the key.
     const down = (event) => {
       event.preventDefault();
-      event.stopPropagation();
       if (event.button > 0) return;
       awaitsClick = event.type === "mousedown";
       element.style.backgroundColor = pressedColor;
-      onDown();
+      finger.down(event.targetTouches?.[0].clientX);
     };
-    const up = (event) => {
-      if (event.type === "mouseleave") awaitsClick = false;
-      if (event.type === "touchend") event.stopPropagation();
+    const up = ({ type, changedTouches }) => {
+      if (type === "mouseleave") awaitsClick = false;
+      if (type === "touchend") finger.lift(changedTouches[0].clientX);
       element.style.backgroundColor = "";
-      onUp();
+      finger.end();
     };
     // A click with no press before it comes from a keyboard or a screen reader.
     const click = () => {
-      if (!awaitsClick) onDown();
-      onUp();
+      if (!awaitsClick) finger.activate();
       awaitsClick = false;
     };
 
@@ -69,7 +42,7 @@ export const KeySurface = ({ onDown, onUp, pressedColor, ...props }) => {
       mouseleave: up,
       click,
     });
-  }, [onDown, onUp, pressedColor]);
+  }, [finger, pressedColor]);
 
   return <View {...props} ref={ref} role="button" />;
 };

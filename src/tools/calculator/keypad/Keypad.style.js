@@ -20,7 +20,11 @@ export const useStyle = themed((colors) => ({
     borderRadius: RADIUS,
     cursor: "pointer",
   },
-  figure: { borderWidth: BORDER, borderColor: colors.line },
+  figure: {
+    borderWidth: BORDER,
+    borderColor: colors.line,
+    backgroundColor: colors.page,
+  },
   operator: { backgroundColor: colors.tint },
   equals: { backgroundColor: colors.accent },
   label: { fontSize: 28, userSelect: "none" },

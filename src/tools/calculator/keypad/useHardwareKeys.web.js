@@ -1,8 +1,9 @@
 import { useFocusEffect } from "expo-router";
-import { decimalMark } from "../../../numbers/decimalMark";
-import { copy } from "../../../ui/feedback/copy";
+import { deviceMarks } from "../../../numbers/marks";
+import { showToast } from "../../../ui/feedback/toast";
 import { listen } from "../../../ui/platform/listen";
-import { ABOVE_KEYS, exactText, paste, press, refuse } from "../sum/currentSum";
+import { getSum } from "../sum/currentSum";
+import { copySum, paste, press, usePasteQuestion } from "../sum/sumActions";
 import { KEYS } from "./keys";
 
 const TYPED_AS = {
@@ -36,12 +37,15 @@ const listenToKeys = () => {
         const { key, code, ctrlKey, metaKey, altKey } = event;
         const isShortcut =
           (ctrlKey || metaKey || altKey) && !event.getModifierState("AltGraph");
-        if (isShortcut || (key === "Enter" && isOnControl)) return;
+        const isElsewhere =
+          usePasteQuestion.getState() || (key === "Enter" && isOnControl);
+        if (isShortcut || isElsewhere) return;
 
         const isPoint =
-          key === "," && (decimalMark() === "," || code === "NumpadDecimal");
+          key === "," &&
+          (deviceMarks().point === "," || code === "NumpadDecimal");
         if (key === "," && !isPoint)
-          refuse("Type a point for decimals. Thousands group themselves.");
+          showToast("Type a point for decimals. Thousands group themselves.");
 
         const symbol = isPoint ? "." : (TYPED_AS[key] ?? (key in KEYS && key));
         if (!symbol) return;
@@ -52,10 +56,10 @@ const listenToKeys = () => {
       },
 
       paste: ({ clipboardData }) => paste(clipboardData.getData("text/plain")),
-      copy: () =>
-        getSelection().isCollapsed &&
-        exactText() &&
-        copy(exactText(), ABOVE_KEYS),
+      copy: () => {
+        const { cells } = getSum();
+        if (getSelection().isCollapsed && cells.length > 0) copySum(cells);
+      },
     },
     true,
   );

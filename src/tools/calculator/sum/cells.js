@@ -5,14 +5,13 @@ import { Fraction } from "fraction.js";
 export const MAX_LENGTH = 500;
 
 export const isCarried = (cell) => cell?.length > 1;
-export const isFigure = (cell) =>
-  cell?.length === 1 && "0123456789.".includes(cell);
+export const isFigure = (cell) => (cell >= "0" && cell <= "9") || cell === ".";
+export const isNumber = (cell) => isFigure(cell) || isCarried(cell);
 export const isOperator = (cell) =>
   cell === "+" || cell === "−" || cell === "×" || cell === "÷";
 export const endsOperand = (cell) =>
-  isFigure(cell) || isCarried(cell) || cell === ")" || cell === "%";
-export const startsOperand = (cell) =>
-  isFigure(cell) || isCarried(cell) || cell === "(";
+  isNumber(cell) || cell === ")" || cell === "%";
+export const startsOperand = (cell) => isNumber(cell) || cell === "(";
 
 /** Whether the cell at an index is a minus that negates, not one that subtracts. */
 export const isSign = (cells, index) =>
@@ -31,22 +30,37 @@ export const runEnd = (cells, index, test) => {
   return end;
 };
 
+/** Where the number that ends before an index starts. */
+export const numberStart = (cells, end) =>
+  isCarried(cells[end - 1]) ? end - 1 : runStart(cells, end, isFigure);
+
+/** The index of the last bracket that is still open at `end`, or -1. */
+export const openBracketAt = (cells, end) => {
+  let depth = 0;
+  for (let index = end - 1; index >= 0; index--) {
+    if (cells[index] === ")") depth++;
+    else if (cells[index] === "(" && depth-- === 0) return index;
+  }
+  return -1;
+};
+
 export const bracketsOpen = (cells) =>
   cells.reduce((open, cell) => open + (cell === "(") - (cell === ")"), 0);
 
-export const lengthOf = (cells) =>
-  cells.reduce((length, cell) => length + cell.length, 0);
+export const lengthOf = (cells) => cells.join("").length;
 
 export const carriedValue = (cell) =>
   new Fraction(cell.slice(1, -1).replace("÷", "/"));
 
 /** The stored form: the exact text, and the offsets in it at which carried results start. */
 export const toStored = (cells) => {
+  const expression = cells.join("");
+  if (expression.length === cells.length) return { expression, carried: "" };
   const offsets = [];
-  let expression = "";
+  let offset = 0;
   for (const cell of cells) {
-    if (isCarried(cell)) offsets.push(expression.length);
-    expression += cell;
+    if (isCarried(cell)) offsets.push(offset);
+    offset += cell.length;
   }
   return { expression, carried: offsets.join(",") };
 };
@@ -57,7 +71,7 @@ export const isExpression = (text) =>
   /^[\d.+−×÷%()]*$/.test(text);
 
 export const fromStored = ({ expression, carried }) => {
-  if (!carried) return [...expression];
+  if (!carried) return expression.split("");
   const offsets = carried.split(",").map(Number);
   return [...expression.matchAll(/\(\d+÷[1-9]\d*\)|./g)].flatMap((match) =>
     offsets.includes(match.index) ? [match[0]] : [...match[0]],

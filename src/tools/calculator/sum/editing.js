@@ -1,15 +1,17 @@
 // The editor. A sum is `{ cells, caret, answered }`; every function here takes
 // one and returns `{ sum }`, with a `refusal` for the user if it could not act.
+// A sum `isSaved` from "=" until its cells change.
 import { exactDigits } from "../../../numbers/formatNumber";
 import {
   bracketsOpen,
   endsOperand,
-  isCarried,
   isFigure,
   isOperator,
   isSign,
   lengthOf,
   MAX_LENGTH,
+  numberStart,
+  openBracketAt,
   runEnd,
   runStart,
   startsOperand,
@@ -22,6 +24,9 @@ const MAX_PLAIN_DECIMALS = 20;
 export const TOO_LONG = `An expression holds at most ${MAX_LENGTH} characters.`;
 export const TOO_LONG_TO_CARRY = `That result is too long to use: the limit is ${MAX_CARRIED_DIGITS} digits.`;
 
+export const NEEDS_NUMBER =
+  "That starts with × or ÷, so it needs a number before it.";
+
 export const sumOf = (cells) => ({
   cells,
   caret: cells.length,
@@ -31,7 +36,7 @@ export const sumOf = (cells) => ({
 const EMPTY = sumOf([]);
 
 const splice = ({ cells, caret }, start, end, added = []) => ({
-  cells: [...cells.slice(0, start), ...added, ...cells.slice(end)],
+  cells: cells.slice(0, start).concat(added, cells.slice(end)),
   caret:
     caret < start ? caret : Math.max(caret, end) - (end - start) + added.length,
   answered: false,
@@ -54,37 +59,45 @@ const typeFigure = (sum, figure) => {
 
 const typeOperator = (sum, operator) => {
   const { cells, caret } = sum;
-  const previous = cells[caret - 1];
+  const [previous, next] = [cells[caret - 1], cells[caret]];
+  if (endsOperand(previous) && isOperator(next)) {
+    const replaced = splice(sum, caret, caret + 1, [operator]);
+    return { ...replaced, displaced: next };
+  }
   if (operator === "−" && previous !== "+")
-    return previous === "−" ? sum : type(sum, "−");
+    return previous === "−" || isOperator(next) ? sum : type(sum, "−");
   const start = runStart(cells, caret, isOperator);
-  return splice(
-    sum,
-    start,
-    caret,
-    endsOperand(cells[start - 1]) ? [operator] : [],
-  );
+  if (endsOperand(cells[start - 1]))
+    return splice(sum, start, caret, [operator]);
+  // With no number before it, only a plus means something: it takes a sign away.
+  return operator === "+" && start < caret ? splice(sum, start, caret) : sum;
+};
+
+/**
+ * An operator typed before another replaces it. If a number is typed next, it
+ * was an insertion after all (5|+3 to 5×2|+3), and the other one comes back.
+ */
+const withDisplaced = (sum) => {
+  const { caret, displaced } = sum;
+  return displaced ? { ...type(sum, displaced), caret } : sum;
 };
 
 const typeClose = (sum) => {
   const { cells, caret } = sum;
   const start = runStart(cells, caret, isOperator);
-  const closes =
-    bracketsOpen(cells.slice(0, start)) > 0 && endsOperand(cells[start - 1]);
-  return closes ? splice(sum, start, caret, [")"]) : sum;
+  if (!endsOperand(cells[start - 1]) || openBracketAt(cells, start) < 0)
+    return sum;
+  // An operator with nothing after it is dropped. Any other stays, outside the bracket.
+  const isInUse = startsOperand(cells[runEnd(cells, caret, isOperator)]);
+  return splice(sum, start, isInUse ? start : caret, [")"]);
 };
 
 /** Where the number, or the bracket just closed, at the caret starts. */
 const operandStart = ({ cells, caret }) => {
   const end = runStart(cells, caret, (cell) => cell === "%");
-  if (isCarried(cells[end - 1])) return end - 1;
-  if (cells[end - 1] !== ")") return runStart(cells, end, isFigure);
-  let start = end - 1;
-  for (let depth = 1; start > 0 && depth > 0;) {
-    start--;
-    depth += (cells[start] === ")") - (cells[start] === "(");
-  }
-  return start;
+  return cells[end - 1] === ")"
+    ? Math.max(openBracketAt(cells, end - 1), 0)
+    : numberStart(cells, end);
 };
 
 const toggleSign = (sum) => {
@@ -101,19 +114,20 @@ const toggleSign = (sum) => {
   );
 };
 
-export const moveCaret = ({ cells }, caret) => ({
+export const moveCaret = ({ cells, isSaved }, caret) => ({
   cells,
+  isSaved,
   caret: Math.min(Math.max(caret, 0), cells.length),
   answered: false,
 });
 
 const edit = (sum, key) => {
-  if (isFigure(key)) return typeFigure(sum, key);
+  if (isFigure(key)) return typeFigure(withDisplaced(sum), key);
   if (isOperator(key)) return typeOperator(sum, key);
   const { cells, caret } = sum;
   switch (key) {
     case "(":
-      return type(sum, key);
+      return type(withDisplaced(sum), key);
     case ")":
       return typeClose(sum);
     case "%":
@@ -121,9 +135,9 @@ const edit = (sum, key) => {
     case "±":
       return toggleSign(sum);
     case "⌫":
-      return splice(sum, Math.max(caret - 1, 0), caret);
+      return caret > 0 ? splice(sum, caret - 1, caret) : sum;
     case "⌦":
-      return splice(sum, caret, caret + 1);
+      return caret < cells.length ? splice(sum, caret, caret + 1) : sum;
     case "←":
       return moveCaret(sum, caret - 1);
     case "→":
@@ -145,7 +159,7 @@ const withinLimit = (before, after) =>
     : { sum: after };
 
 /** A result as cells: its digits where they are exact, else one carried cell. */
-const resultCells = (value) => {
+export const resultCells = (value) => {
   const digits = exactDigits(value, MAX_PLAIN_DECIMALS);
   const size = digits ? [...digits] : [`(${value.n}÷${value.d})`];
   if (size.join("").replace(/\D/g, "").length > MAX_CARRIED_DIGITS)
@@ -153,7 +167,7 @@ const resultCells = (value) => {
   return value.s < 0n ? ["−", ...size] : size;
 };
 
-/** Closes the open brackets and drops what trails. `value` is the answer to save. */
+/** Closes the open brackets and drops what trails. `value` is the answer. */
 const answer = (sum) => {
   if (sum.answered) return { sum };
   const { value, error } = evaluate(sum);
@@ -161,34 +175,58 @@ const answer = (sum) => {
   const complete = sum.cells.slice(0, completeLength(sum.cells));
   const closed = [...complete, ...")".repeat(bracketsOpen(complete))];
   const cells = lengthOf(closed) > MAX_LENGTH ? complete : closed;
-  return { sum: { ...sumOf(cells), answered: true }, value };
+  return { sum: { ...sumOf(cells), answered: true, isSaved: true }, value };
 };
 
-/** Acts on a key. For "=" the outcome also has the `value` to save, or the `error`. */
+/** Goes on from the answer, with `change` made to it. */
+const carry = (sum, change) => {
+  const cells = resultCells(evaluate(sum).value);
+  return cells
+    ? withinLimit(sum, change(sumOf(cells)))
+    : { sum, refusal: TOO_LONG_TO_CARRY };
+};
+
+/** Acts on a key. For "=" the outcome also has the answer's `value`, or the `error`. */
 export const pressKey = (sum, key) => {
   if (key === "=") return answer(sum);
   if (sum.answered && (isFigure(key) || key === "("))
     return { sum: edit(EMPTY, key) };
-  if (sum.answered && (isOperator(key) || key === "%" || key === "±")) {
-    const cells = resultCells(evaluate(sum).value);
-    return cells
-      ? { sum: edit(sumOf(cells), key) }
-      : { sum, refusal: TOO_LONG_TO_CARRY };
-  }
+  if (sum.answered && (isOperator(key) || key === "%" || key === "±"))
+    return carry(sum, (carried) => edit(carried, key));
   return withinLimit(sum, edit(sum, key));
 };
 
-/** Puts cells at the caret, with × where they would run into a neighbour. */
+/** What joins an operand to the `cell` that is put after it. */
+const jointTo = (cell) => (isOperator(cell) ? [] : [cell === "(" ? "×" : "+"]);
+
+/** Puts cells at the caret, or after the number that the caret is in. */
+const join = (sum, added) => {
+  const { cells, caret } = sum;
+  const isInFigures = isFigure(cells[caret - 1]);
+  const end = isInFigures ? runEnd(cells, caret, isFigure) : caret;
+  const follows = endsOperand(cells[end - 1]);
+  const at = follows ? runEnd(cells, end, (cell) => cell === "%") : end;
+  const lead = follows ? jointTo(added[0]) : [];
+  const own = !follows && added[0] === "+" ? added.slice(1) : added;
+  const isOpenEnded = !endsOperand(added.at(-1));
+  const trail = !isOpenEnded && startsOperand(cells[at]) ? ["+"] : [];
+  return splice(moveCaret(sum, at), at, at, [...lead, ...own, ...trail]);
+};
+
+/**
+ * Puts pasted cells into the sum. After a number they keep their own leading
+ * operator; with none they are added, unless they start with a bracket.
+ */
 export const insertCells = (sum, added) => {
-  const target = sum.answered ? EMPTY : sum;
-  const { cells, caret } = target;
-  const before = endsOperand(cells[caret - 1]) ? ["×"] : [];
-  const after =
-    endsOperand(added.at(-1)) && startsOperand(cells[caret]) ? ["×"] : [];
-  return withinLimit(
-    sum,
-    splice(target, caret, caret, [...before, ...added, ...after]),
-  );
+  const multiplies = added[0] === "×" || added[0] === "÷";
+  if (sum.answered) {
+    return multiplies || added[0] === "+"
+      ? carry(sum, (carried) => join(carried, added))
+      : withinLimit(sum, join(EMPTY, added));
+  }
+  if (multiplies && !endsOperand(sum.cells[sum.caret - 1]))
+    return { sum, refusal: NEEDS_NUMBER };
+  return withinLimit(sum, join(withDisplaced(sum), added));
 };
 
 export const insertResult = (sum, value) => {

@@ -1,25 +1,48 @@
 import * as fc from "fast-check";
 import { Fraction } from "fraction.js";
 import cases from "../../../../test/cases/calculator.json";
+import numberCases from "../../../../test/cases/numbers.json";
+import { localeOf } from "../../../../test/device";
 import { holds } from "../../../../test/property";
 import { KINDS, formatNumber } from "../../../numbers/formatNumber";
-import { fromStored, isExpression, lengthOf, toStored } from "./cells";
+import { marksOf } from "../../../numbers/marks";
 import {
+  endsOperand,
+  fromStored,
+  isExpression,
+  isOperator,
+  lengthOf,
+  startsOperand,
+  toStored,
+} from "./cells";
+import {
+  insertCells,
   insertResult,
+  moveCaret,
+  NEEDS_NUMBER,
   pressKey,
   sumOf,
   TOO_LONG,
   TOO_LONG_TO_CARRY,
 } from "./editing";
 import { evaluate, NO_SENSE } from "./evaluate";
-import { formatCells } from "./formatCells";
+import { formatCells, formatForCopy } from "./formatCells";
+import { percentOffer } from "./percentOffer";
 import { readPaste } from "./readPaste";
+
+const marksIn = (locale) => marksOf(localeOf(locale));
+const REGIONS = ["en-US", "de-DE", "fr-FR", "en-IN", "de-CH", "es-ES"].map(
+  marksIn,
+);
 
 const pressAll = (keys, sum = sumOf([])) =>
   [...keys].reduce((last, key) => pressKey(last.sum, key), { sum });
 
-const display = ({ cells, caret }) =>
-  formatCells(cells, { separator: "," }, "").toSpliced(caret, 0, "|").join("");
+const display = ({ cells, caret }, format = REGIONS[0]) =>
+  formatCells(cells, format)
+    .toSpliced(caret, 0, "|")
+    .join("")
+    .replace(/\s/g, "");
 
 test.each(cases)("$keys ($why)", ({ keys, result, error }) => {
   const outcome = pressAll(keys);
@@ -50,15 +73,48 @@ test.each([
   ["2+3=7", "7|"],
   ["2+3=⌫", "2+|"],
   ["2×(3+4×=", "2×(3+4)|"],
+  ["(1+2×3←←←)", "(1)+|2×3"],
+  ["(1×−2←←)", "(1)×|−2"],
+  ["5+3←←×", "5×|3"],
+  ["5+3←←−", "5−|3"],
+  ["5×−3←←←+", "5+|−3"],
+  ["5+3←←×2", "5×2|+3"],
+  ["5+3←←+40", "5+40|+3"],
+  ["5+3←←×(", "5×(|+3"],
+  ["5+3←←×←→2", "5×2|3"],
+  ["−3←×", "−|3"],
+  ["−3←+", "|3"],
+  ["−3⇤−", "|−3"],
 ])("%s leaves %s", (keys, shown) => {
   expect(display(pressAll(keys).sum)).toBe(shown);
+});
+
+test.each([
+  ["de-DE", "1.234.567,5|"],
+  ["en-IN", "12,34,567.5|"],
+  [
+    "de-CH",
+    `1${marksIn("de-CH").separator}234${marksIn("de-CH").separator}567.5|`,
+  ],
+])("in %s a sum shows as %s", (locale, shown) => {
+  expect(display(pressAll("1234567.5").sum, marksIn(locale))).toBe(shown);
+});
+
+test.each([
+  ["2+3=", true],
+  ["2+3=←←", true],
+  ["2+3=⇤⌫+)", true],
+  ["2+3=←1", false],
+  ["2+3=+", false],
+])("after %s, that the sum is saved is %s", (keys, isSaved) => {
+  expect(Boolean(pressAll(keys).sum.isSaved)).toBe(isSaved);
 });
 
 test("a second = has nothing to save", () => {
   expect(pressAll("2+3==").value).toBeUndefined();
 });
 
-test.each(["1+2⇤⌦=", "(1)+2⇤⌦=", "1.2+3.4←←←⌫=", "6+2←←×="])(
+test.each(["1+2⇤⌦=", "(1)+2⇤⌦=", "1.2+3.4←←←⌫=", "6×7+2←←⌫="])(
   "%s makes no sense",
   (keys) => {
     expect(pressAll(keys).error).toBe(NO_SENSE);
@@ -71,10 +127,81 @@ test("a carried result is stored exactly, and comes back as one cell", () => {
   expect(fromStored(toStored(cells))).toEqual(cells);
 });
 
-test("an inserted result never runs into its neighbours", () => {
-  expect(display(insertResult(pressAll("12←").sum, new Fraction(-5)).sum)).toBe(
-    "1×−5×|2",
-  );
+test.each([
+  ["", "5", "5|"],
+  ["12", "5", "12+5|"],
+  ["12", "-5", "12−5|"],
+  ["12", "1/3", "12+≈0.3333333333|"],
+  ["(1+2)", "5", "(1+2)+5|"],
+  ["12×", "-5", "12×−5|"],
+  ["12←", "5", "12+5|"],
+  ["12%←", "5", "12%+5|"],
+  ["12⇤", "5", "5+|12"],
+  ["1+2←←×", "5", "1×5|+2"],
+  ["1+2=", "5", "5|"],
+])("after %s, the result %s is inserted as %s", (keys, value, shown) => {
+  const { sum } = insertResult(pressAll(keys).sum, new Fraction(value));
+  expect(display(sum)).toBe(shown);
+});
+
+test.each([
+  ["", "+5", "5|"],
+  ["2×", "+5", "2×5|"],
+  ["4+6=", "+5", "10+5|"],
+  ["4+6=", "÷5", "10÷5|"],
+  ["4+6=", "−5", "−5|"],
+  ["2⇤", "5×", "5×|2"],
+])("after %s, %s is pasted as %s", (keys, text, shown) => {
+  expect(display(insertCells(pressAll(keys).sum, [...text]).sum)).toBe(shown);
+});
+
+test("a pasted factor with no number before it is refused", () => {
+  const { sum } = pressAll("2+");
+  expect(insertCells(sum, ["×", "5"])).toEqual({ sum, refusal: NEEDS_NUMBER });
+});
+
+test.each(numberCases.filter(({ keysBefore }) => keysBefore))(
+  "$text pasted after $keysBefore is $value",
+  ({ locale, keysBefore, text, value }) => {
+    const { cells } = readPaste(text, marksIn(locale));
+    const { sum } = insertCells(pressAll(keysBefore).sum, cells);
+    expect(evaluate(sum).value).toEqual(new Fraction(value));
+  },
+);
+
+test.each([
+  ["1200+19%", "1200×119%", "1,428"],
+  ["1200+19%=", "1200×119%", "1,428"],
+  ["100+50−10%", "(100+50)×90%", "135"],
+  ["3×40+7.5%", "3×40×107.5%", "129"],
+  ["−80+25%", "−80×125%", "-100"],
+  ["100+10%±", "100×90%", "90"],
+  ["100−150%", "100×−50%", "-50"],
+  ["2×(100+10%", "2×(100×110%", "220"],
+  ["1÷3=+50%", "(1÷3)×150%", "0.5"],
+])("%s is offered as %s, which is %s", (keys, text, shown) => {
+  const { cells, value } = percentOffer(pressAll(keys).sum.cells);
+  expect([cells.join(""), formatNumber(value, KINDS.sum, REGIONS[0])]).toEqual([
+    text,
+    shown,
+  ]);
+});
+
+test.each([
+  "200×10%",
+  "−10%",
+  "5×−10%",
+  "(−10%",
+  "5+10%%",
+  "5+(10)%",
+  "5+10%×",
+  "1÷0+5%",
+])("%s has no other reading to offer", (keys) => {
+  expect(percentOffer(pressAll(keys).sum.cells)).toBeUndefined();
+});
+
+test("no rewriting is offered that would pass the limit", () => {
+  expect(percentOffer([..."1+".repeat(249), "5", "%"])).toBeUndefined();
 });
 
 test("the 501st character is refused, and the 500 stay", () => {
@@ -95,7 +222,7 @@ const anyKeys = fc.array(
   { maxLength: 80, size: "max" },
 );
 
-test("no keys throw, and every answer loads and pastes back to the same result", () => {
+test("no keys throw, and every answer loads to the same result", () => {
   holds(
     [anyKeys],
     (keys) => {
@@ -117,12 +244,128 @@ test("no keys throw, and every answer loads and pastes back to the same result",
           expect(pressKey(sumOf(fromStored(stored)), "=").value).toEqual(
             outcome.value,
           );
-          expect(evaluate(readPaste(stored.expression, ".")).value).toEqual(
-            outcome.value,
-          );
         }
       }
     },
     2000,
+  );
+});
+
+const figures = fc.oneof(
+  fc.nat(9999).map(String),
+  fc.nat(9_999_999).map((n) => `${Math.floor(n / 1000)}.${n % 1000}`),
+);
+
+/** Well-formed sums as people type them, some with brackets left open or a carried result. */
+const typedSums = fc
+  .tuple(
+    fc.constantFrom("", "", "−", "(", "1÷3=×"),
+    figures,
+    fc.array(
+      fc.tuple(
+        fc.constantFrom(..."++−−×÷", "×−", "×(", "(", ")+", "%+"),
+        figures,
+      ),
+      { maxLength: 5 },
+    ),
+    fc.constantFrom("", "", ")", "−", "%"),
+  )
+  .map((parts) => pressAll(parts.flat(2).join("")).sum);
+
+const anyCaret = fc
+  .tuple(typedSums, fc.nat())
+  .map(([sum, place]) => moveCaret(sum, place % (sum.cells.length + 1)));
+
+test("a copied sum pastes back to the same value in every region", () => {
+  holds(
+    [typedSums, fc.constantFrom(...REGIONS)],
+    (sum, marks) => {
+      const { value } = evaluate(sum);
+      fc.pre(value !== undefined);
+      const pasted = readPaste(formatForCopy(sum.cells, marks), marks);
+      expect(pasted).toHaveProperty("cells");
+      expect(evaluate(pasted).value).toEqual(value);
+    },
+    3000,
+  );
+});
+
+test("an operator typed anywhere keeps every digit, and leaves no + × ÷ after another operator", () => {
+  holds(
+    [anyCaret, fc.constantFrom(..."+−×÷")],
+    (sum, key) => {
+      const { cells } = pressKey(sum, key).sum;
+      const operands = (all) => all.filter((cell) => !isOperator(cell));
+      expect(operands(cells)).toEqual(operands(sum.cells));
+      expect(cells.join("")).not.toMatch(/[+−×÷(][+×÷]/);
+    },
+    2000,
+  );
+});
+
+test("a closing bracket takes away no operator that has an operand after it", () => {
+  holds(
+    [anyCaret],
+    (sum) => {
+      const inUse = (cells) =>
+        cells.filter(
+          (cell, index) => isOperator(cell) && startsOperand(cells[index + 1]),
+        );
+      expect(inUse(pressKey(sum, ")").sum.cells)).toEqual(inUse(sum.cells));
+    },
+    2000,
+  );
+});
+
+test("an inserted result never runs into a number, nor splits one", () => {
+  const numbersIn = ({ cells }) =>
+    cells
+      .join("")
+      .match(/[\d.]+/g)
+      .sort();
+  holds(
+    [anyCaret, fc.integer({ min: -999, max: 999 })],
+    (sum, n) => {
+      expect(numbersIn(insertResult(sum, new Fraction(n)).sum)).toEqual(
+        [...numbersIn(sum), String(Math.abs(n))].sort(),
+      );
+    },
+    2000,
+  );
+});
+
+test("results inserted one after another add up", () => {
+  const result = fc
+    .tuple(fc.integer(), fc.integer({ min: 1, max: 30 }))
+    .map(([n, d]) => new Fraction(n, d));
+  holds([fc.array(result, { minLength: 1, maxLength: 8 })], (values) => {
+    const sum = values.reduce(
+      (last, value) => insertResult(last, value).sum,
+      sumOf([]),
+    );
+    expect(evaluate(sum).value).toEqual(values.reduce((a, b) => a.add(b)));
+  });
+});
+
+test("the percent offer shows the rewritten sum's value, which is that share more or less", () => {
+  holds(
+    [typedSums, fc.constantFrom("+", "−"), figures],
+    (typed, sign, share) => {
+      const base = evaluate(typed).value;
+      fc.pre(base !== undefined && endsOperand(typed.cells.at(-1)));
+      const closed = pressKey(typed, "=").sum.cells;
+      for (const cells of [typed.cells, closed]) {
+        const offer = percentOffer([...cells, sign, ...share, "%"]);
+        if (!offer && cells !== closed) continue;
+        const { value } = pressKey(sumOf(offer.cells), "=");
+        expect(formatNumber(offer.value, KINDS.sum)).toBe(
+          formatNumber(value, KINDS.sum),
+        );
+        const part = base.mul(share).div(100);
+        if (cells === closed)
+          expect(value).toEqual(sign === "+" ? base.add(part) : base.sub(part));
+      }
+    },
+    1500,
   );
 });

@@ -1,34 +1,12 @@
 import { Fraction } from "fraction.js";
-import {
-  carriedValue,
-  endsOperand,
-  isCarried,
-  isFigure,
-  isOperator,
-  runEnd,
-} from "./cells";
+import { powerOfTen } from "../../../numbers/round";
+import { carriedValue, endsOperand } from "./cells";
 
 export const DIVISION_BY_ZERO = "Cannot divide by zero";
 export const NO_SENSE = "This sum is not complete";
 
-// Values on the way are [numerator, denominator] in BigInts. Reducing them is
-// most of the cost of a fraction, so that is done once, at the end.
-const add = ([a, b], [c, d]) => (b === d ? [a + c, b] : [a * d + c * b, b * d]);
-const multiply = ([a, b], [c, d]) => [a * c, b * d];
-
-const readFigures = (text) => {
-  const point = text.indexOf(".");
-  if (point < 0) return [BigInt(text), 1n];
-  if (text === "." || text.includes(".", point + 1)) return undefined;
-  const decimals = text.slice(point + 1);
-  return [
-    BigInt(text.slice(0, point) + decimals),
-    10n ** BigInt(decimals.length),
-  ];
-};
-
-/** What is known inside one pair of brackets: `sum + product (× or ÷) the next operand`. */
-const newLevel = () => ({ sum: [0n, 1n], product: [1n, 1n], divides: false });
+// So many digits are exact in a Number, which is much quicker to build than a BigInt.
+const SAFE_DIGITS = 15;
 
 /** How many cells count: operators and open brackets at the end wait for more. */
 export const completeLength = (cells) => {
@@ -38,71 +16,109 @@ export const completeLength = (cells) => {
 };
 
 /**
- * Works out an expression exactly, as `{ value }` or `{ error }`, or `{}` if it
- * holds no number yet. It keeps its own stack, so any depth of brackets is safe.
+ * What is known inside one pair of brackets: `sum + term (× or ÷) the next
+ * operand`, each as a numerator and a denominator.
  */
-export const evaluate = ({ cells }) => {
+const newLevel = (outer) => ({
+  outer,
+  sumN: 0n,
+  sumD: 1n,
+  termN: 1n,
+  termD: 1n,
+  divides: false,
+});
+
+const addTerm = (level) => {
+  const { sumN, sumD, termN, termD } = level;
+  // Prices share a denominator, which then need not grow.
+  if (sumD % termD === 0n) {
+    level.sumN = sumN + termN * (sumD / termD);
+  } else {
+    level.sumN = sumN * termD + termN * sumD;
+    level.sumD = sumD * termD;
+  }
+};
+
+/**
+ * Works out cells exactly, as `{ value }` or `{ error }`, or `{}` if they hold no
+ * number yet. The value is `{ s, n, d }` and is not reduced: that is most of a
+ * fraction's cost, and showing it needs none. Any depth of brackets is safe.
+ */
+export const workOut = (cells) => {
   const length = completeLength(cells);
   if (length === 0) return {};
 
-  const outer = [];
   let level = newLevel();
-  let operand;
   let dividesByZero = false;
+  // The operand that has just been read, if `n` is set.
+  let n;
+  let d;
 
-  const takeOperand = () => {
-    if (level.divides && operand[0] === 0n) dividesByZero = true;
-    level.product = multiply(
-      level.product,
-      level.divides ? [operand[1], operand[0]] : operand,
-    );
-    level.divides = false;
-    operand = undefined;
-  };
+  // Past the end, every bracket closes, and last the sum itself.
+  for (let index = 0; level; index++) {
+    const cell = index < length ? cells[index] : ")";
 
-  const closeLevel = () => {
-    takeOperand();
-    operand = add(level.sum, level.product);
-    level = outer.pop();
-  };
-
-  for (let index = 0; index < length; index++) {
-    const cell = cells[index];
-    if (cell === "−" && !operand) {
-      level.product = multiply(level.product, [-1n, 1n]);
-    } else if (isOperator(cell) || cell === "%" || cell === ")") {
-      if (!operand || (cell === ")" && outer.length === 0))
-        return { error: NO_SENSE };
-      if (cell === "%") operand = multiply(operand, [1n, 100n]);
-      else if (cell === ")") closeLevel();
+    if (n !== undefined && cell === "%") {
+      d *= 100n;
+    } else if (n !== undefined) {
+      if (level.divides && n === 0n) dividesByZero = true;
       else {
-        takeOperand();
-        level.divides = cell === "÷";
-        if (cell === "+" || cell === "−") {
-          level.sum = add(level.sum, level.product);
-          level.product = [cell === "+" ? 1n : -1n, 1n];
-        }
+        level.termN *= level.divides ? d : n;
+        level.termD *= level.divides ? n : d;
       }
+      level.divides = cell === "÷";
+      n = undefined;
+      if (cell === "+" || cell === "−") {
+        addTerm(level);
+        level.termN = cell === "+" ? 1n : -1n;
+        level.termD = 1n;
+      } else if (cell === ")") {
+        if (!level.outer && index < length) return { error: NO_SENSE };
+        addTerm(level);
+        n = level.sumN;
+        d = level.sumD;
+        level = level.outer;
+      } else if (cell !== "×" && cell !== "÷") {
+        // Two operands side by side multiply, so this one is read again.
+        index--;
+      }
+    } else if (cell === "−") {
+      level.termN = -level.termN;
+    } else if (cell === "(") {
+      level = newLevel(level);
+    } else if (cell.length > 1) {
+      ({ n, d } = carriedValue(cell));
     } else {
-      // Two operands side by side multiply.
-      if (operand) takeOperand();
-      if (cell === "(") {
-        outer.push(level);
-        level = newLevel();
-      } else if (isCarried(cell)) {
-        const { n, d } = carriedValue(cell);
-        operand = [n, d];
-      } else {
-        const end = runEnd(cells, index, isFigure);
-        operand = readFigures(cells.slice(index, end).join(""));
-        if (!operand) return { error: NO_SENSE };
-        index = end - 1;
+      const start = index;
+      let point = -1;
+      let small = 0;
+      for (; index < length; index++) {
+        const digit = cells[index].charCodeAt(0) - 48;
+        if (digit >= 0 && digit <= 9) small = small * 10 + digit;
+        else if (cells[index] !== ".") break;
+        else if (point < 0) point = index;
+        else return { error: NO_SENSE };
       }
+      const count = index - start - (point < 0 ? 0 : 1);
+      if (count === 0) return { error: NO_SENSE };
+      n = BigInt(
+        count > SAFE_DIGITS
+          ? cells.slice(start, index).join("").replace(".", "")
+          : small,
+      );
+      index--;
+      d = point < 0 ? 1n : powerOfTen(index - point);
     }
   }
-  while (level) closeLevel();
 
-  return dividesByZero
-    ? { error: DIVISION_BY_ZERO }
-    : { value: new Fraction(...operand) };
+  if (dividesByZero) return { error: DIVISION_BY_ZERO };
+  const s = n < 0n === d < 0n ? 1n : -1n;
+  return { value: { s, n: n < 0n ? -n : n, d: d < 0n ? -d : d } };
+};
+
+/** As `workOut`, with the value as a Fraction. */
+export const evaluate = ({ cells }) => {
+  const outcome = workOut(cells);
+  const { value } = outcome;
+  return value ? { value: new Fraction(value.s * value.n, value.d) } : outcome;
 };

@@ -9,7 +9,10 @@ const math = create(all, { number: "Fraction" });
 // % and implicit product bind differently.
 const { expression } = fc.letrec((tie) => ({
   number: fc
-    .tuple(fc.nat(9999), fc.option(fc.nat(999)))
+    .tuple(
+      fc.oneof(fc.nat(9999), fc.bigInt(0n, 10n ** 18n)),
+      fc.option(fc.nat(999)),
+    )
     .map(([whole, part]) => {
       const text = part === null ? `${whole}` : `${whole}.${part}`;
       return [text, text];

@@ -1,38 +1,59 @@
-import { KINDS, formatNumber } from "../../../numbers/formatNumber";
+import { formatNumber, isGroupEnd, KINDS } from "../../../numbers/formatNumber";
 import {
   carriedValue,
   isCarried,
   isFigure,
+  isNumber,
   isOperator,
   isSign,
   runEnd,
 } from "./cells";
+import { completeLength } from "./evaluate";
 
-const isDigit = (cell) => isFigure(cell) && cell !== ".";
-const isNumber = (cell) => isFigure(cell) || isCarried(cell);
+// A line may break before an operator, and nowhere else.
+const spaced = (operator) => ` ${operator}\u00a0`;
 
-/** The text of each cell, with thousands separators and a `space` around operators. */
-export const formatCells = (cells, { separator }, space = " ") => {
+const isDigit = (cell) => cell >= "0" && cell <= "9";
+
+/**
+ * The text of each cell from `start` to `end`, with the format's marks and room
+ * around operators. `start` is not inside a number.
+ */
+export const formatCells = (cells, format, start = 0, end = cells.length) => {
+  const shown = [];
+  let wholeStart = 0;
   let wholeEnd = 0;
-  return cells.map((cell, index) => {
+  for (let index = start; index < end; index++) {
+    const cell = cells[index];
     const previous = cells[index - 1];
-    if (isOperator(cell))
-      return isSign(cells, index) ? cell : space + cell + space;
-
-    // Without a sign between them, a carried result and a number would read as one.
-    const isJoined =
-      isNumber(cell) &&
-      isNumber(previous) &&
-      (isCarried(cell) || isCarried(previous));
-    const lead = isJoined ? `${space}×${space}` : "";
-    if (isCarried(cell))
-      return `${lead}≈${formatNumber(carriedValue(cell), KINDS.sum, { separator })}`;
-
-    if (isFigure(cell) && !isFigure(previous))
-      wholeEnd = runEnd(cells, index, isDigit);
-    const digitsAfter = wholeEnd - index - 1;
-    return (
-      lead + cell + (digitsAfter > 0 && digitsAfter % 3 === 0 ? separator : "")
-    );
-  });
+    let text = cell;
+    if (isFigure(cell)) {
+      if (!isFigure(previous)) {
+        wholeStart = index;
+        wholeEnd = runEnd(cells, index, isDigit);
+      }
+      if (cell === ".") text = format.point;
+      else if (isGroupEnd(wholeEnd - index - 1, wholeEnd - wholeStart, format))
+        text += format.separator;
+      // Without a sign between them, a carried result and a number would read as one.
+      if (isCarried(previous)) text = spaced("×") + text;
+    } else if (isOperator(cell)) {
+      if (!isSign(cells, index)) text = spaced(cell);
+    } else if (isCarried(cell)) {
+      const rounding = { ...format, decimals: null };
+      text = `≈${formatNumber(carriedValue(cell), KINDS.sum, rounding)}`;
+      if (isNumber(previous)) text = spaced("×") + text;
+    }
+    shown.push(text);
+  }
+  return shown;
 };
+
+/** A sum for the clipboard: exact, and with the device's decimal mark. */
+export const formatForCopy = (cells, { point }) =>
+  cells
+    // To a bank, 12.50− and (12.50) are both negative.
+    .slice(0, completeLength(cells))
+    .join("")
+    .replace(/^\(([\d.]+)\)$/, "$1")
+    .replaceAll(".", point);

@@ -1,0 +1,156 @@
+import { memo, useEffect, useMemo, useRef } from "react";
+import { Platform, Pressable, View } from "react-native";
+import { useNumberFormat } from "../../../state/settings";
+import { Text } from "../../../ui/Text";
+import { textWidth } from "../../../ui/textWidth";
+import { onHeld } from "../onHeld";
+import { getSum, useSum } from "../sum/currentSum";
+import { placeCaret } from "../sum/sumActions";
+import {
+  ARROW_SIZE,
+  CARET_WIDTH,
+  lineHeightAt,
+  sized,
+  SUM_SIZES,
+  useStyle,
+} from "./Display.style";
+import { fitSize } from "./fitting";
+import { Scroller } from "./Scroller";
+import { caretInLine, createWrapper, lineOfCaret } from "./wrapSum";
+
+// On a phone a label would be spoken in place of the sum, not before it.
+const NAME = Platform.select({
+  web: { "aria-label": "Expression" },
+  default: { accessibilityHint: "The expression" },
+});
+
+const ACTIONS = [{ name: "longpress", label: "Paste or copy" }];
+
+/** Returns a function that lays cells out: they shrink on one line, and then wrap. */
+const createLayout = (format, width, scale) => {
+  const [largest, smallest] = SUM_SIZES.map((size) => size * scale);
+  const room = width - CARET_WIDTH - ARROW_SIZE;
+  const wrap = createWrapper({ format, room: room / smallest });
+  return (cells) => {
+    const lines = wrap(cells);
+    const widest = lines.reduce((most, { ems }) => Math.max(most, ems), 0);
+    const fontSize =
+      lines.length > 1 ? smallest : fitSize(widest, room, largest, smallest);
+    // Only a number that is longer than a line does this.
+    const overflows = widest * fontSize > width;
+    return { lines, widest, fontSize, overflows };
+  };
+};
+
+const Piece = ({ text, fontSize, isQuiet }) => (
+  <Text
+    figures
+    allowFontScaling={false}
+    tone={isQuiet ? "quiet" : undefined}
+    style={sized(fontSize).text}
+  >
+    {text}
+  </Text>
+);
+
+const Line = memo(function Line(props) {
+  return (
+    <View style={sized(props.fontSize).line}>
+      <Piece {...props} />
+    </View>
+  );
+});
+
+/** The lines above or below the caret's, as one text so that a key can skip them all. */
+const Lines = memo(function Lines({ text, ...look }) {
+  return (
+    <View collapsable={false}>
+      {text.split("\n").map((line, index) => (
+        <Line key={index} text={line} {...look} />
+      ))}
+    </View>
+  );
+});
+
+const Caret = memo(function Caret() {
+  return <View role="img" aria-label="caret" style={useStyle().caret} />;
+});
+
+const textOf = (lines) => lines.map(({ text }) => text).join("\n");
+
+const Typed = ({ layOut, down, across }) => {
+  const { cells, caret, answered } = useSum();
+  const { lines, widest, fontSize, overflows } = layOut(cells);
+  const row = lineOfCaret(lines, caret);
+  const { start, shown } = lines[row];
+  const before = shown.slice(0, caret - start).join("");
+  const after = shown.slice(caret - start).join("");
+
+  const y = lines.length > 1 ? row / (lines.length - 1) : 0;
+  const x = overflows ? 1 - textWidth(after) / widest : 0;
+  useEffect(() => {
+    down.current?.follow(y);
+    across.current?.follow(x);
+  }, [x, y, cells, caret, down, across]);
+
+  const look = { fontSize, isQuiet: answered };
+  return (
+    <>
+      {row > 0 && <Lines text={textOf(lines.slice(0, row))} {...look} />}
+      <View style={sized(fontSize).line}>
+        {before !== "" && <Piece text={before} {...look} />}
+        {!answered && <Caret />}
+        {after !== "" && <Piece text={after} {...look} />}
+      </View>
+      {row + 1 < lines.length && (
+        <Lines text={textOf(lines.slice(row + 1))} {...look} />
+      )}
+    </>
+  );
+};
+
+/** The sum and its caret. It is no text field, so the system keyboard never opens. */
+export const SumLines = ({ width, scale, onHold }) => {
+  const style = useStyle();
+  const format = useNumberFormat();
+  const layOut = useMemo(
+    () => createLayout(format, width, scale),
+    [format, width, scale],
+  );
+  const down = useRef(null);
+  const across = useRef(null);
+
+  const tap = ({ nativeEvent }) => {
+    const x = nativeEvent.locationX ?? nativeEvent.offsetX;
+    const y = nativeEvent.locationY ?? nativeEvent.offsetY;
+    const { cells } = getSum();
+    // A keyboard has no place to point at.
+    if (nativeEvent.key || x === undefined) return onHold();
+    const { lines, widest, fontSize, overflows } = layOut(cells);
+    const row = Math.floor(y / lineHeightAt(fontSize));
+    const line = lines[Math.min(Math.max(row, 0), lines.length - 1)];
+    // Along a very long line, the screen's rounding of each glyph would add up.
+    const right = overflows ? across.current.contentSize() : width;
+    const em = overflows ? right / widest : fontSize;
+    return placeCaret(caretInLine(line, (right - x) / em));
+  };
+
+  return (
+    <Scroller ref={down} style={style.sum}>
+      <Scroller ref={across} horizontal>
+        <Pressable
+          testID="expression"
+          role="group"
+          {...NAME}
+          accessibilityActions={ACTIONS}
+          onAccessibilityAction={onHold}
+          style={style.expression}
+          onPress={tap}
+          onLongPress={onHeld(onHold)}
+        >
+          <Typed layOut={layOut} down={down} across={across} />
+        </Pressable>
+      </Scroller>
+    </Scroller>
+  );
+};

@@ -1,0 +1,70 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { useNumberFormat } from "../../../state/settings";
+import { Button } from "../../../ui/Button";
+import { Dialog } from "../../../ui/feedback/Dialog";
+import { TextField } from "../../../ui/fields/TextField";
+import { fromStored } from "../sum/cells";
+import { copyResult, copySum } from "../sum/sumActions";
+import { formatEntry } from "./formatEntry";
+import { MAX_NAME, resultOf } from "./history";
+import { deleteEntry, nameEntry } from "./historyActions";
+import { useStyle } from "./HistoryScreen.style";
+
+/** What else can be done with an entry. Name turns the same box into a form. */
+export const EntryMenu = ({ entry, onClose }) => {
+  const style = useStyle();
+  const { result } = formatEntry(entry, useNumberFormat());
+  const [typed, setTyped] = useState();
+  const isNaming = typed !== undefined;
+
+  const closing = (action) => () => {
+    onClose();
+    action();
+  };
+  const save = closing(() => nameEntry(entry, typed));
+
+  const choice = (label, onPress, tone) => (
+    <Button label={label} tone={tone} style={style.choice} onPress={onPress} />
+  );
+
+  return (
+    <Dialog
+      title={entry.name || result}
+      onClose={onClose}
+      buttons={
+        <>
+          <Button testID="cancel" label="Cancel" onPress={onClose} />
+          {isNaming && <Button testID="confirm" label="Save" onPress={save} />}
+        </>
+      }
+    >
+      {isNaming ? (
+        <TextField
+          label="Name"
+          limit={MAX_NAME}
+          field={{ name: "name", text: typed, onChange: setTyped }}
+          autoFocus
+          onSubmitEditing={save}
+        />
+      ) : (
+        <View>
+          {choice("Name", () => setTyped(entry.name))}
+          {choice(
+            "Copy result",
+            closing(() => copyResult(resultOf(entry))),
+          )}
+          {choice(
+            "Copy sum",
+            closing(() => copySum(fromStored(entry))),
+          )}
+          {choice(
+            "Delete",
+            closing(() => deleteEntry(entry)),
+            "danger",
+          )}
+        </View>
+      )}
+    </Dialog>
+  );
+};

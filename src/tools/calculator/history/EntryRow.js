@@ -1,0 +1,127 @@
+import { memo, useState } from "react";
+import { View } from "react-native";
+import { Touchable } from "../../../ui/Button";
+import { SwipeRow } from "../../../ui/gestures";
+import { Heading, Note, Text } from "../../../ui/Text";
+import { textWidth } from "../../../ui/textWidth";
+import { onHeld } from "../onHeld";
+import { insertResultOf, loadEntry } from "../sum/sumActions";
+import { formatEntry } from "./formatEntry";
+import { deleteEntry, toCalculator } from "./historyActions";
+import { BESIDE_TEXT, useStyle } from "./HistoryScreen.style";
+
+const SUM_SIZE = 16;
+const RESULT_SIZE = 24;
+const SMALLEST_SIZE = 8;
+
+// As text these cost a fraction of an icon's views, in every row.
+const Glyph = memo(function Glyph({ name, children }) {
+  return (
+    <Text aria-hidden allowFontScaling={false} style={useStyle()[name]}>
+      {children}
+    </Text>
+  );
+});
+
+/** Figures break only at a space, so they shrink until the widest part fits. */
+const Figures = ({ text, size, room, ...props }) => {
+  const widest = Math.max(...text.split(" ").map(textWidth));
+  const fitting = Math.max(Math.floor(room / widest), SMALLEST_SIZE);
+  return (
+    <Text
+      {...props}
+      figures
+      allowFontScaling={false}
+      style={{ fontSize: Math.min(size, fitting) }}
+    >
+      {text}
+    </Text>
+  );
+};
+
+export const EntryRow = memo(function EntryRow({
+  entry,
+  index,
+  day,
+  time,
+  format,
+  width,
+  fontScale,
+  onMeasure,
+  onMenu,
+}) {
+  const style = useStyle();
+  // The next entry takes this row's place, and must not find it swiped aside.
+  const [swipes, setSwipes] = useState(0);
+  const { name } = entry;
+  const { expression, result } = formatEntry(entry, format);
+  const room = width - BESIDE_TEXT;
+  const openMenu = () => onMenu(entry);
+  const reuse = (action) => () => {
+    action(entry);
+    toCalculator();
+  };
+
+  return (
+    <View
+      style={style.entry}
+      onLayout={({ nativeEvent: { layout } }) =>
+        onMeasure(index, layout.height)
+      }
+    >
+      {day && <Heading style={style.day}>{day}</Heading>}
+      <SwipeRow
+        key={swipes}
+        testID="history-row"
+        aria-label={`${name && `${name}, `}${expression} = ${result}, ${time}, load`}
+        style={style.main}
+        onPress={reuse(loadEntry)}
+        onLongPress={onHeld(openMenu)}
+        onDelete={() => {
+          setSwipes(swipes + 1);
+          deleteEntry(entry);
+        }}
+        after={
+          <>
+            <Touchable
+              aria-label={`Insert ${result}`}
+              style={style.button}
+              onPress={reuse(insertResultOf)}
+            >
+              <Glyph name="insert">↵</Glyph>
+            </Touchable>
+            <Touchable
+              testID="history-menu"
+              aria-label={`Menu for ${name || expression}`}
+              style={style.button}
+              onPress={openMenu}
+            >
+              <Glyph name="more">•••</Glyph>
+            </Touchable>
+          </>
+        }
+      >
+        {name !== "" && (
+          <Text bold style={style.name}>
+            {name}
+          </Text>
+        )}
+        <Figures
+          text={expression}
+          size={SUM_SIZE * fontScale}
+          room={room}
+          tone="quiet"
+        />
+        <View style={style.answer}>
+          <Figures
+            text={result}
+            size={RESULT_SIZE * fontScale}
+            room={room}
+            bold
+          />
+          <Note style={style.time}>{time}</Note>
+        </View>
+      </SwipeRow>
+    </View>
+  );
+});

@@ -1,0 +1,24 @@
+// Where the user is in History, kept while they go to the calculator and back.
+import { create } from "zustand";
+import { onDataCleared } from "../../../state/storage";
+
+export const useQuery = create(() => "");
+
+/**
+ * The row at the top of the list, `{ id, index, into }`, with how far `into` it
+ * the list is scrolled, and the `heights` that the rows had, by their index.
+ */
+let place;
+
+export const getPlace = () => place;
+
+export const keepPlace = (next) => void (place = next);
+
+export const setQuery = (query) => useQuery.setState(query, true);
+
+export const dropBookmark = () => {
+  keepPlace(undefined);
+  setQuery("");
+};
+
+onDataCleared(dropBookmark);

@@ -1,0 +1,70 @@
+import { formatNumber, KINDS } from "../../../numbers/formatNumber";
+import { foldLetters } from "../../../text/searchKey";
+import { toAscii } from "../../../text/toAscii";
+import { fromStored } from "../sum/cells";
+import { formatCells } from "../sum/formatCells";
+import { resultOf } from "./history";
+
+const PLAIN = { point: ".", separator: "" };
+
+/** Text in lower case and without accents, with a keyboard's signs for × and ÷. */
+const fold = (text) =>
+  foldLetters(toAscii(text)).replace(/×/g, "*").replace(/÷/g, "/");
+
+const textOf = (entry, decimals) => {
+  const sum = entry.carried
+    ? formatCells(fromStored(entry), PLAIN).join("").replace(/\s/g, "")
+    : entry.expression;
+  const result = formatNumber(resultOf(entry), KINDS.sum, { decimals });
+  const figures = `${sum}=${result}`
+    .replace(/−/g, "-")
+    .replace(/×/g, "*")
+    .replace(/÷/g, "/");
+  if (!entry.name) return figures;
+  // The marks of a number in a name may be anyone's, so it is also kept without them.
+  const name = fold(entry.name);
+  return `${figures} ${name} ${name.replace(/(\d)[., ](?=\d{3})/g, "$1")}`;
+};
+
+const indexed = new WeakMap();
+
+/** What a search looks through: the sum, the result as it is shown, and the name. */
+export const indexEntries = (entries, { decimals }) =>
+  entries.map((entry) => {
+    if (indexed.get(entry)?.decimals !== decimals)
+      indexed.set(entry, { decimals, text: textOf(entry, decimals) });
+    return indexed.get(entry).text;
+  });
+
+const escaped = (character) =>
+  character === "x" ? "[x*]" : character.replace(/[$()*+?[\\\]^{|}]/, "\\$&");
+
+/** A mark is a decimal point, and may also be a separator wherever it could be one. */
+const markPattern = (mark, digits, point) => {
+  const loose = `[.,]?${digits}`;
+  if (mark !== point) return loose;
+  // 12.50 is shown as 12.5, and 12.00 as 12.
+  const needed = digits.replace(/0+$/, "");
+  const short = `${needed && `[.,]${needed}`}(?![\\d.])`;
+  return `(?:${digits.length === 3 ? loose : `[.,]${digits}`}|${short})`;
+};
+
+const patternOf = (word, { point }) =>
+  new RegExp(
+    word.replace(/([.,])(\d*)|[^]/g, (piece, mark, digits) =>
+      mark ? markPattern(mark, digits, point) : escaped(piece),
+    ),
+  );
+
+/** The entries that hold every word of the query. */
+export const searchHistory = (entries, query, format) => {
+  const patterns = fold(query)
+    .split(/\s+/)
+    .filter(Boolean)
+    .map((word) => patternOf(word, format));
+  if (patterns.length === 0) return entries;
+  const texts = indexEntries(entries, format);
+  return entries.filter((_, index) =>
+    patterns.every((pattern) => pattern.test(texts[index])),
+  );
+};

@@ -1,0 +1,97 @@
+// What the user does to the sum, and what they are told about it.
+import { getStringAsync } from "expo-clipboard";
+import { AccessibilityInfo, Platform } from "react-native";
+import { create } from "zustand";
+import { forCopying, formatNumber, KINDS } from "../../../numbers/formatNumber";
+import { deviceMarks } from "../../../numbers/marks";
+import { getNumberFormat } from "../../../state/settings";
+import { copy } from "../../../ui/feedback/copy";
+import { showToast } from "../../../ui/feedback/toast";
+import { offerUndo } from "../../../ui/feedback/undo";
+import { history, resultOf } from "../history/history";
+import { saveEntry } from "../history/historyActions";
+import { fromStored } from "./cells";
+import { getSum, setSum } from "./currentSum";
+import {
+  insertCells,
+  insertResult,
+  moveCaret,
+  pressKey,
+  sumOf,
+} from "./editing";
+import { formatForCopy } from "./formatCells";
+import { readPaste } from "./readPaste";
+
+// A shorter sum is typed again sooner than a toast is read.
+const WORTH_AN_UNDO = 8;
+
+const announce = (text) => AccessibilityInfo.announceForAccessibility(text);
+
+const apply = ({ sum, refusal, error }) =>
+  refusal ? showToast(refusal) : setSum({ ...sum, failed: Boolean(error) });
+
+const isUnsaved = ({ cells, isSaved }) => {
+  if (isSaved || cells.length === 0) return false;
+  const text = cells.join("");
+  return !history.get().some(({ expression }) => expression === text);
+};
+
+/** Undo is itself a replacement, so what was typed in between can be had back too. */
+const replaceSum = (sum, message = "Replaced your sum") => {
+  const replaced = getSum();
+  setSum(sum);
+  if (isUnsaved(replaced)) offerUndo(message, () => replaceSum(replaced));
+};
+
+export const press = (key) => {
+  const before = getSum();
+  const outcome = pressKey(before, key);
+  if (key === "C" && before.cells.length >= WORTH_AN_UNDO)
+    return replaceSum(outcome.sum, "Cleared your sum");
+
+  const { sum, value, error } = outcome;
+  if (value && !before.isSaved) saveEntry(sum.cells, value);
+  apply(outcome);
+  if (error) announce(error);
+  if (value)
+    announce(`equals ${formatNumber(value, KINDS.sum, getNumberFormat())}`);
+};
+
+export const placeCaret = (caret) => setSum(moveCaret(getSum(), caret));
+
+export const rewriteSum = (cells) => setSum(sumOf(cells));
+
+export const loadEntry = (entry) => replaceSum(sumOf(fromStored(entry)));
+
+export const insertResultOf = (entry) =>
+  apply(insertResult(getSum(), resultOf(entry)));
+
+export const copyResult = (value) =>
+  copy(formatNumber(value, KINDS.sum, forCopying(getNumberFormat())));
+
+export const copySum = (cells) => copy(formatForCopy(cells, deviceMarks()));
+
+/** The question that a paste has raised, until it is answered or closed. */
+export const usePasteQuestion = create(() => null);
+
+export const closePasteQuestion = () => usePasteQuestion.setState(null, true);
+
+/** Acts on what `readPaste` gave, or on the reading that the user chose. */
+export const takePaste = ({ cells, question, refusal }) => {
+  if (question) usePasteQuestion.setState(question, true);
+  else apply(cells ? insertCells(getSum(), cells) : { refusal });
+};
+
+export const paste = (text) => takePaste(readPaste(text, deviceMarks()));
+
+export const pasteFromClipboard = () =>
+  getStringAsync().then(
+    // iOS gives the same empty text when its prompt is refused.
+    (text) =>
+      text === "" && Platform.OS === "ios"
+        ? showToast("Nothing was pasted.", {
+            detail: "Copy a number or a sum, and choose Allow Paste if asked.",
+          })
+        : paste(text),
+    () => showToast("Couldn't read the clipboard."),
+  );

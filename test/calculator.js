@@ -1,0 +1,35 @@
+// Works the calculator's keys and reads its display, in a screen test.
+import { act, screen } from "@testing-library/react-native";
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { KEYS } from "../src/tools/calculator/keypad/keys";
+import { textOf, wait } from "./app";
+
+/** Sends a key one `phase` of a touch, so far from the window's left. */
+export const finger = (symbol, phase, absoluteX = 200) =>
+  act(() =>
+    getByGestureTestId(`key-${KEYS[symbol].id}-touch`).handlers[phase]({
+      absoluteX,
+      changedTouches: [{ absoluteX }],
+    }),
+  );
+
+export const type = async (keys) => {
+  for (const symbol of keys) {
+    for (const phase of ["onBegin", "onTouchesUp", "onFinalize"])
+      finger(symbol, phase);
+  }
+  await wait();
+};
+
+export const expression = () =>
+  textOf(screen.getByTestId("expression")).replace(/\s/g, "");
+
+export const result = () => textOf(screen.getByTestId("result"));
+
+/** An entry of History's first format, from the day before the tests' today. */
+export const entry = (number) => ({
+  id: `e${number}`,
+  expression: `${number}+1`,
+  result: `${number + 1}`,
+  createdAt: "2027-03-09T08:00:00.000Z",
+});
