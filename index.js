@@ -1,3 +1,3 @@
 // The first screen's data is read while the router loads.
-import "./src/home/useIsReady";
+import "./src/home/Launch";
 import "expo-router/entry";

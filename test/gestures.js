@@ -5,16 +5,27 @@ import { GestureDetector, State } from "react-native-gesture-handler";
 import { wait } from "./app";
 
 const closest = (element, test) =>
-  test(element) ? element : closest(element.parent, test);
+  !element || test(element) ? element : closest(element.parent, test);
+
+const isCell = ({ type, props }) =>
+  type !== "View" && props.sorter && props.item;
+
+/** A point on the item that holds an element, where a list has been laid out. */
+const pointOn = (element) => {
+  const view = closest(element, isCell)?.findByType(View).instance;
+  const { x = 0, y = 0 } = view?.getBoundingClientRect?.() ?? {};
+  return { x: x + 1, y: y + 1 };
+};
 
 /** Starts the pan around an element. The finger can then `move(x, y)` from there, `lift` or be cancelled. */
 export const startPan = async (element) => {
   const detector = closest(element, ({ type }) => type === GestureDetector);
   const { handlerTag } = detector.props.gesture;
+  const point = pointOn(element);
   const emit = (name, event) =>
     act(async () => DeviceEventEmitter.emit(name, { handlerTag, ...event }));
   const change = (oldState, state) =>
-    emit("onGestureHandlerStateChange", { oldState, state });
+    emit("onGestureHandlerStateChange", { oldState, state, ...point });
   const endAs = async (state) => {
     await change(State.ACTIVE, state);
     await wait(400);
@@ -37,12 +48,14 @@ export const pan = async (element, x, y) => {
 };
 
 /**
- * Lays out the SortableList on screen, as Jest does not. `frameAt(index)` gives
+ * Lays out the SortableList in front, as Jest does not. `frameAt(index)` gives
  * an item's `{ x, y, width, height }`, and `height` is that of the part in sight.
  */
 export const layOutList = (frameAt, height) => {
-  const isCell = ({ type, props }) => type !== "View" && props.sorter;
-  const cells = () => screen.UNSAFE_root.findAll(isCell, { deep: false });
+  const cells = () => {
+    const all = screen.UNSAFE_root.findAll(isCell, { deep: false });
+    return all.filter(({ props }) => props.sorter === all.at(-1).props.sorter);
+  };
   const scroller = closest(cells()[0], ({ type }) => type === ScrollView);
 
   View.prototype.getBoundingClientRect = function () {

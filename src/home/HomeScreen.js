@@ -4,7 +4,7 @@ import { useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 import { Button, IconButton } from "../ui/Button";
 import { Screen } from "../ui/frame/Screen";
-import { DragHandle, SortableList } from "../ui/gestures";
+import { SortableList } from "../ui/gestures";
 import { useStyle } from "./HomeScreen.style";
 import { Tile, useTileSize } from "./Tile";
 import { TileMover } from "./TileMover";
@@ -33,16 +33,14 @@ export const HomeScreen = () => {
     : [lastUsedToolId, "Last used"];
 
   const renderTile = ({ item: tool }) => (
-    <DragHandle holdTime={chosen ? SHORT_HOLD : LONG_PRESS}>
-      <Tile
-        tool={tool}
-        size={size}
-        mark={tool.id === markedId ? mark : undefined}
-        onPress={() =>
-          chosen ? choose(tool.id) : router.navigate(`/${tool.id}`)
-        }
-      />
-    </DragHandle>
+    <Tile
+      tool={tool}
+      size={size}
+      mark={tool.id === markedId ? mark : undefined}
+      onPress={() =>
+        chosen ? choose(tool.id) : router.navigate(`/${tool.id}`)
+      }
+    />
   );
 
   return (
@@ -67,6 +65,7 @@ export const HomeScreen = () => {
         renderItem={renderTile}
         itemsStyle={style.grid}
         revealId={chosen?.isFollowed ? chosen.id : undefined}
+        holdTime={chosen ? SHORT_HOLD : LONG_PRESS}
         onLift={choose}
         onMove={moveTool}
         footer={

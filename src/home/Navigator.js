@@ -5,16 +5,18 @@ import { refreshRates } from "../tools/currency/rateCache";
 import { ErrorScreen } from "../ui/frame/ErrorScreen";
 import { onStorageChangedElsewhere } from "../ui/platform/host";
 import { useColors } from "../ui/theme";
+import { Launch, OnceLaunched } from "./Launch";
 import { markUsed } from "./toolOrder";
-import { useIsReady } from "./useIsReady";
 
 const AFTER_LAUNCH = 1000;
 
 const listeners = ({ route }) => ({ focus: () => markUsed(route.name) });
 
+// The stack itself must not wait: mounted late, it forgets a deep link.
+const screenLayout = ({ children }) => <OnceLaunched>{children}</OnceLaunched>;
+
 export const Navigator = () => {
   const colors = useColors();
-  const isReady = useIsReady();
 
   useEffect(() => onStorageChangedElsewhere(readAgain), []);
 
@@ -25,17 +27,18 @@ export const Navigator = () => {
   }, []);
 
   return (
-    <Stack
-      // The stack itself must not wait: mounted late, it forgets a deep link.
-      screenLayout={({ children }) => (isReady ? children : null)}
-      unstable_screenErrorBoundary={ErrorScreen}
-      screenListeners={listeners}
-      screenOptions={{
-        headerShown: false,
-        // From iOS 26 a swipe anywhere goes back, which would fight the slider and the keys.
-        fullScreenGestureEnabled: false,
-        contentStyle: { backgroundColor: colors.page },
-      }}
-    />
+    <Launch>
+      <Stack
+        screenLayout={screenLayout}
+        unstable_screenErrorBoundary={ErrorScreen}
+        screenListeners={listeners}
+        screenOptions={{
+          headerShown: false,
+          // From iOS 26 a swipe anywhere goes back, which would fight the slider and the keys.
+          fullScreenGestureEnabled: false,
+          contentStyle: { backgroundColor: colors.page },
+        }}
+      />
+    </Launch>
   );
 };

@@ -15,7 +15,8 @@ const recogniser = (sideways, holdTime) => {
 /**
  * A view that follows a finger: at once, or when it moves `sideways`, or when
  * it has rested for `holdTime`. From then on nothing scrolls or is tapped.
- * `onMove` gets the way gone, `{ x, y }`, and `onEnd` whether the finger was
+ * `onStart` gets the point in the view, `onMove` the way gone from there, and
+ * `onEnd` whether the finger was
  * lifted, and not taken away by the system.
  */
 export const Pan = ({
@@ -28,7 +29,7 @@ export const Pan = ({
 }) => {
   const gesture = recogniser(sideways, holdTime)
     .runOnJS(true)
-    .onStart(() => onStart?.())
+    .onStart(({ x, y }) => onStart({ x, y }))
     .onUpdate((event) =>
       onMove({ x: event.translationX, y: event.translationY }),
     )

@@ -29,13 +29,17 @@ const swallowClick = () => {
 /** Follows the pointer that went `down`, until it ends or turns out to be no pan. */
 const follow = (down, props) => {
   const { sideways, holdTime } = props.current;
+  const corner = down.currentTarget.getBoundingClientRect();
   let isPanning = false;
 
   const start = () => {
     isPanning = true;
     clearTimeout(timer);
     swallowClick();
-    props.current.onStart?.();
+    props.current.onStart({
+      x: down.clientX - corner.x,
+      y: down.clientY - corner.y,
+    });
   };
   const end = (isLifted) => {
     clearTimeout(timer);

@@ -2,20 +2,23 @@ import { useIsFocused } from "expo-router";
 import {
   createContext,
   memo,
+  startTransition,
   use,
-  useDeferredValue,
   useEffect,
   useLayoutEffect,
   useMemo,
   useState,
 } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useColumn } from "../frame/useColumn";
 import { GAP } from "../theme";
 import { hasCopy, HeldCopy, PassedCopies } from "./Copies";
 import { GestureArea, Pan } from "./Pan";
 import { createSorter } from "./sorter";
+
+// A phone slides a new screen in, and mounting rows meanwhile would make it stutter.
+const OPENING_TIME = Platform.OS === "web" ? 0 : 350;
 
 const style = StyleSheet.create({
   // The held item is drawn over whatever follows the list.
@@ -27,14 +30,10 @@ const style = StyleSheet.create({
 
 const PanContext = createContext(null);
 
-/** The view that an item is dragged by: at once, or after a hold of `holdTime`. */
-export const DragHandle = ({ holdTime, ...props }) => {
+/** The view that an item is dragged by, at once. In a copy it is only a view. */
+export const DragHandle = (props) => {
   const pan = use(PanContext);
-  return pan ? (
-    <Pan {...props} {...pan} holdTime={holdTime} />
-  ) : (
-    <View {...props} />
-  );
+  return pan ? <Pan {...props} {...pan} /> : <View {...props} />;
 };
 
 const Cell = memo(function Cell({ item, renderItem, sorter }) {
@@ -42,7 +41,7 @@ const Cell = memo(function Cell({ item, renderItem, sorter }) {
   const isCopied = useStore(sorter.store, (drag) => hasCopy(drag, id));
   const [{ ref, pan }] = useState(() => ({
     ref: sorter.cellRef(id),
-    pan: sorter.panOf(id),
+    pan: sorter.handlePan(id),
   }));
   const drawn = useMemo(() => renderItem({ item }), [renderItem, item]);
   return (
@@ -52,18 +51,35 @@ const Cell = memo(function Cell({ item, renderItem, sorter }) {
   );
 });
 
+/** How many items to draw: `firstCount` while the screen opens, and then all, for good. */
+const useDrawnCount = (firstCount = Infinity, needsAll) => {
+  const [count, setCount] = useState(firstCount);
+
+  useEffect(() => {
+    if (count === Infinity) return undefined;
+    const timer = setTimeout(
+      () => startTransition(() => setCount(Infinity)),
+      needsAll ? 0 : OPENING_TIME,
+    );
+    return () => clearTimeout(timer);
+  }, [count, needsAll]);
+
+  return count;
+};
+
 /**
- * A scrolling list of `{ id }` items, each with a DragHandle in it; `itemsStyle`
- * can make it a grid, and `contentStyle` replaces the column's padding.
- * `onLift(id)` and `onMove(id, index)` report a drag's start
- * and its drop. The item `revealId` is kept in sight. The first `firstCount`
- * items are drawn at once, and the rest straight after.
+ * A scrolling list of `{ id }` items, which are dragged by a DragHandle in each,
+ * or else after a hold of `holdTime`. `onLift(id)` and `onMove(id, index)` report
+ * a drag's start and its drop. The item `revealId` is kept in sight. The first
+ * `firstCount` items are drawn at once, and the rest when the screen has opened.
+ * `itemsStyle` can make it a grid, and `contentStyle` replaces the column's padding.
  */
 export const SortableList = ({
   data,
   renderItem,
   firstCount,
   revealId,
+  holdTime,
   onLift,
   onMove,
   header,
@@ -74,13 +90,17 @@ export const SortableList = ({
   const { padding } = useColumn();
   const isFocused = useIsFocused();
   const [sorter] = useState(createSorter);
-  const items = data.slice(0, useDeferredValue(Infinity, firstCount));
+  const items = data.slice(0, useDrawnCount(firstCount, Boolean(revealId)));
   const order = data.map(({ id }) => id).join();
 
   useLayoutEffect(() => sorter.describe({ items, revealId, onLift, onMove }));
   // A drag does not outlive the order that it began in, nor its screen.
   useLayoutEffect(() => sorter.cancel, [sorter, order, isFocused]);
   useEffect(() => sorter.reveal(), [sorter, revealId, order, isFocused]);
+
+  const cells = items.map((item) => (
+    <Cell key={item.id} item={item} renderItem={renderItem} sorter={sorter} />
+  ));
 
   return (
     <GestureArea style={style.area}>
@@ -91,16 +111,13 @@ export const SortableList = ({
           style={[style.content, contentStyle ?? padding]}
         >
           {header}
-          <View style={itemsStyle}>
-            {items.map((item) => (
-              <Cell
-                key={item.id}
-                item={item}
-                renderItem={renderItem}
-                sorter={sorter}
-              />
-            ))}
-          </View>
+          {holdTime ? (
+            <Pan {...sorter.holdPan} holdTime={holdTime} style={itemsStyle}>
+              {cells}
+            </Pan>
+          ) : (
+            <View style={itemsStyle}>{cells}</View>
+          )}
           {footer}
           <PassedCopies store={sorter.store} renderItem={renderItem} />
         </View>

@@ -1,6 +1,7 @@
 import { createStore } from "zustand";
 import {
   aimed,
+  indexAt,
   landed,
   lifted,
   reachable,
@@ -57,7 +58,7 @@ export const createSorter = () => {
     cancelAnimationFrame(frameRequest);
     publish(landed(drag, to, view));
     landing = setTimeout(() => publish(null), GLIDE_TIME);
-    if (to !== drag.from) list.onMove(drag.id, to);
+    if (to !== drag.from) list.onMove(drag.items[drag.from].id, to);
   };
 
   const reveal = () => {
@@ -70,6 +71,26 @@ export const createSorter = () => {
     Object.assign(view, change);
     if (heldDrag()) aim(measure());
     else reveal();
+  };
+
+  /** The handlers of a Pan that lifts the item which `pick` finds. While one item is held, other pans are deaf. */
+  const panOf = (pick) => {
+    let number;
+    const isOwn = () => heldDrag() && heldDrag().number === number;
+    return {
+      onStart: (point) => {
+        if (heldDrag()) return;
+        const { items, frames } = measure();
+        const from = pick({ items, frames }, point);
+        number = ++dragCount;
+        clearTimeout(landing);
+        publish({ number, items, ...lifted(frames, from, view) });
+        scrollAtEdges();
+        list.onLift?.(items[from].id);
+      },
+      onMove: (way) => isOwn() && aim({ way }),
+      onEnd: (isLifted) => isOwn() && release(isLifted),
+    };
   };
 
   return {
@@ -93,24 +114,8 @@ export const createSorter = () => {
     cellRef: (id) => (node) =>
       void (node ? cells.set(id, node) : cells.delete(id)),
 
-    /** The handlers of an item's Pan. While one item is held, the others are deaf. */
-    panOf: (id) => ({
-      onStart: () => {
-        if (heldDrag()) return;
-        const { items, frames } = measure();
-        const from = items.findIndex((item) => item.id === id);
-        clearTimeout(landing);
-        publish({
-          number: ++dragCount,
-          id,
-          items,
-          ...lifted(frames, from, view),
-        });
-        scrollAtEdges();
-        list.onLift?.(id);
-      },
-      onMove: (way) => heldDrag()?.id === id && aim({ way }),
-      onEnd: (isLifted) => heldDrag()?.id === id && release(isLifted),
-    }),
+    handlePan: (id) =>
+      panOf(({ items }) => items.findIndex((item) => item.id === id)),
+    holdPan: panOf(({ frames }, point) => indexAt(frames, point)),
   };
 };

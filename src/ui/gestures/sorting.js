@@ -21,6 +21,20 @@ export const topToShow = ({ y, height }, view) =>
     view,
   );
 
+const indexOfLeast = (values) => values.indexOf(Math.min(...values));
+
+/** The item nearest to a point, which counts from the first item's corner. */
+export const indexAt = (frames, point) =>
+  indexOfLeast(
+    frames.map(({ x, y, width, height }) => {
+      const [left, top] = [x - frames[0].x, y - frames[0].y];
+      return Math.hypot(
+        point.x - clamp(point.x, left, left + width),
+        point.y - clamp(point.y, top, top + height),
+      );
+    }),
+  );
+
 /** Where each item stands once the one at `from` has moved to `to`. */
 export const placesAfter = (frames, from, to) => {
   const places = [];
@@ -58,7 +72,7 @@ export const aimed = (drag, view) => {
     const drop = slot > from ? frame.height - origin.height : 0;
     return Math.hypot(frame.x - x, frame.y + drop - view.top - y);
   });
-  const to = distances.indexOf(Math.min(...distances));
+  const to = indexOfLeast(distances);
   return {
     ...drag,
     to,

@@ -1,5 +1,5 @@
 import { SplashScreen } from "expo-router";
-import { useEffect, useState } from "react";
+import { createContext, use, useEffect, useState } from "react";
 import { drafts } from "../state/drafts";
 import { settings } from "../state/settings";
 import { useFontsSettled } from "../ui/platform/fonts";
@@ -17,7 +17,7 @@ SplashScreen.preventAutoHideAsync();
  * screen does not flash. Slow storage does not lock the user out: after a
  * second the app opens without it.
  */
-export const useIsReady = () => {
+const useIsReady = () => {
   const hasFonts = useFontsSettled();
   const loading = STORES.map((store) => store.useIsLoading());
   const [hasWaited, setHasWaited] = useState(false);
@@ -34,3 +34,12 @@ export const useIsReady = () => {
 
   return isReady;
 };
+
+const ReadyContext = createContext(false);
+
+/** It goes around the stack, which would be slow to render again at each step of the launch. */
+export const Launch = ({ children }) => (
+  <ReadyContext value={useIsReady()}>{children}</ReadyContext>
+);
+
+export const OnceLaunched = ({ children }) => use(ReadyContext) && children;
