@@ -2,7 +2,8 @@ import { Fact } from "../ui/fields/Result";
 import { Heading } from "../ui/Text";
 
 const CREDITS = {
-  Cities: "GeoNames (geonames.org), CC BY 4.0. Selected, and some renamed.",
+  "Cities and regions":
+    "GeoNames (geonames.org), CC BY 4.0. Selected, and some renamed.",
   "The zones of cities":
     "© OpenStreetMap contributors, through timezone-boundary-builder and geo-tz. ODbL.",
   "Time zone rules":
