@@ -151,6 +151,22 @@ test("History keeps its place across the calculator, until a search starts at th
   await expect(id("history-row").getByText("1,000 × 12 ÷ 7")).toBeInViewport();
 });
 
+test("every match of a search can be scrolled to", async ({
+  page,
+  open,
+  id,
+}) => {
+  await open("history", { history: FULL.history });
+  await id("history-search").fill("1,1");
+  await id("history-row").first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(page.getByText("1,199 × 12 ÷ 7")).toBeInViewport({
+      timeout: 200,
+    });
+  }).toPass({ intervals: [100] });
+});
+
 test("no figure breaks across lines, at 320 wide", async ({
   page,
   open,

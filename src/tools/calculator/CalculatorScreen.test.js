@@ -138,6 +138,44 @@ test("a screen reader works the keys, which add nothing to iOS's rotor", async (
   expect(result()).toBe("42");
 });
 
+test("a screen reader steps the caret from number to number", async () => {
+  await openApp("/calculator");
+  await type("12+3400×5");
+  const step = (actionName) => {
+    fireEvent(screen.getByTestId("expression"), "accessibilityAction", {
+      nativeEvent: { actionName },
+    });
+    return AccessibilityInfo.announceForAccessibility.mock.lastCall[0];
+  };
+  expect(["previous", "previous", "previous", "next"].map(step)).toEqual([
+    "After 3,400",
+    "After 12",
+    "No more numbers",
+    "After 3,400",
+  ]);
+  await type("⌫");
+  expect(expression()).toBe("12+340×5");
+});
+
+test("at 200% text a long sum still wraps between its numbers", async () => {
+  const window = {
+    ...Dimensions.get("window"),
+    width: 320,
+    height: 568,
+    fontScale: 2,
+  };
+  const usual = Dimensions.get("window");
+  Dimensions.set({ window });
+  await openApp("/calculator");
+  await type(PRICES);
+  const lines = linesOfSum();
+  act(() => Dimensions.set({ window: usual }));
+  expect(lines.slice(0, 2)).toEqual([
+    "12.50 +\u00a08.99",
+    "+\u00a0104.20 +\u00a01,250",
+  ]);
+});
+
 test("a key renders no other key and writes no History", async () => {
   await openApp("/calculator", { history: [entry(1)] });
   const writes = jest.spyOn(storage, "setItem");

@@ -22,7 +22,7 @@ export const Display = ({ width, scale }) => {
       <ToastArea atTop />
       <View style={style.display}>
         <Tape width={width} scale={scale} />
-        <PercentOffer />
+        <PercentOffer width={width} scale={scale} />
         <SumLines width={width} scale={scale} onHold={openMenu} />
         {hasMenu ? (
           <ClipboardMenu onClose={() => setHasMenu(false)} />

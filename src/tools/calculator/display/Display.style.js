@@ -59,8 +59,15 @@ export const useStyle = themed((colors) => ({
     borderRadius: RADIUS,
   },
   error: { flexShrink: 1, fontSize: 22, textAlign: "right" },
-  offer: { minHeight: TOUCH, justifyContent: "center", borderRadius: RADIUS },
-  offerText: { textAlign: "right" },
+  offer: {
+    minHeight: TOUCH,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "baseline",
+    justifyContent: "flex-end",
+    borderRadius: RADIUS,
+  },
   paste: { position: "absolute", left: 0, bottom: RESULT_HEIGHT + 4 },
   menu: {
     position: "absolute",

@@ -2,22 +2,23 @@ import { formatNumber, KINDS } from "../../../numbers/formatNumber";
 import { useNumberFormat } from "../../../state/settings";
 import { Touchable } from "../../../ui/Button";
 import { Text } from "../../../ui/Text";
+import { Figure } from "../Figure";
 import { useSum } from "../sum/currentSum";
 import { percentOffer } from "../sum/percentOffer";
 import { rewriteSum } from "../sum/sumActions";
-import { MAX_TEXT_SCALE, useStyle } from "./Display.style";
+import { useStyle } from "./Display.style";
 
 const ifEndingInPercent = ({ cells }) =>
   cells.at(-1) === "%" ? cells : undefined;
 
-const Offer = ({ cells, value, percent }) => {
+const Offer = ({ cells, value, percent, width, scale }) => {
   const style = useStyle();
   const format = useNumberFormat();
   const share = formatNumber(percent.abs(), KINDS.sum, {
     ...format,
     decimals: null,
   });
-  const look = { tone: "accent", maxFontSizeMultiplier: MAX_TEXT_SCALE };
+  const size = 16 * scale;
 
   return (
     <Touchable
@@ -26,19 +27,23 @@ const Offer = ({ cells, value, percent }) => {
       style={style.offer}
       onPress={() => rewriteSum(cells)}
     >
-      <Text {...look} style={style.offerText}>
-        {`With ${share}% ${percent.s < 0n ? "off" : "on top"}: `}
-        <Text {...look} bold figures>
-          {formatNumber(value, KINDS.sum, format)}
-        </Text>
+      <Text tone="accent" allowFontScaling={false} style={{ fontSize: size }}>
+        {`With ${share}% ${percent.s < 0n ? "off" : "on top"}:\u00a0`}
       </Text>
+      <Figure
+        text={formatNumber(value, KINDS.sum, format)}
+        size={size}
+        room={width}
+        tone="accent"
+        bold
+      />
     </Touchable>
   );
 };
 
 /** What most people mean by a sum that ends in +n% or −n%. */
-export const PercentOffer = () => {
+export const PercentOffer = (sizes) => {
   const cells = useSum(ifEndingInPercent);
   const offer = cells && percentOffer(cells);
-  return offer && <Offer {...offer} />;
+  return offer && <Offer {...offer} {...sizes} />;
 };

@@ -55,8 +55,7 @@ export const Scroller = ({ horizontal, ref, children, ...props }) => {
       extent.current,
       change,
     );
-    if (view === 0 || (content <= view && offset === 0 && "share" in change))
-      return;
+    if (view === 0 || (content <= view && offset === 0 && !hasAfter)) return;
     const point = share * content;
     const margin = Math.min(view / 2, 60);
     const nearest = Math.min(
@@ -64,8 +63,7 @@ export const Scroller = ({ horizontal, ref, children, ...props }) => {
       point - margin,
     );
     const target = Math.max(Math.min(nearest, content - view), 0);
-    if (target !== offset)
-      scroller.current.scrollTo({ [axis]: target, animated: false });
+    scroller.current.scrollTo({ [axis]: target, animated: false });
     note({ offset: target });
   };
 

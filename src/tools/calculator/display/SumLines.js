@@ -5,7 +5,7 @@ import { Text } from "../../../ui/Text";
 import { textWidth } from "../../../ui/textWidth";
 import { onHeld } from "../onHeld";
 import { getSum, useSum } from "../sum/currentSum";
-import { placeCaret } from "../sum/sumActions";
+import { placeCaret, stepCaret } from "../sum/sumActions";
 import {
   ARROW_SIZE,
   CARET_WIDTH,
@@ -24,7 +24,13 @@ const NAME = Platform.select({
   default: { accessibilityHint: "The expression" },
 });
 
-const ACTIONS = [{ name: "longpress", label: "Paste or copy" }];
+// A screen reader cannot point at a place in the sum.
+const ACTIONS = [
+  { name: "longpress", label: "Paste or copy" },
+  { name: "previous", label: "Caret to the previous number" },
+  { name: "next", label: "Caret to the next number" },
+];
+const STEPS = { previous: -1, next: 1 };
 
 /** Returns a function that lays cells out: they shrink on one line, and then wrap. */
 const createLayout = (format, width, scale) => {
@@ -124,7 +130,7 @@ export const SumLines = ({ width, scale, onHold }) => {
     const x = nativeEvent.locationX ?? nativeEvent.offsetX;
     const y = nativeEvent.locationY ?? nativeEvent.offsetY;
     const { cells } = getSum();
-    // A keyboard has no place to point at.
+    // A keyboard and TalkBack point at nothing.
     if (nativeEvent.key || x === undefined) return onHold();
     const { lines, widest, fontSize, overflows } = layOut(cells);
     const row = Math.floor(y / lineHeightAt(fontSize));
@@ -143,7 +149,10 @@ export const SumLines = ({ width, scale, onHold }) => {
           role="group"
           {...NAME}
           accessibilityActions={ACTIONS}
-          onAccessibilityAction={onHold}
+          onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+            actionName in STEPS ? stepCaret(STEPS[actionName]) : onHold()
+          }
+          onAccessibilityTap={onHold}
           style={style.expression}
           onPress={tap}
           onLongPress={onHeld(onHold)}

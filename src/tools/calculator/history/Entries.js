@@ -102,7 +102,6 @@ export const Entries = ({ entries, onMenu }) => {
         data={found}
         keyExtractor={byPlace}
         renderItem={renderItem}
-        windowSize={3}
         ListEmptyComponent={
           <Text role="status" aria-live="polite" tone="quiet" style={style.end}>
             {`No calculation matches “${query.trim()}”.`}

@@ -4,12 +4,16 @@ import { useNumberFormat } from "../../../state/settings";
 import { Button } from "../../../ui/Button";
 import { Dialog } from "../../../ui/feedback/Dialog";
 import { TextField } from "../../../ui/fields/TextField";
+import { Figure } from "../Figure";
 import { fromStored } from "../sum/cells";
 import { copyResult, copySum } from "../sum/sumActions";
 import { formatEntry } from "./formatEntry";
 import { MAX_NAME, resultOf } from "./history";
 import { deleteEntry, nameEntry } from "./historyActions";
 import { useStyle } from "./HistoryScreen.style";
+
+// The room inside a dialog on a screen 320 wide.
+const NARROWEST_DIALOG = 270;
 
 /** What else can be done with an entry. Name turns the same box into a form. */
 export const EntryMenu = ({ entry, onClose }) => {
@@ -30,7 +34,7 @@ export const EntryMenu = ({ entry, onClose }) => {
 
   return (
     <Dialog
-      title={entry.name || result}
+      title={entry.name || "Calculation"}
       onClose={onClose}
       buttons={
         <>
@@ -39,6 +43,7 @@ export const EntryMenu = ({ entry, onClose }) => {
         </>
       }
     >
+      <Figure text={result} size={24} room={NARROWEST_DIALOG} bold />
       {isNaming ? (
         <TextField
           label="Name"

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Touchable } from "../../../ui/Button";
 import { SwipeRow } from "../../../ui/gestures";
 import { Heading, Note, Text } from "../../../ui/Text";
-import { textWidth } from "../../../ui/textWidth";
+import { Figure } from "../Figure";
 import { onHeld } from "../onHeld";
 import { insertResultOf, loadEntry } from "../sum/sumActions";
 import { formatEntry } from "./formatEntry";
@@ -12,7 +12,6 @@ import { BESIDE_TEXT, useStyle } from "./HistoryScreen.style";
 
 const SUM_SIZE = 16;
 const RESULT_SIZE = 24;
-const SMALLEST_SIZE = 8;
 
 // As text these cost a fraction of an icon's views, in every row.
 const Glyph = memo(function Glyph({ name, children }) {
@@ -22,22 +21,6 @@ const Glyph = memo(function Glyph({ name, children }) {
     </Text>
   );
 });
-
-/** Figures break only at a space, so they shrink until the widest part fits. */
-const Figures = ({ text, size, room, ...props }) => {
-  const widest = Math.max(...text.split(" ").map(textWidth));
-  const fitting = Math.max(Math.floor(room / widest), SMALLEST_SIZE);
-  return (
-    <Text
-      {...props}
-      figures
-      allowFontScaling={false}
-      style={{ fontSize: Math.min(size, fitting) }}
-    >
-      {text}
-    </Text>
-  );
-};
 
 export const EntryRow = memo(function EntryRow({
   entry,
@@ -106,14 +89,14 @@ export const EntryRow = memo(function EntryRow({
             {name}
           </Text>
         )}
-        <Figures
+        <Figure
           text={expression}
           size={SUM_SIZE * fontScale}
           room={room}
           tone="quiet"
         />
         <View style={style.answer}>
-          <Figures
+          <Figure
             text={result}
             size={RESULT_SIZE * fontScale}
             room={room}

@@ -33,8 +33,10 @@ export const createRowOffsets = (heights) => {
 
 /** The `rows` of a list that opens at a kept place, and the `index` and `y` to open at. */
 export const resumeAt = (place, entries) => {
-  const index = entries.findIndex(({ id }) => id === place?.id);
-  if (index < 0) return { rows: createRowOffsets([]), index: 0, y: 0 };
+  if (!place) return { rows: createRowOffsets([]), index: 0, y: 0 };
+  // If the entry at the top was deleted, the next has taken its place.
+  const found = entries.findIndex(({ id }) => id === place.id);
+  const index = found < 0 ? place.index : found;
   // Sums that were saved meanwhile have moved the rows down.
   const shift = index - place.index;
   const rows = createRowOffsets(

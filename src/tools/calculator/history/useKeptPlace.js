@@ -17,6 +17,7 @@ export const useKeptPlace = (entries) => {
   const ref = useRef(null);
   const [{ rows, index, y }] = useState(() => resumeAt(getPlace(), entries));
   const [isResuming, setIsResuming] = useState(y > 0);
+  const [isAtNewSearch, setIsAtNewSearch] = useState(false);
   // With an initial index, a list draws nothing above it until it has been
   // scrolled, so only one that must scroll is given one, and only until then.
   const first = isResuming && index >= screenful ? index : 0;
@@ -37,6 +38,7 @@ export const useKeptPlace = (entries) => {
     };
     keepPlace(contentOffset.y > 0 ? place : undefined);
     setIsResuming(false);
+    if (contentOffset.y > 0) setIsAtNewSearch(false);
   };
 
   return {
@@ -45,12 +47,15 @@ export const useKeptPlace = (entries) => {
       if (getPlace()) scrollTo(0);
       keepPlace(undefined);
       setIsResuming(false);
+      setIsAtNewSearch(true);
     },
     listProps: {
       ref,
       getItemLayout: rows.layoutOf,
       initialScrollIndex: Math.min(first, Math.max(entries.length - 1, 0)),
       initialNumToRender: screenful,
+      // A keystroke redraws only the rows in sight. Scrolling draws ahead again.
+      windowSize: isAtNewSearch ? 1 : 3,
       onContentSizeChange: () => isResuming && scrollTo(y),
       onScroll,
     },

@@ -34,6 +34,15 @@ export const runEnd = (cells, index, test) => {
 export const numberStart = (cells, end) =>
   isCarried(cells[end - 1]) ? end - 1 : runStart(cells, end, isFigure);
 
+/** The nearest end of a number before (-1) or after (1) an index, if there is one. */
+export const numberEndFrom = (cells, index, step) => {
+  for (let end = index + step; end > 0 && end <= cells.length; end += step) {
+    const goesOn = isFigure(cells[end - 1]) && isFigure(cells[end]);
+    if (isNumber(cells[end - 1]) && !goesOn) return end;
+  }
+  return undefined;
+};
+
 /** The index of the last bracket that is still open at `end`, or -1. */
 export const openBracketAt = (cells, end) => {
   let depth = 0;

@@ -290,6 +290,26 @@ test("a copied sum pastes back to the same value in every region", () => {
   );
 });
 
+test.each([
+  "2026−3−10",
+  "10÷3÷2026",
+  "(12.50)",
+  "12.50−",
+  "12.−",
+  "0×5",
+  "1.299",
+  "−(1200.00)",
+])(
+  "%s, once copied, is not taken for a date, a bank's negative or thousands",
+  (keys) => {
+    const { sum } = pressAll(keys);
+    for (const marks of REGIONS) {
+      const pasted = readPaste(formatForCopy(sum.cells, marks), marks);
+      expect(evaluate(pasted)).toEqual(evaluate(sum));
+    }
+  },
+);
+
 test("an operator typed anywhere keeps every digit, and leaves no + × ÷ after another operator", () => {
   holds(
     [anyCaret, fc.constantFrom(..."+−×÷")],

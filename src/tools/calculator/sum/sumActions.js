@@ -10,7 +10,7 @@ import { showToast } from "../../../ui/feedback/toast";
 import { offerUndo } from "../../../ui/feedback/undo";
 import { history, resultOf } from "../history/history";
 import { saveEntry } from "../history/historyActions";
-import { fromStored } from "./cells";
+import { fromStored, numberEndFrom, numberStart } from "./cells";
 import { getSum, setSum } from "./currentSum";
 import {
   insertCells,
@@ -19,7 +19,7 @@ import {
   pressKey,
   sumOf,
 } from "./editing";
-import { formatForCopy } from "./formatCells";
+import { formatCells, formatForCopy } from "./formatCells";
 import { readPaste } from "./readPaste";
 
 // A shorter sum is typed again sooner than a toast is read.
@@ -58,6 +58,21 @@ export const press = (key) => {
 };
 
 export const placeCaret = (caret) => setSum(moveCaret(getSum(), caret));
+
+/** Moves the caret to the end of the previous (-1) or next (1) number, and says which that is. */
+export const stepCaret = (step) => {
+  const { cells, caret } = getSum();
+  const end = numberEndFrom(cells, caret, step);
+  if (end === undefined) return announce("No more numbers");
+  placeCaret(end);
+  const shown = formatCells(
+    cells,
+    getNumberFormat(),
+    numberStart(cells, end),
+    end,
+  );
+  return announce(`After ${shown.join("")}`);
+};
 
 export const rewriteSum = (cells) => setSum(sumOf(cells));
 
