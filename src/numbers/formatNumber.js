@@ -1,4 +1,3 @@
-import { deviceMarks } from "./marks";
 import { divideRounded, powerOfTen } from "./round";
 
 export const NO_RESULT = "—";
@@ -143,6 +142,3 @@ export const exactDigits = (value, places) =>
   powerOfTen(places) % value.d === 0n
     ? toPlaces(value, places).filter(Boolean).join(".")
     : undefined;
-
-export const withoutSeparators = (shown) =>
-  shown.replaceAll(deviceMarks().separator, "");

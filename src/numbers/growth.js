@@ -16,7 +16,7 @@ export const growth = (rate, periods) => {
   let product = ONE;
   for (let left = periods; left > 0; left >>= 1) {
     if (left & 1) product = (product * square) / ONE;
-    square = (square * square) / ONE;
+    if (left > 1) square = (square * square) / ONE;
   }
   return product;
 };

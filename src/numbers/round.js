@@ -1,6 +1,7 @@
 import { Fraction } from "fraction.js";
+import { remembered } from "../memo/remembered";
 
-export const powerOfTen = (exponent) => 10n ** BigInt(exponent);
+export const powerOfTen = remembered((exponent) => 10n ** BigInt(exponent));
 
 /** `top ÷ bottom` to the nearest whole number, halves up, for BigInts of 0 or more. */
 export const divideRounded = (top, bottom) =>

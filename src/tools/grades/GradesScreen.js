@@ -1,84 +1,79 @@
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import { memo, useRef } from "react";
+import { remembered } from "../../memo/remembered";
 import { formatDigits, KINDS } from "../../numbers/formatNumber";
 import { useDeviceMarks } from "../../numbers/marks";
 import { readField } from "../../numbers/reading/readField";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/feedback/EmptyState";
-import { offerUndo } from "../../ui/feedback/undo";
 import { ChoiceField } from "../../ui/fields/ChoiceField";
-import { Row } from "../../ui/fields/Field";
-import { chosenOption, useFormOver, useStoredForm } from "../../ui/fields/form";
-import { NumberField } from "../../ui/fields/NumberField";
 import { Result } from "../../ui/fields/Result";
-import { TextField } from "../../ui/fields/TextField";
 import { Screen } from "../../ui/frame/Screen";
-import { ItemBox } from "../../ui/lists/ItemBox";
 import { List } from "../../ui/lists/List";
+import { Course } from "./Course";
 import { gradeAverage, SCALES } from "./gradeAverage";
-import { addCourse, deleteCourse, editCourse, gradeSet } from "./gradeSet";
+import { addCourse, gradeSet, setScale, useScale } from "./gradeSet";
 
-const LONGEST_NAME = 60;
-
-const asOptions = (values) => values.map((value) => ({ value, label: value }));
-
-const Course = memo(function Course({ course, index, scale, scaleName }) {
-  const form = useFormOver(course, (patch) => editCourse(course.id, patch));
-  const letters = Object.keys(SCALES[scale]);
-  const isOnScale = letters.includes(course.grade);
-  const grade = {
-    ...form.choice(
-      "grade",
-      asOptions(isOnScale ? letters : [course.grade, ...letters]),
-    ),
-    error: isOnScale
-      ? undefined
-      : `The ${scaleName} scale has no ${course.grade}.`,
-  };
-
-  return (
-    <ItemBox
-      title={`Course ${index + 1}`}
-      onDelete={() => offerUndo("Deleted", deleteCourse(course, index))}
-    >
-      <TextField
-        label="Name (optional)"
-        field={form.text("name")}
-        limit={LONGEST_NAME}
-      />
-      <Row>
-        <NumberField label="Credits" field={form.number("credits")} />
-        <ChoiceField label="Grade" field={grade} />
-      </Row>
-    </ItemBox>
-  );
-});
-
-export const GradesScreen = () => {
-  const { rows } = gradeSet.useValue();
-  const isLoading = gradeSet.useIsLoading();
+const Average = () => {
+  const { scale, rows } = gradeSet.useValue();
   const marks = useDeviceMarks();
-  const scale = useStoredForm(gradeSet).choice(
-    "scale",
-    Object.keys(SCALES).map((value) => ({
-      value,
-      label: formatDigits(value, marks),
-    })),
-  );
+  const creditsOf = remembered((text) => readField(text, marks).value);
   const { average, reason } = gradeAverage({
-    scale: scale.value,
+    scale,
     courses: rows.map(({ credits, grade }) => ({
-      credits: readField(credits, marks).value,
+      credits: creditsOf(credits),
       grade,
     })),
   });
+  return (
+    <Result
+      name="average"
+      label="Average"
+      value={average}
+      kind={KINDS.average}
+      reason={reason}
+      main
+    />
+  );
+};
 
+const ScaleField = memo(function ScaleField() {
+  const marks = useDeviceMarks();
+  const options = Object.keys(SCALES).map((value) => ({
+    value,
+    label: formatDigits(value, marks),
+  }));
+  const field = {
+    name: "scale",
+    value: useScale(),
+    options,
+    onChange: setScale,
+  };
+  return <ChoiceField label="Scale" field={field} />;
+});
+
+const NoCourses = () =>
+  !gradeSet.useIsLoading() && (
+    <EmptyState
+      icon={GraduationCap}
+      message="Add your courses to see their average."
+    />
+  );
+
+const renderCourse = ({ item, index }) => (
+  <Course course={item} index={index} />
+);
+
+const Courses = () => {
+  const { rows } = gradeSet.useValue();
   const list = useRef();
   const isAdding = useRef(false);
+
   const add = () => {
     isAdding.current = true;
     addCourse();
   };
+
   // Until the list has grown, there is nowhere to scroll to.
   const revealAdded = (width, height) => {
     if (isAdding.current) list.current.scrollToOffset({ offset: height });
@@ -86,44 +81,25 @@ export const GradesScreen = () => {
   };
 
   return (
-    <Screen title="Grades" bare>
-      <List
-        ref={list}
-        spaced
-        onContentSizeChange={revealAdded}
-        pinned={
-          <Result
-            name="average"
-            label="Average"
-            value={average}
-            kind={KINDS.average}
-            reason={reason}
-            main
-          />
-        }
-        data={rows}
-        initialNumToRender={4}
-        renderItem={({ item, index }) => (
-          <Course
-            course={item}
-            index={index}
-            scale={scale.value}
-            scaleName={chosenOption(scale).label}
-          />
-        )}
-        ListHeaderComponent={<ChoiceField label="Scale" field={scale} />}
-        ListEmptyComponent={
-          isLoading ? null : (
-            <EmptyState
-              icon={GraduationCap}
-              message="Add your courses to see their average."
-            />
-          )
-        }
-        ListFooterComponent={
-          <Button look="outlined" label="Add course" onPress={add} />
-        }
-      />
-    </Screen>
+    <List
+      ref={list}
+      spaced
+      pinned={<Average />}
+      data={rows}
+      renderItem={renderCourse}
+      initialNumToRender={4}
+      onContentSizeChange={revealAdded}
+      ListHeaderComponent={<ScaleField />}
+      ListEmptyComponent={<NoCourses />}
+      ListFooterComponent={
+        <Button look="outlined" label="Add course" onPress={add} />
+      }
+    />
   );
 };
+
+export const GradesScreen = () => (
+  <Screen title="Grades" bare>
+    <Courses />
+  </Screen>
+);

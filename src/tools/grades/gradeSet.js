@@ -25,6 +25,11 @@ export const gradeSet = createStored({
   ),
 });
 
+export const useScale = () => gradeSet.useValue(({ scale }) => scale);
+
+export const setScale = (scale) =>
+  gradeSet.update((set) => ({ ...set, scale }));
+
 const changeRows = (change) =>
   gradeSet.update((set) => ({ ...set, rows: change(set.rows) }));
 

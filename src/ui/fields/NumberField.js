@@ -3,6 +3,7 @@ import { MAX_FIELD_LENGTH } from "../../numbers/reading/readField";
 import { Button } from "../Button";
 import { Note } from "../Text";
 import { useStyle } from "./Field.style";
+import { memoField } from "./memoField";
 import { keepLinesApart, selectText } from "./numberInput";
 import { formatQuestion, Readings } from "./Readings";
 import { TextField } from "./TextField";
@@ -23,7 +24,11 @@ const Question = ({ field: { question, onChange } }) => (
 );
 
 /** Focus selects the number. `signed` adds a ± button, since the iPhone's number pad has no minus. */
-export const NumberField = ({ field, signed, ...props }) => {
+export const NumberField = memoField(function NumberField({
+  field,
+  signed,
+  ...props
+}) {
   const style = useStyle();
   const input = useRef();
   const justSigned = useRef();
@@ -73,4 +78,4 @@ export const NumberField = ({ field, signed, ...props }) => {
       {...props}
     />
   );
-};
+});

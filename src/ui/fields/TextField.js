@@ -3,12 +3,13 @@ import { TextInput, View } from "react-native";
 import { useColors } from "../theme";
 import { Field } from "./Field";
 import { useStyle } from "./Field.style";
+import { memoField } from "./memoField";
 
 /**
  * A text box for a `field`: `{ name, text, error, onChange }`. An edit that
  * would pass the `limit` is refused whole, where `maxLength` would silently cut it.
  */
-export const TextField = ({
+export const TextField = memoField(function TextField({
   label,
   field,
   limit,
@@ -16,7 +17,7 @@ export const TextField = ({
   after,
   below,
   ...props
-}) => {
+}) {
   const style = useStyle();
   const colors = useColors();
   const [isRefused, setIsRefused] = useState(false);
@@ -56,4 +57,4 @@ export const TextField = ({
       {below}
     </Field>
   );
-};
+});

@@ -1,5 +1,7 @@
 // Joins stored text to the fields that show it.
 import { Fraction } from "fraction.js";
+import { useCallback, useMemo } from "react";
+import { remembered } from "../../memo/remembered";
 import { KINDS, placesFor } from "../../numbers/formatNumber";
 import { useDeviceMarks } from "../../numbers/marks";
 import { readField } from "../../numbers/reading/readField";
@@ -22,10 +24,14 @@ export const chosenOption = ({ options, value }) =>
  */
 export const useFormOver = (record, edit) => {
   const marks = useDeviceMarks();
+  const changerOf = useMemo(
+    () => remembered((name) => (next) => edit({ [name]: next })),
+    [edit],
+  );
   const text = (name, initial = "") => ({
     name,
     text: record[name] ?? initial,
-    onChange: (next) => edit({ [name]: next }),
+    onChange: changerOf(name),
   });
 
   return {
@@ -62,12 +68,19 @@ export const useFormOver = (record, edit) => {
 
 /** The form over a tool's draft. */
 export const useForm = (toolId) =>
-  useFormOver(useDraft(toolId), (patch) => editDraft(toolId, patch));
+  useFormOver(
+    useDraft(toolId),
+    useCallback((patch) => editDraft(toolId, patch), [toolId]),
+  );
 
 /** The form over an entity that has a storage key of its own. */
 export const useStoredForm = (stored) =>
-  useFormOver(stored.useValue(), (patch) =>
-    stored.update((record) => ({ ...record, ...patch })),
+  useFormOver(
+    stored.useValue(),
+    useCallback(
+      (patch) => stored.update((record) => ({ ...record, ...patch })),
+      [stored],
+    ),
   );
 
 /** A formula's results for the fields' values, or no results while one that it needs is missing. */

@@ -17,6 +17,8 @@ export const List = ({ pinned, spaced, ...props }) => {
       {pinned && <View style={padding}>{pinned}</View>}
       <FlatList
         {...SCROLLING}
+        // Without it, every row renders again when one changes.
+        strictMode
         windowSize={5}
         maxToRenderPerBatch={4}
         // Android would take the focus from a field that scrolls out of sight.

@@ -105,8 +105,7 @@ const buildSum = (terms, answer, digitsOf) => {
  * Reads a pasted number, column or sum, which may end in "= its answer", as
  * `{ cells }`, `{ refusal }`, or `{ question }` with the cells of each reading.
  */
-export const readPaste = (pasted, given) => {
-  const marks = given.point ? given : { point: given };
+export const readPaste = (pasted, marks) => {
   if (pasted.length > LONGEST_TEXT) return { refusal: TOO_LONG };
   // The app's own minus is never the dash of a date or of a round price.
   const text = tidy(pasted.replace(/(\d[.,]?)−/g, "$1 −")).replace(/≈|^=/g, "");

@@ -106,7 +106,7 @@ const devices = fc.constantFrom(
   ...["en-US", "de-DE", "fr-FR", "en-IN", "de-CH", "es-ES"].map(on),
 );
 
-test.skip("a sum as the app shows or copies it pastes as itself", () => {
+test("a sum as the app shows or copies it pastes as itself", () => {
   const number = fc.stringMatching(/^[1-9]\d{0,7}(\.\d{1,4})?$/);
   const steps = fc.array(fc.tuple(fc.constantFrom(..."+−×÷"), number));
   holds([number, steps, devices], (first, rest, marks) => {

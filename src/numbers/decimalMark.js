@@ -1,3 +1,0 @@
-import { deviceMarks } from "./marks";
-
-export const decimalMark = () => deviceMarks().point;
