@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 import {
   fill,
   restartApp,
@@ -7,9 +8,10 @@ import {
   textsOf,
   wait,
 } from "../../../test/app";
-import { pan } from "../../../test/gestures";
-import { openWith } from "../../../test/worldTime";
+import { layOutList, pan } from "../../../test/gestures";
+import { add, openWith } from "../../../test/worldTime";
 import { testWorldTime } from "../../../test/worldTimeScreens";
+import { ZONES } from "./places/placeIndex";
 
 const THREE = ["Asia/Seoul", "America/New_York", "Europe/Oslo"];
 
@@ -56,6 +58,23 @@ test("several deleted rows are all undone into their places", async () => {
     await tapButton("Undo");
     expect(textsOf("zone-label")).toEqual(labels);
   }
+});
+
+test("a row is dragged as soon as the list appears", async () => {
+  await openWith(...THREE);
+  layOutList((row) => ({ x: 0, y: 80 * row, width: 350, height: 80 }), 500);
+  await pan(screen.getAllByTestId("zone-handle")[0], 0, 160);
+  expect(textsOf("zone-label")).toEqual(["New York", "Oslo", "Seoul"]);
+});
+
+test("a city that was just added is scrolled to, however late the list is laid out", async () => {
+  await openWith(...ZONES.slice(0, 29).map(({ zone }) => zone));
+  await add("Reykjavik");
+  await wait(1000);
+  layOutList((row) => ({ x: 0, y: 80 * row, width: 350, height: 80 }), 500);
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(
+    expect.objectContaining({ y: 30 * 80 - 500 }),
+  );
 });
 
 test("a screen reader chooses a row's zone and moves the slider", async () => {

@@ -3,6 +3,7 @@ import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColumn } from "../../ui/frame/useColumn";
 import { GAP } from "../../ui/theme";
+import { BLEED } from "./rows/ZoneRow.style";
 
 // In a lower window, the device's row scrolls away with the others.
 const LOWEST_FOR_PIN = 640;
@@ -30,7 +31,10 @@ export const useLayout = ({ maxWidth, hasPanel }) => {
       isPanelNarrow: panelWidth / fontScale < NARROW_PANEL,
       body: { flex: 1, flexDirection: isBeside ? "row" : "column" },
       listColumn: { flex: 1 },
-      list: { paddingLeft: side, paddingRight: isBeside ? GAP : side },
+      list: {
+        paddingLeft: side - BLEED.left,
+        paddingRight: (isBeside ? GAP : side) - BLEED.right,
+      },
       panelScroller: {
         flexGrow: 0,
         ...(isBeside ? { width: panelWidth + side } : { maxHeight: "60%" }),

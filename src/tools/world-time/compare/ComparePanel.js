@@ -20,12 +20,14 @@ import { ZoneChoice } from "./ZoneChoice";
 
 const [FIRST_DAY, LAST_DAY] = ["1973-01-01", "2099-12-31"];
 
-const PARTS = {
-  date: {
-    isGood: (day) => isDay(day) && day >= FIRST_DAY && day <= LAST_DAY,
-    error: "Years 1973 to 2099.",
+const FAULTS = {
+  date: (day) => {
+    if (!day) return "Enter a date.";
+    return isDay(day) && day >= FIRST_DAY && day <= LAST_DAY
+      ? undefined
+      : "Years 1973 to 2099.";
   },
-  time: { isGood: isTime, error: "Enter a whole time." },
+  time: (time) => (isTime(time) ? undefined : "Enter a time."),
 };
 
 const partsOf = (wall) => ({ date: dayOf(wall), time: timeOf(wall) });
@@ -53,6 +55,7 @@ export const ComparePanel = ({ zones, comparison, isNarrow }) => {
   const { moment, zone, skipped, chooseZone, chooseTime } = comparison;
   const { instant, device, isComparing, panelTimeline: timeline } = moment;
   const wall = timeline.wallAt(instant);
+  const shownParts = partsOf(wall);
   const time = formatTime(wall, device.uses24Hours);
   const remark =
     isComparing && remarkOn({ timeline, instant, skipped, device });
@@ -65,26 +68,25 @@ export const ComparePanel = ({ zones, comparison, isNarrow }) => {
   };
 
   const fieldFor = (name) => {
-    const { isGood, error } = PARTS[name];
+    const faultIn = FAULTS[name];
     const isDraft = draft?.name === name && draft.timeline === timeline;
-    const text = isDraft ? draft.text : partsOf(wall)[name];
+    const error = isDraft ? faultIn(draft.text) : undefined;
+
+    const change = (text, isTyped) => {
+      const isGood = !faultIn(text);
+      setDraft(isGood && !isTyped ? null : { name, text, timeline });
+      if (!isGood) return;
+      const parts = { ...partsOf(skipped ?? wall), [name]: text };
+      const entered = wallOf(parts.date, parts.time);
+      chooseTime(timeEntered({ timeline, instant, wall: entered }));
+    };
+
     return {
       name,
-      text,
-      error: isDraft && !isGood(text) ? error : undefined,
-      onBlur: () => isGood(text) && setDraft(null),
-      onChange: (next, isTyped) => {
-        const parts = { ...partsOf(skipped ?? wall), [name]: next };
-        if (isGood(next))
-          show(
-            timeEntered({
-              timeline,
-              instant,
-              wall: wallOf(parts.date, parts.time),
-            }),
-          );
-        if (isTyped || !isGood(next)) setDraft({ name, text: next, timeline });
-      },
+      text: isDraft ? draft.text : shownParts[name],
+      error,
+      onChange: change,
+      onBlur: () => isDraft && !error && setDraft(null),
     };
   };
 

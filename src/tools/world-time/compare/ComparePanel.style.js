@@ -1,3 +1,4 @@
+import { PixelRatio } from "react-native";
 import { RADIUS, themed, TOUCH } from "../../../ui/theme";
 
 const SPACE = 6;
@@ -19,7 +20,12 @@ export const useStyle = themed((colors) => ({
     marginBottom: SPACE,
   },
   remark: { flexGrow: 1, flexBasis: 140, paddingHorizontal: 4 },
-  zone: { flexGrow: 1, flexShrink: 1 },
+  zone: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 120 * PixelRatio.getFontScale(),
+    overflow: "hidden",
+  },
   buttons: { flexDirection: "row", marginLeft: "auto" },
   fields: { flexDirection: "row", flexWrap: "wrap", gap: SPACE },
   field: { flexGrow: 1, flexShrink: 1 },

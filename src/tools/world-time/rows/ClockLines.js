@@ -62,8 +62,7 @@ const Facts = memo(function Facts({
         </Note>
         <View style={style.date}>
           <Sky
-            role="img"
-            aria-label={isDaytime ? "Day" : "Night"}
+            label={isDaytime ? "Day" : "Night"}
             isDaytime={isDaytime}
             size={14}
             color={colors.quiet}

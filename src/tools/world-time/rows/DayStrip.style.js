@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { RADIUS, themed } from "../../../ui/theme";
+import { BLEED } from "./ZoneRow.style";
 
 // Halfway from the page to the accent.
 const WAKING = { light: "#bba3f4", dark: "#65578c" };
@@ -25,6 +26,8 @@ export const useStyle = themed((colors) => ({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: 10,
+    marginLeft: BLEED.left,
+    marginRight: BLEED.right,
   },
   badge: {
     marginRight: "auto",

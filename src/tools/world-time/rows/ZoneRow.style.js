@@ -1,19 +1,20 @@
+import { PixelRatio } from "react-native";
 import { RADIUS, themed, TOUCH } from "../../../ui/theme";
+
+/** How far a row reaches past the column, so that what it draws lines up with it. */
+export const BLEED = { left: 12, right: 8 };
 
 const TIME = { paddingHorizontal: 6, fontSize: 28, letterSpacing: -0.5 };
 
 export const useStyle = themed((colors) => ({
   row: {
     flexDirection: "row",
-    marginLeft: -12,
-    marginRight: -8,
     backgroundColor: colors.page,
   },
   lit: { backgroundColor: colors.tint },
   rule: {
     position: "absolute",
-    left: 12,
-    right: 8,
+    ...BLEED,
     bottom: 0,
     height: 1,
     backgroundColor: colors.line,
@@ -26,7 +27,7 @@ export const useStyle = themed((colors) => ({
     borderBottomWidth: 2,
     borderColor: colors.quiet,
   },
-  face: { paddingTop: 8, paddingBottom: 10, paddingRight: 8, gap: 2 },
+  face: { paddingTop: 8, paddingBottom: 10, paddingRight: BLEED.right, gap: 2 },
   deviceFace: { flex: 1 },
   line: {
     flexDirection: "row",
@@ -34,8 +35,15 @@ export const useStyle = themed((colors) => ({
     alignItems: "center",
     columnGap: 8,
   },
-  // Without a least width, a browser would not break a long word.
-  label: { flexGrow: 1, flexBasis: 80, minWidth: 0, fontSize: 20 },
+  label: {
+    flexGrow: 1,
+    flexShrink: 1,
+    // With less room than this, the time moves to a line of its own.
+    flexBasis: 80 * PixelRatio.getFontScale(),
+    // Else a browser would not break a long word.
+    minWidth: 0,
+    fontSize: 20,
+  },
   timeBox: {
     minHeight: TOUCH,
     marginVertical: -5,
