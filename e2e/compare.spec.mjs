@@ -185,3 +185,29 @@ test("a rotation keeps the moment, the slider in its panel, and room for the lis
       .toBe(0);
   }
 });
+
+for (const width of [320, 360, 393]) {
+  test.describe(`${width} wide, with 12 hours`, () => {
+    test.use({ viewport: { width, height: 852 }, locale: "en-US" });
+
+    test("no row changes its height as the slider moves", async ({
+      page,
+      open,
+      id,
+      fill,
+    }) => {
+      await open("world-time", { "world-zones": zonesOf(30) });
+      await fill({ date: "2027-05-26", time: "00:00" });
+      const heights = () =>
+        id("zone-row").evaluateAll((rows) =>
+          rows.map((row) => row.offsetHeight),
+        );
+      await expect(id("zone-row")).toHaveCount(30);
+      const atMidnight = await heights();
+      for (let hour = 1; hour <= 24; hour++) {
+        await page.getByRole("slider").press("PageUp");
+        expect(await heights()).toEqual(atMidnight);
+      }
+    });
+  });
+}

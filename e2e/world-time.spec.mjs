@@ -119,6 +119,7 @@ test("with 30 rows, scrolling moves nothing, and a drag scrolls at the edge", as
 }) => {
   const labels = THIRTY["world-zones"].map(({ label }) => label);
   await open("world-time", THIRTY);
+  await expect(id("zone-row")).toHaveCount(30);
   await fingers.drag(id("zone-row").nth(3), -12, -250);
   await expect(id("zone-row").first()).not.toBeInViewport();
   await expect(id("zone-label")).toHaveText(labels);

@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
-import { fill, tap, tapButton, textsOf } from "../../../../test/app";
+import { fill, tap, tapButton, textsOf, wait } from "../../../../test/app";
 import { device } from "../../../../test/device";
 import { pan } from "../../../../test/gestures";
 import { add, deviceRow, openWith, pick } from "../../../../test/worldTime";
@@ -104,6 +104,8 @@ test("a strip places working hours and the moment in a day of 25 hours", async (
 
 test("all 30 rows follow a slider that is never let go", async () => {
   await openWith(...ZONES.slice(0, 29).map(({ zone }) => zone), "Etc/UTC");
+  slideTo(2);
+  await wait(1000);
   slideTo(4);
   expect(screen.getAllByTestId("day-strip")).toHaveLength(31);
   expect(textsOf("zone-time").at(-1)).toBe("01:00");

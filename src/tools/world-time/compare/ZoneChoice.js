@@ -7,7 +7,7 @@ const LONGEST_BRIEF = 14;
 const optionOf = ({ ianaZone, label }) => {
   const letters = [...label];
   const brief = letters.length > LONGEST_BRIEF && {
-    text: `${letters.slice(0, LONGEST_BRIEF - 2).join("")}…`,
+    text: `${letters.slice(0, LONGEST_BRIEF - 1).join("")}…`,
   };
   return { value: ianaZone, label, ...(brief && { brief }) };
 };

@@ -1,12 +1,12 @@
 import { formatUtcOffset } from "../../../time/offsets";
 import { dayOf, formatShortDate, formatTime } from "../../../time/wallTime";
-import { hereLabel } from "../rules/zoneNames";
+import { placeOfHere } from "../rules/zoneNames";
 import { timelineOf } from "../rules/zoneRules";
 
 /** A line for the device and for each zone that it knows: "Tokyo: Fri 15 Jan 2027, 03:00 (UTC+9)". */
 export const formatTimes = ({ zones, instant, device }) =>
   [
-    [hereLabel(device.zone), device.timeline],
+    [`Here${placeOfHere(device.zone)}`, device.timeline],
     ...zones.map(({ label, ianaZone }) => [label, timelineOf(ianaZone)]),
   ]
     .filter(([, timeline]) => timeline)

@@ -1,16 +1,15 @@
-// The parts of a row that follow the moment. It reaches them by context, so
-// that a tick or a slider step renders nothing else.
-import { createContext, memo, use } from "react";
+import Moon from "lucide-react-native/icons/moon";
+import Sun from "lucide-react-native/icons/sun";
+import { memo, use } from "react";
 import { View } from "react-native";
 import { formatTime } from "../../../time/wallTime";
 import { Note, Text } from "../../../ui/Text";
 import { useColors } from "../../../ui/theme";
 import { clockFace } from "../clockFace";
+import { phaseAt } from "./dayBands";
 import { DayStrip } from "./DayStrip";
-import { Sky } from "./Sky";
+import { MomentContext } from "./MomentContext";
 import { useStyle } from "./ZoneRow.style";
-
-export const MomentContext = createContext(null);
 
 export const ClockTime = ({ timeline, testID }) => {
   const style = useStyle();
@@ -27,7 +26,11 @@ export const ClockTime = ({ timeline, testID }) => {
       bold
       figures
       tone={tone}
-      style={isMarked ? style.markedTime : style.time}
+      style={[
+        style.time,
+        isMarked && style.marked,
+        isComparing && period && style.roomForTime,
+      ]}
     >
       {figures}
       {period && (
@@ -37,17 +40,28 @@ export const ClockTime = ({ timeline, testID }) => {
   );
 };
 
+const Sky = memo(function Sky({ isDaytime }) {
+  const Icon = isDaytime ? Sun : Moon;
+  return (
+    <View role="img" aria-label={isDaytime ? "Day" : "Night"}>
+      <Icon size={14} color={useColors().quiet} />
+    </View>
+  );
+});
+
 const Facts = memo(function Facts({
   isDevice,
+  isComparing,
   difference,
   utcOffset,
   isDaylightTime,
   isDaytime,
   date,
   notice,
+  ...day
 }) {
   const style = useStyle();
-  const colors = useColors();
+  const roomForDate = { "−": style.roomBehind, "+": style.roomAhead };
   return (
     <>
       <View style={style.line}>
@@ -60,13 +74,8 @@ const Facts = memo(function Facts({
             </Note>
           )}
         </Note>
-        <View style={style.date}>
-          <Sky
-            label={isDaytime ? "Day" : "Night"}
-            isDaytime={isDaytime}
-            size={14}
-            color={colors.quiet}
-          />
+        <View style={[style.date, isComparing && roomForDate[difference[0]]]}>
+          {!isComparing && <Sky isDaytime={isDaytime} />}
           <Note
             testID={isDevice ? undefined : "zone-date"}
             style={style.dateText}
@@ -76,24 +85,34 @@ const Facts = memo(function Facts({
         </View>
       </View>
       {notice && <Note tone="accent">{notice}</Note>}
+      {isComparing && (
+        <View style={style.stripLine}>
+          <DayStrip {...day} />
+          <Sky isDaytime={isDaytime} />
+        </View>
+      )}
     </>
   );
 });
 
 /** All that stands under a row's name and time. */
 export const ClockDetails = ({ timeline }) => {
-  const moment = use(MomentContext);
-  const { instant, device, isComparing } = moment;
-  const { time, ...facts } = clockFace({
-    timeline,
-    instant,
-    device,
-    isComparing,
-  });
+  const { instant, device, isComparing, start, end } = use(MomentContext);
+  const face = clockFace({ timeline, instant, device, isComparing });
   return (
-    <>
-      <Facts isDevice={timeline === device.timeline} {...facts} />
-      {isComparing && <DayStrip timeline={timeline} moment={moment} />}
-    </>
+    <Facts
+      isDevice={timeline === device.timeline}
+      isComparing={isComparing}
+      difference={face.difference}
+      utcOffset={face.utcOffset}
+      isDaylightTime={face.isDaylightTime}
+      isDaytime={face.isDaytime}
+      date={face.date}
+      notice={face.notice}
+      timeline={timeline}
+      start={start}
+      end={end}
+      phase={phaseAt(timeline.wallAt(instant))}
+    />
   );
 };

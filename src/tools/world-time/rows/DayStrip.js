@@ -1,8 +1,9 @@
-import { memo } from "react";
+import { memo, use } from "react";
 import { View } from "react-native";
 import { Note, Text } from "../../../ui/Text";
-import { dayBands, HOURS, phaseAt } from "./dayBands";
+import { dayBands, HOURS } from "./dayBands";
 import { useStyle } from "./DayStrip.style";
+import { MomentContext } from "./MomentContext";
 
 const PHASE_NAMES = { night: "Night", awake: "Awake", working: "Working" };
 
@@ -32,25 +33,24 @@ const Bands = memo(function Bands(day) {
   );
 });
 
-/** A zone's night, waking and working hours through the slider's day, with the chosen moment on them. */
-export const DayStrip = ({ timeline, moment }) => {
-  const style = useStyle();
-  const { instant, start, end } = moment;
-  return (
-    <View
-      testID="day-strip"
-      role="img"
-      aria-label={PHASE_NAMES[phaseAt(timeline.wallAt(instant))]}
-      style={style.strip}
-    >
-      <Bands timeline={timeline} start={start} end={end} />
-      <View
-        testID="day-mark"
-        style={[style.mark, { left: percentOf(instant - start, moment) }]}
-      />
-    </View>
-  );
+const Mark = () => {
+  const moment = use(MomentContext);
+  const left = percentOf(moment.instant - moment.start, moment);
+  return <View testID="day-mark" style={[useStyle().mark, { left }]} />;
 };
+
+/** A zone's night, waking and working hours from `start` to `end`, with the chosen moment, which is in `phase`. */
+export const DayStrip = ({ phase, timeline, start, end }) => (
+  <View
+    testID="day-strip"
+    role="img"
+    aria-label={PHASE_NAMES[phase]}
+    style={useStyle().strip}
+  >
+    <Bands timeline={timeline} start={start} end={end} />
+    <Mark />
+  </View>
+);
 
 /** Says that the list is not at now, and what the strips' three heights mean. */
 export const StripKey = ({ uses24Hours }) => {

@@ -7,7 +7,7 @@ const WAKING = { light: "#bba3f4", dark: "#65578c" };
 
 // The phases differ in height as well as in shade.
 export const useStyle = themed((colors) => ({
-  strip: { height: 18, marginTop: 2 },
+  strip: { flex: 1, height: 18 },
   bands: { ...StyleSheet.absoluteFill, justifyContent: "center" },
   band: { position: "absolute" },
   night: { height: 1, backgroundColor: colors.quiet, opacity: 0.6 },

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Touchable } from "../../../ui/Button";
 import { Text } from "../../../ui/Text";
 import { useColors } from "../../../ui/theme";
-import { hereLabel } from "../rules/zoneNames";
+import { placeOfHere } from "../rules/zoneNames";
 import { ClockDetails, ClockTime } from "./ClockLines";
 import { useStyle } from "./ZoneRow.style";
 
@@ -24,7 +24,7 @@ export const DeviceRow = ({ device: { zone, timeline }, onChoose }) => {
       <View style={[style.face, style.deviceFace]}>
         <View style={style.line}>
           <Text bold style={style.label}>
-            {hereLabel(zone)}
+            Here<Text tone="quiet">{placeOfHere(zone)}</Text>
           </Text>
           <View style={style.timeBox}>
             <ClockTime timeline={timeline} />

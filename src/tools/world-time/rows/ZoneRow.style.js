@@ -4,7 +4,7 @@ import { RADIUS, themed, TOUCH } from "../../../ui/theme";
 /** How far a row reaches past the column, so that what it draws lines up with it. */
 export const BLEED = { left: 12, right: 8 };
 
-const TIME = { paddingHorizontal: 6, fontSize: 28, letterSpacing: -0.5 };
+const scaled = (width) => width * PixelRatio.getFontScale();
 
 export const useStyle = themed((colors) => ({
   row: {
@@ -33,13 +33,13 @@ export const useStyle = themed((colors) => ({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    columnGap: 8,
+    columnGap: 6,
   },
   label: {
     flexGrow: 1,
     flexShrink: 1,
     // With less room than this, the time moves to a line of its own.
-    flexBasis: 80 * PixelRatio.getFontScale(),
+    flexBasis: scaled(80),
     // Else a browser would not break a long word.
     minWidth: 0,
     fontSize: 20,
@@ -52,9 +52,13 @@ export const useStyle = themed((colors) => ({
     justifyContent: "center",
     borderRadius: RADIUS,
   },
-  time: TIME,
-  markedTime: {
-    ...TIME,
+  time: {
+    paddingHorizontal: 6,
+    fontSize: 28,
+    letterSpacing: -0.5,
+    textAlign: "right",
+  },
+  marked: {
     borderRadius: RADIUS,
     overflow: "hidden",
     backgroundColor: colors.tint,
@@ -62,10 +66,18 @@ export const useStyle = themed((colors) => ({
   period: { fontSize: 14, letterSpacing: 0 },
   date: {
     flexDirection: "row",
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: "center",
+    justifyContent: "flex-end",
     gap: 4,
-    marginLeft: "auto",
-    maxWidth: "100%",
   },
-  dateText: { flexShrink: 1 },
+  dateText: { flexShrink: 1, textAlign: "right" },
+  stripLine: { flexDirection: "row", alignItems: "center", gap: 8 },
+
+  // Room for "10:00 AM", "Previous day, Wed 28 May" and "Next day, Wed 28 May",
+  // so that no row changes its height as the slider moves.
+  roomForTime: { minWidth: Math.min(scaled(122), 244) },
+  roomBehind: { flexBasis: scaled(180) },
+  roomAhead: { flexBasis: scaled(154) },
 }));

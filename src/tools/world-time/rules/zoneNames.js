@@ -20,8 +20,8 @@ export const allNames = (name) => {
 
 export const cityIn = (name) => name.split("/").at(-1).replace(/_/g, " ");
 
-/** "Here (Kolkata)". A name such as Etc/GMT+5 is left out: it has no city, and its sign is reversed. */
-export const hereLabel = (deviceZone) => {
+/** What follows "Here": " (Kolkata)". A name such as Etc/GMT+5 gives nothing: it has no city, and its sign is reversed. */
+export const placeOfHere = (deviceZone) => {
   const zone = currentName(deviceZone);
-  return /^(?!Etc\/).+\//.test(zone) ? `Here (${cityIn(zone)})` : "Here";
+  return /^(?!Etc\/).+\//.test(zone) ? ` (${cityIn(zone)})` : "";
 };
