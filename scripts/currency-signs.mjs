@@ -42,7 +42,7 @@ const wordsIn = (names) =>
 
 /**
  * Makes a function that gives the nouns in a currency's names: "rupee", but not
- * "Indian". A noun is a whole name, a word that another currency has too, or in
+ * "Indian". A noun is all of a name but its place, a word that another currency has too, or in
  * English the last. A pound is left out, since it is also a weight.
  */
 const nounsIn = (locale) => {
@@ -51,7 +51,9 @@ const nounsIn = (locale) => {
     `cldr-localenames-full/main/${locale}/territories.json`,
   ).main[locale].localeDisplayNames;
   const namesOf = (code) => textsOf(currencies[code], "displayName");
-  const unwanted = wordsIn([...Object.values(territories), ...namesOf("GBP")]);
+  // EZ is the euro area, which is named after its currency.
+  const places = wordsIn(Object.values({ ...territories, EZ: "" }));
+  const pounds = wordsIn(namesOf("GBP"));
   const everyWord = IN_USE.flatMap((code) => [
     ...new Set(wordsIn(namesOf(code))),
   ]);
@@ -61,7 +63,7 @@ const nounsIn = (locale) => {
   return (code) =>
     namesOf(code)
       .flatMap((name) => {
-        const words = wordsIn([name]);
+        const words = wordsIn([name]).filter((word) => !places.includes(word));
         return locale === "en" || words.length === 1
           ? words.slice(-1)
           : words.filter(isShared);
@@ -70,7 +72,7 @@ const nounsIn = (locale) => {
         (word) =>
           /^[\p{L}\p{M}]+$/u.test(word) &&
           !/^[a-z]{1,2}$/.test(word) &&
-          !unwanted.includes(word),
+          !pounds.includes(word),
       );
 };
 

@@ -2,7 +2,7 @@ import digits from "./data/digits.json";
 
 const STAND_INS = [
   ["-", "−‐‑‒–—﹣"],
-  [" ", "\u00a0\u2007\u2009\u202f\u3000"],
+  [" ", "\u00a0\u2002\u2003\u2007\u2008\u2009\u200a\u202f\u3000"],
   ["'", "’‘ʼ´٬⹁"],
   [",", "،"],
   [".", "。"],
@@ -10,7 +10,8 @@ const STAND_INS = [
 ];
 
 // Zero-width characters, and those that set the direction of writing.
-const UNSEEN = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/;
+const UNSEEN =
+  /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/;
 
 const asciiFor = (character) => {
   const code = character.codePointAt(0);

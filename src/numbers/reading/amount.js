@@ -60,14 +60,16 @@ const refuseFigures = (figures, marks) => {
 
 /** The decimal mark to take for 1.299 or 1,299, or undefined where only the user knows. */
 const likelyPoint = ({ figures, before, after }, { point, pointGroups }) => {
-  if (figures.includes(",")) {
-    // $1,299 is how English writes thousands, whatever the device does.
-    const isEnglish = wordIn(before) !== "" && !/[ +-]$/.test(before);
-    return point === "," && isEnglish ? undefined : point;
-  }
-  if (!pointGroups) return wordIn(after) ? undefined : ".";
-  const isThousands = figures.endsWith(".000") || wordIn(before + after);
-  return isThousands ? "," : undefined;
+  const isPrice = wordIn(before + after) !== "";
+  const isRound = figures.endsWith("000");
+  const mark = figures.includes(",") ? "," : ".";
+  if (mark === "," && point === ".") return ".";
+  if (mark === "." && pointGroups) return isPrice || isRound ? "," : undefined;
+
+  // The device says decimals, but a price may come from abroad: $1,299, 1.299 €, Rp 5.000.
+  const isForeign =
+    mark === "," ? /[^ (+-]$/.test(before) : wordIn(after) !== "";
+  return isPrice && (isRound || isForeign) ? undefined : mark;
 };
 
 const readWays = (parts, marks) => {
