@@ -1,5 +1,12 @@
+// Metro does these itself. Jest needs them named, to test the code as it ships.
+const FOR_JEST = {
+  plugins: ["@babel/plugin-transform-dynamic-import"],
+  overrides: [
+    { include: `${__dirname}/src`, plugins: ["babel-plugin-react-compiler"] },
+  ],
+};
+
 module.exports = (api) => ({
   presets: ["babel-preset-expo"],
-  // Metro handles import() itself; Jest needs it as require().
-  plugins: api.env("test") ? ["@babel/plugin-transform-dynamic-import"] : [],
+  ...(api.env("test") && FOR_JEST),
 });
