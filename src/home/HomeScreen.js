@@ -9,11 +9,13 @@ import { useStyle } from "./HomeScreen.style";
 import { Tile, useTileSize } from "./Tile";
 import { TileMover } from "./TileMover";
 import { moveTool, toolOrder, toolsInOrder } from "./toolOrder";
-import { useWarmUp } from "./useWarmUp";
+import { WarmUp } from "./WarmUp";
 
 const LONG_PRESS = 400;
 // In reorder mode a hold need only differ from a scroll.
 const SHORT_HOLD = 150;
+
+const openTool = (id) => router.navigate(`/${id}`);
 
 export const HomeScreen = () => {
   const style = useStyle();
@@ -22,11 +24,9 @@ export const HomeScreen = () => {
   const tools = useMemo(() => toolsInOrder(toolIds), [toolIds]);
   // In reorder mode: the chosen tile, and whether the grid should scroll to it.
   const [chosen, setChosen] = useState(null);
-  const choose = (id) => setChosen({ id });
+  const choose = useCallback((id) => setChosen({ id }), []);
   const follow = (id) => setChosen({ id, isFollowed: true });
   const leave = useCallback(() => setChosen(null), []);
-
-  useWarmUp();
 
   const [markedId, mark] = chosen
     ? [chosen.id, "Moving"]
@@ -35,11 +35,9 @@ export const HomeScreen = () => {
   const renderTile = ({ item: tool }) => (
     <Tile
       tool={tool}
-      size={size}
+      {...size}
       mark={tool.id === markedId ? mark : undefined}
-      onPress={() =>
-        chosen ? choose(tool.id) : router.navigate(`/${tool.id}`)
-      }
+      onPress={chosen ? choose : openTool}
     />
   );
 
@@ -87,6 +85,7 @@ export const HomeScreen = () => {
           onLeave={leave}
         />
       )}
+      <WarmUp />
     </Screen>
   );
 };

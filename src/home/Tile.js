@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Touchable } from "../ui/Button";
 import { useColumn } from "../ui/frame/useColumn";
 import { Text } from "../ui/Text";
@@ -20,20 +21,21 @@ export const useTileSize = () => {
   };
 };
 
-export const Tile = ({
+export const Tile = memo(function Tile({
   tool: { id, name, icon: Icon },
-  size,
+  width,
+  height,
   mark,
-  ...props
-}) => {
+  onPress,
+}) {
   const style = useStyle();
   const colors = useColors();
   return (
     <Touchable
       testID={`tile-${id}`}
       aria-label={mark ? `${name}, ${mark}` : name}
-      style={[style.tile, size, mark && style.marked]}
-      {...props}
+      style={[style.tile, { width, height }, mark && style.marked]}
+      onPress={() => onPress(id)}
     >
       <Icon size={28} strokeWidth={1.75} color={colors.accent} />
       <Text small style={style.name}>
@@ -46,4 +48,4 @@ export const Tile = ({
       )}
     </Touchable>
   );
-};
+});

@@ -8,5 +8,11 @@ const warmUp = () => {
   return () => clearTimeout(timer);
 };
 
-/** An engine is slow to start its time zone data. This does it while the user is choosing a tool. */
-export const useWarmUp = () => useFocusEffect(warmUp);
+/**
+ * An engine is slow to start its time zone data, so this does it while the user
+ * is choosing a tool. It is no hook, as useFocusEffect renders its caller twice.
+ */
+export const WarmUp = () => {
+  useFocusEffect(warmUp);
+  return null;
+};
