@@ -1,7 +1,7 @@
 // What moves in a drag is a copy, drawn over an item that keeps its place unseen.
 // So the items are plain views, and none is mounted anew under a finger.
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import { RADIUS, themed } from "../theme";
 import { Glider } from "./Glider";
@@ -11,10 +11,12 @@ import { placesAfter } from "./sorting";
 const useStyle = themed((colors) => ({
   copy: { position: "absolute", pointerEvents: "none" },
   outline: {
-    ...StyleSheet.absoluteFill,
+    position: "absolute",
+    inset: -7,
     borderWidth: 2,
     borderRadius: RADIUS,
     borderColor: colors.accent,
+    backgroundColor: colors.page,
   },
 }));
 
@@ -37,8 +39,8 @@ const Copy = memo(function Copy({ item, renderItem, frame, isHeld, ...glide }) {
       aria-hidden
       style={[style.copy, { left, top, width, height }]}
     >
-      <Item item={item} renderItem={renderItem} />
       {isHeld && <View style={style.outline} />}
+      <Item item={item} renderItem={renderItem} />
     </Glider>
   );
 });

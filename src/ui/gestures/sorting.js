@@ -63,10 +63,12 @@ export const aimed = (drag, view) => {
   const columns = frames.map((frame) => frame.x);
   const half = origin.height / 2;
   const x = clamp(origin.x + way.x, Math.min(...columns), Math.max(...columns));
+  // A drag can begin before the view has told its height.
+  const bottom = view.height || Infinity;
   const y = clamp(
     origin.y + way.y,
     Math.min(-half, origin.y),
-    Math.max(view.height - half, origin.y),
+    Math.max(bottom - half, origin.y),
   );
   const distances = frames.map((frame, slot) => {
     const drop = slot > from ? frame.height - origin.height : 0;
