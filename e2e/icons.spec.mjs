@@ -1,28 +1,38 @@
 import { readdirSync, readFileSync } from "node:fs";
+import { build } from "esbuild";
 import { inProject, require } from "../scripts/files.mjs";
 import { expect, test } from "./app.mjs";
 
 const { outlineOf } = require("../src/ui/icons/outline");
 
-const read = (path) => readFileSync(inProject(path), "utf8");
-
-const usedIcons = () =>
+const iconImports = () =>
   readdirSync(inProject("src"), { recursive: true })
     .filter((file) => file.endsWith(".js"))
-    .flatMap(
-      (file) =>
-        read(`src/${file}`).match(/(?<=lucide-react-native\/icons\/)[\w-]+/g) ??
-        [],
-    );
+    .map((file) => readFileSync(inProject(`src/${file}`), "utf8"))
+    .flatMap((code) => code.match(/"lucide-react-native\/icons\/.+"/g) ?? []);
 
-/** An icon's `{ name, node }`. The file of an old name only points to the new one. */
-const dataOf = async (name) => {
-  const file = `lucide-react/dist/esm/icons/${name}.mjs`;
-  const { __iconData } = await import(file);
-  return (
-    __iconData ??
-    dataOf(read(`node_modules/${file}`).match(/'\.\/(.+)\.mjs'/)[1])
-  );
+const dataOnly = {
+  name: "data-only",
+  setup: (bundler) =>
+    bundler.onLoad({ filter: /createLucideIcon/ }, () => ({
+      contents: "export default (data) => data",
+    })),
+};
+
+/** The `{ name, node }` of every icon that the app imports. */
+const usedIcons = async () => {
+  const contents = iconImports()
+    .map((path, index) => `export { default as icon${index} } from ${path};`)
+    .join("");
+  const { outputFiles } = await build({
+    stdin: { contents, resolveDir: inProject("") },
+    bundle: true,
+    write: false,
+    format: "esm",
+    plugins: [dataOnly],
+  });
+  const code = encodeURIComponent(outputFiles[0].text);
+  return Object.values(await import(`data:text/javascript,${code}`));
 };
 
 const markupOf = (shapes) =>
@@ -54,15 +64,13 @@ const differing = async (icons) => {
   return names;
 };
 
-test("the one path that a phone draws for an icon looks as Lucide's shapes do", async ({
+test("the one path that is drawn for an icon looks as Lucide's shapes do", async ({
   page,
 }) => {
-  const icons = (await Promise.all(usedIcons().map(dataOf))).map(
-    ({ name, node }) => ({
-      name,
-      drawings: [node, [["path", { d: outlineOf(node) }]]].map(markupOf),
-    }),
-  );
+  const icons = (await usedIcons()).map(({ name, node }) => ({
+    name,
+    drawings: [node, [["path", { d: outlineOf(node) }]]].map(markupOf),
+  }));
   expect(icons.length).toBeGreaterThan(18);
   expect(await page.evaluate(differing, icons)).toEqual([]);
 });

@@ -1,7 +1,7 @@
-// On phones, metro.config.js puts this in the place of Lucide's createLucideIcon.
+// metro.config.js puts this in the place of Lucide's createLucideIcon.
 import { memo } from "react";
-import { Path, Svg } from "react-native-svg";
 import { outlineOf } from "./outline";
+import { Path, Svg } from "./svg";
 
 const createIcon = ({ node }) => {
   const outline = outlineOf(node);
