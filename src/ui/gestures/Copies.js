@@ -12,11 +12,13 @@ const useStyle = themed((colors) => ({
   copy: { position: "absolute", pointerEvents: "none" },
   outline: {
     position: "absolute",
-    inset: -7,
+    top: 0,
+    bottom: 0,
+    left: -8,
+    right: -8,
     borderWidth: 2,
     borderRadius: RADIUS,
     borderColor: colors.accent,
-    backgroundColor: colors.page,
   },
 }));
 
@@ -30,7 +32,13 @@ const Item = memo(function Item({ item, renderItem }) {
   return renderItem({ item });
 });
 
-const Copy = memo(function Copy({ item, renderItem, frame, isHeld, ...glide }) {
+const Copy = memo(function Copy({
+  item,
+  renderItem,
+  frame,
+  isOutlined,
+  ...glide
+}) {
   const style = useStyle();
   const { x: left, y: top, width, height } = frame;
   return (
@@ -39,8 +47,8 @@ const Copy = memo(function Copy({ item, renderItem, frame, isHeld, ...glide }) {
       aria-hidden
       style={[style.copy, { left, top, width, height }]}
     >
-      {isHeld && <View style={style.outline} />}
       <Item item={item} renderItem={renderItem} />
+      {isOutlined && <View style={style.outline} />}
     </Glider>
   );
 });
@@ -70,7 +78,7 @@ export const PassedCopies = ({ store, renderItem }) => {
 };
 
 /** The item under the finger. It lies over the view, so scrolling does not move it. */
-export const HeldCopy = ({ store, renderItem }) => {
+export const HeldCopy = ({ store, renderItem, isOutlined }) => {
   const drag = useStore(store);
   return (
     drag && (
@@ -80,7 +88,7 @@ export const HeldCopy = ({ store, renderItem }) => {
         item={drag.items[drag.from]}
         renderItem={renderItem}
         frame={drag.origin}
-        isHeld={!drag.isLanding}
+        isOutlined={isOutlined && !drag.isLanding}
         {...drag.shift}
         duration={drag.isLanding ? GLIDE_TIME : 0}
       />

@@ -54,15 +54,16 @@ const Cell = memo(function Cell({ item, renderItem, sorter }) {
 /** How many items to draw: `firstCount` while the screen opens, and then all, for good. */
 const useDrawnCount = (firstCount = Infinity, needsAll) => {
   const [count, setCount] = useState(firstCount);
+  if (needsAll && count !== Infinity) setCount(Infinity);
 
   useEffect(() => {
     if (count === Infinity) return undefined;
     const timer = setTimeout(
       () => startTransition(() => setCount(Infinity)),
-      needsAll ? 0 : OPENING_TIME,
+      OPENING_TIME,
     );
     return () => clearTimeout(timer);
-  }, [count, needsAll]);
+  }, [count]);
 
   return count;
 };
@@ -96,7 +97,10 @@ export const SortableList = ({
   useLayoutEffect(() => sorter.describe({ items, revealId, onLift, onMove }));
   // A drag does not outlive the order that it began in, nor its screen.
   useLayoutEffect(() => sorter.cancel, [sorter, order, isFocused]);
-  useEffect(() => sorter.reveal(), [sorter, revealId, order, isFocused]);
+  useEffect(
+    () => sorter.reveal(revealId),
+    [sorter, revealId, order, isFocused],
+  );
 
   const cells = items.map((item) => (
     <Cell key={item.id} item={item} renderItem={renderItem} sorter={sorter} />
@@ -122,7 +126,11 @@ export const SortableList = ({
           <PassedCopies store={sorter.store} renderItem={renderItem} />
         </View>
       </ScrollView>
-      <HeldCopy store={sorter.store} renderItem={renderItem} />
+      <HeldCopy
+        isOutlined={!holdTime}
+        store={sorter.store}
+        renderItem={renderItem}
+      />
     </GestureArea>
   );
 };

@@ -19,7 +19,7 @@ export const createSorter = () => {
   const store = createStore(() => null);
   const view = { top: 0, height: 0, contentHeight: 0 };
   const cells = new Map();
-  let scroller, content, list, frameRequest, landing;
+  let scroller, content, list, frameRequest, landing, owedId;
   let dragCount = 0;
 
   const publish = (drag) => store.setState(drag, true);
@@ -61,16 +61,19 @@ export const createSorter = () => {
     if (to !== drag.from) list.onMove(drag.items[drag.from].id, to);
   };
 
-  const reveal = () => {
-    if (heldDrag() || view.height === 0 || !cells.has(list.revealId)) return;
-    const y = topToShow(frameOf(list.revealId), view);
-    scroller.scrollTo({ y, animated: false });
+  // On a slow device the sizes can come after the request has ended. It is owed until they do.
+  const reveal = (askedId) => {
+    const id = (owedId = askedId ?? owedId);
+    if (heldDrag() || view.height === 0 || !cells.has(id)) return;
+    scroller.scrollTo({ y: topToShow(frameOf(id), view), animated: false });
+    const { height } = content.getBoundingClientRect();
+    if (Math.abs(height - view.contentHeight) < 2) owedId = undefined;
   };
 
   const resize = (change) => {
     Object.assign(view, change);
     if (heldDrag()) aim(measure());
-    else reveal();
+    else reveal(list.revealId);
   };
 
   /** The handlers of a Pan that lifts the item which `pick` finds. While one item is held, other pans are deaf. */
@@ -83,6 +86,7 @@ export const createSorter = () => {
         const { items, frames } = measure();
         const from = pick({ items, frames }, point);
         number = ++dragCount;
+        owedId = undefined;
         clearTimeout(landing);
         publish({ number, items, ...lifted(frames, from, view) });
         scrollAtEdges();
