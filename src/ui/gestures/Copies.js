@@ -1,7 +1,7 @@
 // What moves in a drag is a copy, drawn over an item that keeps its place unseen.
 // So the items are plain views, and none is mounted anew under a finger.
 import { memo } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { RADIUS, themed } from "../theme";
 import { Glider } from "./Glider";
@@ -11,11 +11,7 @@ import { placesAfter } from "./sorting";
 const useStyle = themed((colors) => ({
   copy: { position: "absolute", pointerEvents: "none" },
   outline: {
-    position: "absolute",
-    top: 0,
-    bottom: 0,
-    left: -8,
-    right: -8,
+    ...StyleSheet.absoluteFill,
     borderWidth: 2,
     borderRadius: RADIUS,
     borderColor: colors.accent,
