@@ -5,6 +5,7 @@ import { Text } from "../Text";
 import { Dropdown } from "./Dropdown";
 import { Field } from "./Field";
 import { useStyle } from "./Field.style";
+import { memoField } from "./memoField";
 
 const MOST_BUTTONS = 3;
 const LARGE_TEXT = 1.5;
@@ -53,15 +54,15 @@ const Segments = ({ label, field: { name, value, options, onChange } }) => {
  * A choice for a `field`: `{ name, value, options, error, onChange }`, where an
  * option is `{ value, label }`. A few options are buttons, and more a `picker`.
  */
-export const ChoiceField = ({
+export const ChoiceField = memoField(function ChoiceField({
   label,
   field,
   picker = field.options.length > MOST_BUTTONS,
-}) => {
+}) {
   const Control = picker ? Dropdown : Segments;
   return (
     <Field label={label} error={field.error}>
       <Control label={label} field={field} />
     </Field>
   );
-};
+});
