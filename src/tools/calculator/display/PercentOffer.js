@@ -28,7 +28,7 @@ const Offer = ({ cells, value, percent, width, scale }) => {
       onPress={() => rewriteSum(cells)}
     >
       <Text tone="accent" allowFontScaling={false} style={{ fontSize: size }}>
-        {`With ${share}% ${percent.s < 0n ? "off" : "on top"}:\u00a0`}
+        {`With ${share}% ${percent.lt(0) ? "off" : "on top"}:\u00a0`}
       </Text>
       <Figure
         text={formatNumber(value, KINDS.sum, format)}

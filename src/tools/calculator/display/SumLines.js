@@ -78,9 +78,9 @@ const Lines = memo(function Lines({ text, ...look }) {
   );
 });
 
-const Caret = memo(function Caret() {
+const Caret = () => {
   return <View role="img" aria-label="caret" style={useStyle().caret} />;
-});
+};
 
 const textOf = (lines) => lines.map(({ text }) => text).join("\n");
 

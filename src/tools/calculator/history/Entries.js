@@ -1,5 +1,4 @@
 import X from "lucide-react-native/icons/x";
-import { useMemo } from "react";
 import { useNumberFormat } from "../../../state/settings";
 import { dayNumber, formatTime } from "../../../time/wallTime";
 import { IconButton } from "../../../ui/Button";
@@ -53,11 +52,7 @@ export const Entries = ({ entries, onMenu }) => {
   const { now, device } = useClock();
   const { width, fontScale } = useColumn();
   const query = useQuery();
-  const found = useMemo(
-    () => searchHistory(entries, query, format),
-    [entries, query, format],
-  );
-
+  const found = searchHistory(entries, query, format);
   const { listProps, measure, toTop } = useKeptPlace(found);
 
   const search = (text) => {

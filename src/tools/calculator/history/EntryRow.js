@@ -14,13 +14,13 @@ const SUM_SIZE = 16;
 const RESULT_SIZE = 24;
 
 // As text these cost a fraction of an icon's views, in every row.
-const Glyph = memo(function Glyph({ name, children }) {
+const Glyph = ({ name, children }) => {
   return (
     <Text aria-hidden allowFontScaling={false} style={useStyle()[name]}>
       {children}
     </Text>
   );
-});
+};
 
 export const EntryRow = memo(function EntryRow({
   entry,

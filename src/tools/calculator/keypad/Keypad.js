@@ -1,5 +1,5 @@
 import Delete from "lucide-react-native/icons/delete";
-import { memo, useEffect, useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { View } from "react-native";
 import { useDeviceMarks } from "../../../numbers/marks";
 import { Text } from "../../../ui/Text";
@@ -39,7 +39,7 @@ const Key = ({ symbol, label, span }) => {
   );
 };
 
-export const Keypad = memo(function Keypad({ rows }) {
+export const Keypad = ({ rows }) => {
   const style = useStyle();
   const { point } = useDeviceMarks();
   return (
@@ -58,4 +58,4 @@ export const Keypad = memo(function Keypad({ rows }) {
       ))}
     </KeyArea>
   );
-});
+};
