@@ -183,6 +183,8 @@ for (const [posture, options] of Object.entries({
       await id("key-clear").tap();
       await expect(page.getByTestId(/^more-/)).toHaveCount(0);
       await tapKeys(id, "1 2 0 0 plus 1 9 percent");
+      await expect(page.getByTestId(/^more-/)).toHaveCount(0);
+      await expect(caret).toBeInViewport({ ratio: 0.99 });
       await expect(id("percent-offer")).toBeInViewport({ ratio: 0.99 });
       expect(await keys()).toEqual(before);
       await button("Undo").tap();

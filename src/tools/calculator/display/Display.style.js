@@ -8,11 +8,10 @@ export const SUM_SIZES = [32, 20];
 export const RESULT_SIZES = [48, 24];
 export const MAX_TEXT_SCALE = 1.3;
 
-const SUM_HEIGHT = 52;
 const RESULT_HEIGHT = 68;
 
 export const lineHeightAt = (fontSize) =>
-  Math.min(Math.ceil(fontSize * 1.4), SUM_HEIGHT);
+  Math.min(Math.ceil(fontSize * 1.4), TOUCH);
 
 /** The styles for each font size in use, which are cheaper to apply than inline ones. */
 export const sized = remembered((fontSize) =>
@@ -45,7 +44,7 @@ export const useStyle = themed((colors) => ({
   resultLine: { flexShrink: 1, height: RESULT_HEIGHT, minHeight: TOUCH },
   expression: {
     flexGrow: 1,
-    minHeight: SUM_HEIGHT,
+    minHeight: TOUCH,
     justifyContent: "center",
     // Android gives a tap's place within the text under it, unless that takes no touches.
     pointerEvents: "box-only",
@@ -68,7 +67,7 @@ export const useStyle = themed((colors) => ({
     justifyContent: "flex-end",
     borderRadius: RADIUS,
   },
-  paste: { position: "absolute", left: 0, bottom: RESULT_HEIGHT + 4 },
+  paste: { position: "absolute", left: 0, bottom: RESULT_HEIGHT },
   menu: {
     position: "absolute",
     zIndex: 1,
