@@ -78,7 +78,9 @@ test("dialogs, toasts, errors and reorder mode pass axe, by keyboard alone", asy
     await page.waitForTimeout(500);
     faults.push(...(await violations(page)));
   };
-  await button("Delete 1 ÷ 3").press("Enter");
+  await id("history-menu").nth(4).press("Enter");
+  await check();
+  await button("Delete").press("Enter");
   await expect(page.getByRole("alert")).toHaveText("DeletedUndo");
   await check();
   await button("Undo").press("Enter");
