@@ -89,7 +89,7 @@ export const createTimeline = (readOffset) => {
     /** The next change within so many days, if there is one. */
     nextChange: (instant, days) => {
       const limit = instant + days * DAY;
-      for (let from = instant; from < limit; ) {
+      for (let from = instant; from < limit;) {
         const { end, change } = spanAt(from);
         if (change && !change.hasHappenedBy(instant))
           return change.hasHappenedBy(limit) ? change : undefined;

@@ -6,7 +6,8 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const WEEKDAYS = "Sun Mon Tue Wed Thu Fri Sat".split(" ");
+const WEEKDAYS =
+  "Sunday Monday Tuesday Wednesday Thursday Friday Saturday".split(" ");
 const MONTH_NAMES =
   "January February March April May June July August September October November December".split(
     " ",
@@ -44,11 +45,14 @@ export const formatTime = (wall, uses24Hours) => {
 /** The time of day, as HH:mm. */
 export const timeOf = (wall) => formatTime(wall, true);
 
+/** "Wednesday". */
+export const formatWeekday = (wall) => WEEKDAYS[new Date(wall).getUTCDay()];
+
 /** "Wed 10 Mar". */
 export const formatShortDate = (wall) => {
   const date = new Date(wall);
   const month = MONTH_NAMES[date.getUTCMonth()].slice(0, 3);
-  return `${WEEKDAYS[date.getUTCDay()]} ${date.getUTCDate()} ${month}`;
+  return `${formatWeekday(wall).slice(0, 3)} ${date.getUTCDate()} ${month}`;
 };
 
 /** "10 March 2027". */

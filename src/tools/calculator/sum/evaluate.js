@@ -15,6 +15,31 @@ export const completeLength = (cells) => {
   return length;
 };
 
+/** The number whose figures begin at `start`, as `{ n, d, end }`, if they make one. */
+const readFigures = (cells, start) => {
+  let end = start;
+  let point = -1;
+  let small = 0;
+  for (; end < cells.length; end++) {
+    const digit = cells[end].charCodeAt(0) - 48;
+    if (digit >= 0 && digit <= 9) small = small * 10 + digit;
+    else if (cells[end] !== ".") break;
+    else if (point < 0) point = end;
+    else return undefined;
+  }
+  const count = end - start - (point < 0 ? 0 : 1);
+  if (count === 0) return undefined;
+  const digits =
+    count > SAFE_DIGITS
+      ? cells.slice(start, end).join("").replace(".", "")
+      : small;
+  return {
+    n: BigInt(digits),
+    d: point < 0 ? 1n : powerOfTen(end - point - 1),
+    end,
+  };
+};
+
 /**
  * What is known inside one pair of brackets: `sum + term (× or ÷) the next
  * operand`, each as a numerator and a denominator.
@@ -89,25 +114,10 @@ export const workOut = (cells) => {
     } else if (cell.length > 1) {
       ({ n, d } = carriedValue(cell));
     } else {
-      const start = index;
-      let point = -1;
-      let small = 0;
-      for (; index < length; index++) {
-        const digit = cells[index].charCodeAt(0) - 48;
-        if (digit >= 0 && digit <= 9) small = small * 10 + digit;
-        else if (cells[index] !== ".") break;
-        else if (point < 0) point = index;
-        else return { error: NO_SENSE };
-      }
-      const count = index - start - (point < 0 ? 0 : 1);
-      if (count === 0) return { error: NO_SENSE };
-      n = BigInt(
-        count > SAFE_DIGITS
-          ? cells.slice(start, index).join("").replace(".", "")
-          : small,
-      );
-      index--;
-      d = point < 0 ? 1n : powerOfTen(index - point);
+      const number = readFigures(cells, index);
+      if (!number) return { error: NO_SENSE };
+      ({ n, d } = number);
+      index = number.end - 1;
     }
   }
 

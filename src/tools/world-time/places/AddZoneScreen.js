@@ -12,7 +12,7 @@ import { holderOf, MAX_LABEL_LENGTH } from "../zoneList";
 import { usePlaceSearch } from "./usePlaceSearch";
 
 const choose = ({ name, zone }) => {
-  // The keyboard would cover a refusal.
+  // With the keyboard down, a refusal and the list around it are in sight.
   Keyboard.dismiss();
   if (
     addZone({
