@@ -8,7 +8,7 @@ const CREDITS = {
     "© OpenStreetMap contributors, through timezone-boundary-builder and geo-tz. ODbL.",
   "Time zone rules":
     "This device, and the IANA time zone database (public domain) through Moment Timezone (MIT).",
-  "Names of zones, countries and currencies":
+  "Number formats, and names of zones, countries and currencies":
     "Unicode CLDR, © Unicode, Inc. Unicode License v3.",
   "Exchange rates": "Fawaz Ahmed's currency-api. CC0.",
   "Typeface and icons":
