@@ -51,7 +51,9 @@ const ZoneDetails = ({ zone, count }) => {
           name: "label",
           text: name,
           onChange: rename,
-          error: name.trim() ? undefined : `Enter a name, or it stays “${oldName}”.`,
+          error: name.trim()
+            ? undefined
+            : `Enter a name, or it stays “${oldName}”.`,
         }}
       />
       <Fact label="Time zone">{ianaZone}</Fact>
@@ -68,14 +70,14 @@ const ZoneDetails = ({ zone, count }) => {
         <Button
           look="outlined"
           label="Move up"
- repeats
+          repeats
           disabled={position === 0}
           onPress={() => moveZone(id, position - 1)}
         />
         <Button
           look="outlined"
           label="Move down"
- repeats
+          repeats
           disabled={position === count - 1}
           onPress={() => moveZone(id, position + 1)}
         />

@@ -38,7 +38,9 @@ test("wall times entered around a zone's changes agree with moment-timezone", ()
       const text = new Date(wall).toISOString().slice(0, 16);
       const readings = [before, after]
         .map((offset) => wall - offset * MINUTE)
-        .filter((instant) => instant + offsetIn(zone, instant) * MINUTE === wall);
+        .filter(
+          (instant) => instant + offsetIn(zone, instant) * MINUTE === wall,
+        );
       const chosen = timeEntered({ timeline, instant: NOW, wall });
       expect([
         chosen.instant,
@@ -57,9 +59,24 @@ test("wall times entered around a zone's changes agree with moment-timezone", ()
 });
 
 test.each([
-  ["America/New_York", "2027-03-14", "02:30", "Clocks skip 02:30 on Sun 14 Mar, so this is 03:30."],
-  ["America/Nuuk", "2027-03-27", "23:30", "Clocks skip 23:30 on Sat 27 Mar, so this is 00:30."],
-  ["America/New_York", "2027-11-07", "01:30", "01:30 comes twice. This is the first (UTC−4)."],
+  [
+    "America/New_York",
+    "2027-03-14",
+    "02:30",
+    "Clocks skip 02:30 on Sun 14 Mar, so this is 03:30.",
+  ],
+  [
+    "America/Nuuk",
+    "2027-03-27",
+    "23:30",
+    "Clocks skip 23:30 on Sat 27 Mar, so this is 00:30.",
+  ],
+  [
+    "America/New_York",
+    "2027-11-07",
+    "01:30",
+    "01:30 comes twice. This is the first (UTC−4).",
+  ],
   ["America/New_York", "2027-11-07", "02:00", undefined],
 ])("in %s, %s at %s says: %s", (zone, day, time, text) => {
   expect(enter(zone, day, time).remark?.text).toBe(text);
@@ -96,7 +113,10 @@ test("a strip marks each step of a day by the city's own clock, whichever of the
       const [panel, zone] = isPanelChanging
         ? [change.zone, other.zone]
         : [other.zone, change.zone];
-      const day = dayAround({ timeline: timelineOf(panel), instant: change.at });
+      const day = dayAround({
+        timeline: timelineOf(panel),
+        instant: change.at,
+      });
       const timeline = timelineOf(zone);
       const bands = dayBands({ timeline, ...day });
       const steps = Array.from(
@@ -104,7 +124,8 @@ test("a strip marks each step of a day by the city's own clock, whichever of the
         (_, step) => day.start + step * STEP,
       );
       const truth = steps.map((instant) => {
-        const hour = ((instant + offsetIn(zone, instant) * MINUTE) % DAY) / HOUR;
+        const hour =
+          ((instant + offsetIn(zone, instant) * MINUTE) % DAY) / HOUR;
         if (hour < 7 || hour >= 22) return "night";
         return hour >= 9 && hour < 17 ? "working" : "awake";
       });
@@ -112,7 +133,9 @@ test("a strip marks each step of a day by the city's own clock, whichever of the
         bands.findLast(({ from, to }) => from <= instant && instant < to)
           ?.phase ?? "night";
       expect(steps.map(drawnAt)).toEqual(truth);
-      expect(steps.map((instant) => phaseAt(timeline.wallAt(instant)))).toEqual(truth);
+      expect(steps.map((instant) => phaseAt(timeline.wallAt(instant)))).toEqual(
+        truth,
+      );
     },
   );
 });

@@ -202,7 +202,10 @@ test.each([
 });
 
 test("every zone's offset, DST mark and notice agree with moment-timezone, whenever it is first asked", () => {
-  const minutes = (from, to) => fc.integer({ min: from / MINUTE, max: to / MINUTE }).map((minute) => minute * MINUTE);
+  const minutes = (from, to) =>
+    fc
+      .integer({ min: from / MINUTE, max: to / MINUTE })
+      .map((minute) => minute * MINUTE);
   holds(
     [
       fc.constantFrom(...ZONES),
@@ -212,7 +215,10 @@ test("every zone's offset, DST mark and notice agree with moment-timezone, whene
     ({ zone }, first, waits) => {
       const timeline = loadTimeline(zone);
       for (const instant of [first, ...waits.map((wait) => first + wait)]) {
-        const within = (days) => changesOf(zone).filter(({ at }) => at > instant && at <= instant + days * DAY);
+        const within = (days) =>
+          changesOf(zone).filter(
+            ({ at }) => at > instant && at <= instant + days * DAY,
+          );
         const offset = offsetIn(zone, instant);
         const [soon] = within(14);
         const change = timeline.nextChange(instant, 14);
@@ -230,19 +236,30 @@ test("every zone's offset, DST mark and notice agree with moment-timezone, whene
   );
 });
 
-test.each(["2027-01-06T12:00Z", "2027-03-10T17:30Z", "2027-03-20T09:00Z", "2027-10-24T12:00Z"])(
+test.each([
+  "2027-01-06T12:00Z",
+  "2027-03-10T17:30Z",
+  "2027-03-20T09:00Z",
+  "2027-10-24T12:00Z",
+])(
   "the 30 largest zones and the device's take at most 200 calls to Intl at %s",
   (now) => {
     let calls = 0;
     const { DateTimeFormat } = Intl;
-    const spy = jest.spyOn(Intl, "DateTimeFormat").mockImplementation((...options) => {
-      const { format } = new DateTimeFormat(...options);
-      calls++;
-      return { format: (instant) => ++calls && format(instant) };
-    });
-    const timelines = ["Europe/London", ...ZONES.slice(0, 30).map(({ zone }) => zone)].map(loadTimeline);
+    const spy = jest
+      .spyOn(Intl, "DateTimeFormat")
+      .mockImplementation((...options) => {
+        const { format } = new DateTimeFormat(...options);
+        calls++;
+        return { format: (instant) => ++calls && format(instant) };
+      });
+    const timelines = [
+      "Europe/London",
+      ...ZONES.slice(0, 30).map(({ zone }) => zone),
+    ].map(loadTimeline);
     const here = { timeline: timelines[0] };
-    for (const timeline of timelines) clockFace({ timeline, instant: Date.parse(now), device: here });
+    for (const timeline of timelines)
+      clockFace({ timeline, instant: Date.parse(now), device: here });
     spy.mockRestore();
     expect(calls).toBeGreaterThan(timelines.length);
     expect(calls).toBeLessThanOrEqual(200);
