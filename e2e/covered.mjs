@@ -3,7 +3,7 @@ const CONTROLS =
 
 /**
  * The controls in sight on which a tap at the centre would land on something
- * else, or that reach into the notch or the home bar.
+ * else, and the controls and toasts that reach into the notch or the home bar.
  */
 export const coveredControls = (page, insets) =>
   page.evaluate(
@@ -22,18 +22,31 @@ export const coveredControls = (page, insets) =>
         bottom: innerHeight - bottom,
       };
 
-      return [...document.querySelectorAll(selector)].flatMap((control) => {
-        if (!control.checkVisibility() || control.closest("[aria-hidden=true]"))
-          return [];
-        const { x, y, width, height } = control.getBoundingClientRect();
-        const centre = { x: x + width / 2, y: y + height / 2 };
-        if (isScrolledAway(control.parentElement, centre)) return [];
-        const topmost = document.elementFromPoint(centre.x, centre.y);
-        const name = control.ariaLabel ?? control.textContent;
-        return control.contains(topmost) && holds(safe, centre)
-          ? []
-          : `${location.pathname} ${name}: ${topmost?.outerHTML.slice(0, 120)}`;
-      });
+      const strayToasts = [...document.querySelectorAll("[role=alert]")]
+        .filter((toast) => {
+          const box = toast.getBoundingClientRect();
+          return box.left <= safe.left - 1 || box.right >= safe.right + 1;
+        })
+        .map((toast) => `${location.pathname} ${toast.textContent}`);
+
+      const covered = [...document.querySelectorAll(selector)].flatMap(
+        (control) => {
+          if (
+            !control.checkVisibility() ||
+            control.closest("[aria-hidden=true]")
+          )
+            return [];
+          const { x, y, width, height } = control.getBoundingClientRect();
+          const centre = { x: x + width / 2, y: y + height / 2 };
+          if (isScrolledAway(control.parentElement, centre)) return [];
+          const topmost = document.elementFromPoint(centre.x, centre.y);
+          const name = control.ariaLabel ?? control.textContent;
+          return control.contains(topmost) && holds(safe, centre)
+            ? []
+            : `${location.pathname} ${name}: ${topmost?.outerHTML.slice(0, 120)}`;
+        },
+      );
+      return [...covered, ...strayToasts];
     },
     [CONTROLS, insets],
   );

@@ -88,7 +88,7 @@ const Clocks = ({ maxWidth }) => {
             layout={layout}
           />
         </MomentContext>
-        <ToastArea />
+        <ToastArea style={layout.toasts} />
       </View>
       {hasPanel && (
         <ScrollView

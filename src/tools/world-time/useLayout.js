@@ -35,6 +35,7 @@ export const useLayout = ({ maxWidth, hasPanel }) => {
         paddingLeft: side - BLEED.left,
         paddingRight: (isBeside ? GAP : side) - BLEED.right,
       },
+      toasts: { paddingLeft: side, paddingRight: isBeside ? GAP : side },
       panelScroller: {
         flexGrow: 0,
         ...(isBeside ? { width: panelWidth + side } : { maxHeight: "60%" }),
