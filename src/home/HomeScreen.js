@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import Settings from "lucide-react-native/icons/settings";
-import { useCallback, useMemo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { Button, IconButton } from "../ui/Button";
 import { Screen } from "../ui/frame/Screen";
@@ -21,12 +21,12 @@ export const HomeScreen = () => {
   const style = useStyle();
   const size = useTileSize();
   const { toolIds, lastUsedToolId } = toolOrder.useValue();
-  const tools = useMemo(() => toolsInOrder(toolIds), [toolIds]);
+  const tools = toolsInOrder(toolIds);
   // In reorder mode: the chosen tile, and whether the grid should scroll to it.
   const [chosen, setChosen] = useState(null);
-  const choose = useCallback((id) => setChosen({ id }), []);
+  const choose = (id) => setChosen({ id });
   const follow = (id) => setChosen({ id, isFollowed: true });
-  const leave = useCallback(() => setChosen(null), []);
+  const leave = () => setChosen(null);
 
   const [markedId, mark] = chosen
     ? [chosen.id, "Moving"]

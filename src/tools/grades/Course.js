@@ -1,4 +1,4 @@
-import { memo, useCallback } from "react";
+import { memo } from "react";
 import { remembered } from "../../memo/remembered";
 import { formatDigits } from "../../numbers/formatNumber";
 import { useDeviceMarks } from "../../numbers/marks";
@@ -24,7 +24,7 @@ export const Course = memo(function Course({ course, index }) {
   const { id } = course;
   const scale = useScale();
   const marks = useDeviceMarks();
-  const edit = useCallback((patch) => editCourse(id, patch), [id]);
+  const edit = (patch) => editCourse(id, patch);
   const form = useFormOver(course, edit);
   const grade =
     course.grade in SCALES[scale]

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import Globe from "lucide-react-native/icons/globe";
-import { memo, useCallback } from "react";
 import { ScrollView, View } from "react-native";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/feedback/EmptyState";
@@ -29,20 +28,11 @@ const NoZones = () => (
   </EmptyState>
 );
 
-const ZoneList = memo(function ZoneList({
-  zones,
-  device,
-  isComparing,
-  onChoose,
-  layout,
-}) {
+const ZoneList = ({ zones, device, isComparing, onChoose, layout }) => {
   const isLoading = savedZones.useIsLoading();
   const litId = useLitId();
-  const renderZone = useCallback(
-    ({ item }) => (
-      <ZoneRow zone={item} isLit={item.id === litId} onChoose={onChoose} />
-    ),
-    [litId, onChoose],
+  const renderZone = ({ item }) => (
+    <ZoneRow zone={item} isLit={item.id === litId} onChoose={onChoose} />
   );
   const isEmpty = zones.length === 0;
   const head = (
@@ -67,7 +57,7 @@ const ZoneList = memo(function ZoneList({
       />
     </>
   );
-});
+};
 
 const Clocks = ({ maxWidth }) => {
   const zones = savedZones.useValue();

@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColumn } from "../../ui/frame/useColumn";
@@ -21,33 +20,31 @@ export const useLayout = ({ maxWidth, hasPanel }) => {
   const listHeight = height - top - bottom - HEAD - (isLow ? 0 : PANEL);
   const pinsDevice = height / fontScale >= LOWEST_FOR_PIN;
 
-  return useMemo(() => {
-    const panelWidth = isBeside
-      ? Math.min(Math.max(width * 0.46, NARROWEST_PANEL), WIDEST_PANEL)
-      : width;
-    return {
-      rowsInSight: Math.max(Math.ceil(listHeight / ROW), 1),
-      pinsDevice,
-      isPanelNarrow: panelWidth / fontScale < NARROW_PANEL,
-      body: { flex: 1, flexDirection: isBeside ? "row" : "column" },
-      listColumn: { flex: 1 },
-      list: {
-        paddingLeft: side - BLEED.left,
-        paddingRight: (isBeside ? GAP : side) - BLEED.right,
-      },
-      toasts: { paddingLeft: side, paddingRight: isBeside ? GAP : side },
-      panelScroller: {
-        flexGrow: 0,
-        ...(isBeside ? { width: panelWidth + side } : { maxHeight: "60%" }),
-      },
-      panel: {
-        flexGrow: 1,
-        justifyContent: "flex-end",
-        paddingLeft: isBeside ? 0 : side,
-        paddingRight: side,
-        paddingTop: 4,
-        paddingBottom: 8,
-      },
-    };
-  }, [width, side, fontScale, isBeside, listHeight, pinsDevice]);
+  const panelWidth = isBeside
+    ? Math.min(Math.max(width * 0.46, NARROWEST_PANEL), WIDEST_PANEL)
+    : width;
+  return {
+    rowsInSight: Math.max(Math.ceil(listHeight / ROW), 1),
+    pinsDevice,
+    isPanelNarrow: panelWidth / fontScale < NARROW_PANEL,
+    body: { flex: 1, flexDirection: isBeside ? "row" : "column" },
+    listColumn: { flex: 1 },
+    list: {
+      paddingLeft: side - BLEED.left,
+      paddingRight: (isBeside ? GAP : side) - BLEED.right,
+    },
+    toasts: { paddingLeft: side, paddingRight: isBeside ? GAP : side },
+    panelScroller: {
+      flexGrow: 0,
+      ...(isBeside ? { width: panelWidth + side } : { maxHeight: "60%" }),
+    },
+    panel: {
+      flexGrow: 1,
+      justifyContent: "flex-end",
+      paddingLeft: isBeside ? 0 : side,
+      paddingRight: side,
+      paddingTop: 4,
+      paddingBottom: 8,
+    },
+  };
 };

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from "react";
+import { useState } from "react";
 import { showToast } from "../../../ui/feedback/toast";
 import { useClock } from "../../../ui/useClock";
 import { UNKNOWN_ZONE } from "../clockFace";
@@ -18,21 +18,19 @@ export const useComparison = (zones) => {
   const zone = zones.find(({ id }) => id === zoneId);
   const timeline = zone ? timelineOf(zone.ianaZone) : device.timeline;
 
-  const moment = useMemo(() => {
-    const instant = time?.instant ?? now;
-    return {
-      instant,
-      device,
-      isComparing: time !== null,
-      panelTimeline: timeline,
-      ...dayAround({ timeline, instant }),
-    };
-  }, [time, now, device, timeline]);
+  const instant = time?.instant ?? now;
+  const moment = {
+    instant,
+    device,
+    isComparing: time !== null,
+    panelTimeline: timeline,
+    ...dayAround({ timeline, instant }),
+  };
 
-  const chooseZone = useCallback((next) => {
+  const chooseZone = (next) => {
     if (next && !timelineOf(next.ianaZone)) showToast(UNKNOWN_ZONE);
     else setChoice((last) => ({ ...last, zoneId: next?.id }));
-  }, []);
+  };
 
   return {
     moment,
