@@ -23,6 +23,7 @@ const SHOTS = [
     name: "world-time",
     route: "world-time",
     shows: "zone-time",
+    comparedTime: "15:00",
     colorScheme: "dark",
   },
 ];
@@ -30,7 +31,7 @@ const SHOTS = [
 const server = await serve(inProject("dist"));
 const browser = await chromium.launch(launchOptions());
 
-for (const { name, route, shows, colorScheme } of SHOTS) {
+for (const { name, route, shows, comparedTime, colorScheme } of SHOTS) {
   const page = await browser.newPage({
     viewport: { width: 390, height: 800 },
     deviceScaleFactor: 1.5,
@@ -42,6 +43,10 @@ for (const { name, route, shows, colorScheme } of SHOTS) {
   await page.clock.install({ time: NOW });
   await page.goto(`${server.url}/${route}`);
   await page.getByTestId(shows).first().waitFor();
+  if (comparedTime) {
+    await page.getByTestId("field-time").fill(comparedTime);
+    await page.getByTestId("field-time").blur();
+  }
   await page.waitForTimeout(1000);
   await page.screenshot({ path: inProject(`docs/images/${name}.png`) });
 }
