@@ -1,14 +1,11 @@
 // The list of places is a chunk of its own, which an open page asks for long after it has loaded.
 import {
   cpSync,
-  mkdtempSync,
   readdirSync,
   readFileSync,
   renameSync,
-  rmSync,
   writeFileSync,
 } from "node:fs";
-import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { inProject } from "../scripts/files.mjs";
 import { serve } from "../scripts/serve.mjs";
@@ -27,13 +24,13 @@ const publishUpdate = (folder) => {
 };
 
 const test = base.extend({
-  site: async ({ browserName }, provide) => {
-    const folder = mkdtempSync(join(tmpdir(), `site-${browserName}-`));
+  // Playwright empties the folder later: a late request may still be reading it.
+  // eslint-disable-next-line no-empty-pattern
+  site: async ({}, provide, { outputDir: folder }) => {
     cpSync(inProject("dist"), folder, { recursive: true });
     const { url, close } = await serve(folder);
     await provide({ url, update: () => publishUpdate(folder) });
     close();
-    rmSync(folder, { recursive: true });
   },
 });
 
