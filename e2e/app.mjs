@@ -10,6 +10,11 @@ export const SIDEWAYS = {
   insets: { left: 59, right: 59, bottom: 21 },
 };
 
+/** Taps the keys with these ids, such as "1 2 plus 3". */
+export const tapKeys = async (id, keys) => {
+  for (const key of keys.split(" ")) await id(`key-${key}`).tap();
+};
+
 /** `open(route, stored, now)` starts the app on a running clock. Any error in the page fails the test. */
 export const test = base.extend({
   /** The safe area: by default, a notch and a home bar. */

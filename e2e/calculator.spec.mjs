@@ -1,4 +1,4 @@
-import { test as base, expect, SIDEWAYS } from "./app.mjs";
+import { test as base, expect, SIDEWAYS, tapKeys } from "./app.mjs";
 import { centreOf } from "./fingers.mjs";
 import { hold } from "./hold.mjs";
 import { EVERYDAY } from "./stores.mjs";
@@ -11,10 +11,6 @@ const test = base.extend({
       if (route === "calculator") await expect(page).toHaveTitle("Calculator");
     }),
 });
-
-const tapKeys = async (id, keys) => {
-  for (const key of keys.split(" ")) await id(`key-${key}`).tap();
-};
 
 const paste = async (page, text) => {
   await page.evaluate((copied) => navigator.clipboard.writeText(copied), text);

@@ -1,10 +1,6 @@
-import { expect, SIDEWAYS, test } from "./app.mjs";
+import { expect, SIDEWAYS, tapKeys, test } from "./app.mjs";
 import { coveredControls } from "./covered.mjs";
 import { EVERYDAY, ROUTES } from "./stores.mjs";
-
-const tapKeys = async (id, keys) => {
-  for (const key of keys.split(" ")) await id(`key-${key}`).tap();
-};
 
 for (const [position, phone] of Object.entries({
   upright: {},

@@ -6,7 +6,6 @@ import { GAP } from "../theme";
 const style = StyleSheet.create({
   content: { paddingBottom: GAP * 2 },
   spaced: { gap: GAP, paddingTop: GAP },
-  footer: { gap: 8 },
 });
 
 /** A long list in the column of a `bare` screen, which draws only the rows in sight. `pinned` stays above it. */
@@ -24,7 +23,6 @@ export const List = ({ pinned, spaced, ...props }) => {
         // Android would take the focus from a field that scrolls out of sight.
         removeClippedSubviews={false}
         contentContainerStyle={[style.content, spaced && style.spaced, padding]}
-        ListFooterComponentStyle={style.footer}
         {...props}
       />
     </>

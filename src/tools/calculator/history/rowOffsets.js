@@ -1,7 +1,7 @@
 export const USUAL_HEIGHT = 72;
 
 /** Where the rows of a list lie, from the `heights` that are known by index. */
-export const createRowOffsets = (heights) => {
+const createRowOffsets = (heights) => {
   const offsets = [0];
   const heightOf = (index) => heights[index] ?? USUAL_HEIGHT;
 

@@ -7,19 +7,18 @@ import { resultOf } from "./history";
 
 const PLAIN = { point: ".", separator: "" };
 
-/** Text in lower case and without accents, with a keyboard's signs for × and ÷. */
-const fold = (text) =>
-  foldLetters(toAscii(text)).replace(/×/g, "*").replace(/÷/g, "/");
+const withKeyboardSigns = (text) =>
+  text.replace(/−/g, "-").replace(/×/g, "*").replace(/÷/g, "/");
+
+/** Text in lower case and without accents, as a keyboard types it. */
+const fold = (text) => withKeyboardSigns(foldLetters(toAscii(text)));
 
 const textOf = (entry, decimals) => {
   const sum = entry.carried
     ? formatCells(fromStored(entry), PLAIN).join("").replace(/\s/g, "")
     : entry.expression;
   const result = formatNumber(resultOf(entry), KINDS.sum, { decimals });
-  const figures = `${sum}=${result}`
-    .replace(/−/g, "-")
-    .replace(/×/g, "*")
-    .replace(/÷/g, "/");
+  const figures = withKeyboardSigns(`${sum}=${result}`);
   if (!entry.name) return figures;
   // The marks of a number in a name may be anyone's, so it is also kept without them.
   const name = fold(entry.name);

@@ -2,8 +2,6 @@ import { createRef, useMemo } from "react";
 import { Platform, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-export { GestureHandlerRootView as KeyArea } from "react-native-gesture-handler";
-
 const NEVER = 1e6;
 
 // TalkBack's double tap is this action. iOS would list it in the rotor, and has its own event.

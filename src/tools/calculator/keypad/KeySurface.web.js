@@ -2,8 +2,6 @@ import { useEffect, useRef } from "react";
 import { View } from "react-native";
 import { listen } from "../../../ui/platform/listen";
 
-export const KeyArea = View;
-
 /** Listens on the element itself, so that a press costs no render and every finger counts. */
 export const KeySurface = ({ finger, color, pressedColor, ...props }) => {
   const ref = useRef(null);

@@ -2,12 +2,13 @@ import Delete from "lucide-react-native/icons/delete";
 import { useEffect, useMemo } from "react";
 import { View } from "react-native";
 import { useDeviceMarks } from "../../../numbers/marks";
+import { GestureArea } from "../../../ui/gestures";
 import { Text } from "../../../ui/Text";
 import { useColors } from "../../../ui/theme";
 import { fingerOn } from "./fingers";
 import { spanning, useStyle } from "./Keypad.style";
 import { KEYS } from "./keys";
-import { KeyArea, KeySurface } from "./KeySurface";
+import { KeySurface } from "./KeySurface";
 
 const Key = ({ symbol, label, span }) => {
   const style = useStyle();
@@ -43,7 +44,7 @@ export const Keypad = ({ rows }) => {
   const style = useStyle();
   const { point } = useDeviceMarks();
   return (
-    <KeyArea style={style.pad}>
+    <GestureArea style={style.pad}>
       {rows.map((keys) => (
         <View key={keys[0].symbol} style={style.row}>
           {keys.map(({ symbol, span }) => (
@@ -56,6 +57,6 @@ export const Keypad = ({ rows }) => {
           ))}
         </View>
       ))}
-    </KeyArea>
+    </GestureArea>
   );
 };

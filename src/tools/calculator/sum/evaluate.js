@@ -16,7 +16,7 @@ export const completeLength = (cells) => {
 };
 
 /** The number whose figures begin at `start`, as `{ n, d, end }`, if they make one. */
-const readFigures = (cells, start) => {
+const numberAt = (cells, start) => {
   let end = start;
   let point = -1;
   let small = 0;
@@ -114,7 +114,7 @@ export const workOut = (cells) => {
     } else if (cell.length > 1) {
       ({ n, d } = carriedValue(cell));
     } else {
-      const number = readFigures(cells, index);
+      const number = numberAt(cells, index);
       if (!number) return { error: NO_SENSE };
       ({ n, d } = number);
       index = number.end - 1;
