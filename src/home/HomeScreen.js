@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import Settings from "lucide-react-native/icons/settings";
 import { useState } from "react";
 import { View } from "react-native";
+import { useStored } from "../state/storage";
 import { Button, IconButton } from "../ui/Button";
 import { Screen } from "../ui/frame/Screen";
 import { SortableList } from "../ui/gestures";
@@ -20,7 +21,7 @@ const openTool = (id) => router.navigate(`/${id}`);
 export const HomeScreen = () => {
   const style = useStyle();
   const size = useTileSize();
-  const { toolIds, lastUsedToolId } = toolOrder.useValue();
+  const { toolIds, lastUsedToolId } = useStored(toolOrder);
   const tools = toolsInOrder(toolIds);
   // In reorder mode: the chosen tile, and whether the grid should scroll to it.
   const [chosen, setChosen] = useState(null);

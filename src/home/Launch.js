@@ -2,13 +2,14 @@ import { SplashScreen } from "expo-router";
 import { createContext, use, useEffect, useState } from "react";
 import { drafts } from "../state/drafts";
 import { settings } from "../state/settings";
+import { useIsLoading } from "../state/storage";
 import { useFontsSettled } from "../ui/platform/fonts";
 import { toolOrder } from "./toolOrder";
 
 const LONGEST_WAIT = 1000;
 
 // Naming a store opens it, which starts its read.
-const STORES = [settings, toolOrder, drafts];
+[settings, toolOrder, drafts].forEach((stored) => stored.settled());
 
 SplashScreen.preventAutoHideAsync();
 
@@ -19,7 +20,11 @@ SplashScreen.preventAutoHideAsync();
  */
 const useIsReady = () => {
   const hasFonts = useFontsSettled();
-  const loading = STORES.map((store) => store.useIsLoading());
+  const loading = [
+    useIsLoading(settings),
+    useIsLoading(toolOrder),
+    useIsLoading(drafts),
+  ];
   const [hasWaited, setHasWaited] = useState(false);
   const isReady = hasFonts && (hasWaited || !loading.includes(true));
 

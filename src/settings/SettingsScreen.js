@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { changeSettings, DECIMAL_CHOICES, settings } from "../state/settings";
-import { clearAllData } from "../state/storage";
+import { clearAllData, useStored } from "../state/storage";
 import { currencyOf, useDefaultCurrency } from "../tools/currency/currencies";
 import { refreshRates } from "../tools/currency/rateCache";
 import { Button } from "../ui/Button";
@@ -33,7 +33,7 @@ const clear = () =>
 
 export const SettingsScreen = () => {
   const { theme, decimals, thousandsSep, analyticsEnabled } =
-    settings.useValue();
+    useStored(settings);
   const currency = currencyOf(useDefaultCurrency());
   const [isAsking, setIsAsking] = useState(false);
 

@@ -1,5 +1,5 @@
 import { listOf, mapOf, recordOf, text } from "./shapes";
-import { createStored } from "./storage";
+import { createStored, useStored } from "./storage";
 
 const NO_FIELDS = {};
 
@@ -21,7 +21,7 @@ const others = (all, toolId) => all.filter((draft) => draft.toolId !== toolId);
 export const getDraft = (toolId) => fieldsOf(drafts.get(), toolId);
 
 export const useDraft = (toolId) =>
-  drafts.useValue((all) => fieldsOf(all, toolId));
+  useStored(drafts, (all) => fieldsOf(all, toolId));
 
 export const editDraft = (toolId, patch) =>
   drafts.update((all) => [

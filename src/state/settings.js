@@ -1,6 +1,6 @@
 import { deviceMarks, useDeviceMarks } from "../numbers/marks";
 import { currencyCode, flag, oneOf, orNull, recordOf } from "./shapes";
-import { createStored } from "./storage";
+import { createStored, useStored } from "./storage";
 
 export const DECIMAL_CHOICES = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10];
 
@@ -48,4 +48,4 @@ const formatOf = (marks, { decimals, thousandsSep }) => {
 export const getNumberFormat = () => formatOf(deviceMarks(), settings.get());
 
 export const useNumberFormat = () =>
-  formatOf(useDeviceMarks(), settings.useValue());
+  formatOf(useDeviceMarks(), useStored(settings));

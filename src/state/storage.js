@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { create } from "zustand";
+import { createStore, useStore } from "zustand";
 import { decode, encode } from "./envelope";
 import { NOTICES, notify, setUnsaved, UNSAVED } from "./storageHealth";
 
@@ -22,7 +22,7 @@ const clearListeners = new Set();
 export const createStored = ({ name, initial, shape, migrations = [] }) => {
   const key = PREFIX + name;
   const format = { initial, shape, migrations };
-  const useMemory = create(() => ({ value: initial, isLoading: true }));
+  const memory = createStore(() => ({ value: initial, isLoading: true }));
   let unsavedChanges = [];
   let isWritable = false;
   let retryTimer;
@@ -39,14 +39,14 @@ export const createStored = ({ name, initial, shape, migrations = [] }) => {
   const settle = (reasonUnsaved, state) => {
     isWritable = !reasonUnsaved;
     setUnsaved(key, reasonUnsaved);
-    useMemory.setState({ isLoading: false, ...state });
+    memory.setState({ isLoading: false, ...state });
   };
 
   const write = async () => {
     const count = unsavedChanges.length;
     if (!isWritable || count === 0) return;
     try {
-      const { value } = useMemory.getState();
+      const { value } = memory.getState();
       await AsyncStorage.setItem(key, encode(value, format));
       unsavedChanges = unsavedChanges.slice(count);
       setUnsaved(key, undefined);
@@ -93,22 +93,29 @@ export const createStored = ({ name, initial, shape, migrations = [] }) => {
   inTurn(read);
 
   return {
-    useValue: (select = (value) => value) =>
-      useMemory((state) => select(state.value)),
-    useIsLoading: () => useMemory((state) => state.isLoading),
-    get: () => useMemory.getState().value,
+    memory,
+    get: () => memory.getState().value,
     /** Resolves when the reads and writes asked for so far are done. */
     settled: () => queue,
     update: (change) => {
-      const { value } = useMemory.getState();
+      const { value } = memory.getState();
       const next = change(value);
       if (next === value && isWritable) return;
       unsavedChanges.push(change);
-      useMemory.setState({ value: next });
+      memory.setState({ value: next });
       inTurn(write);
     },
   };
 };
+
+const whole = (value) => value;
+
+/** A stored entity's value, or what `select` takes from it. */
+export const useStored = (stored, select = whole) =>
+  useStore(stored.memory, ({ value }) => select(value));
+
+export const useIsLoading = (stored) =>
+  useStore(stored.memory, ({ isLoading }) => isLoading);
 
 /** Reads a key again, or all of them, after something else has written there. */
 export const readAgain = (changedKey) =>

@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import { ActivityIndicator, AppState } from "react-native";
 import { KINDS, formatNumber } from "../../numbers/formatNumber";
 import { useNumberFormat } from "../../state/settings";
+import { useStored } from "../../state/storage";
 import { daysBetween } from "../../time/days";
 import { IconButton } from "../../ui/Button";
 import { showToast } from "../../ui/feedback/toast";
@@ -60,7 +61,7 @@ export const CurrencyScreen = () => {
   const format = useNumberFormat();
   const amount = useForm("currency").number("amount");
   const { from, to } = usePair();
-  const cache = rateCache.useValue();
+  const cache = useStored(rateCache);
   const isOffline = useIsOffline();
   const isRefreshing = useIsRefreshing();
 

@@ -1,5 +1,6 @@
 import { getLocales } from "expo-localization";
 import { settings } from "../../state/settings";
+import { useStored } from "../../state/storage";
 import data from "./data/currencies.json";
 
 /** A currency's `{ code, name, minorUnit }`; a code that is not bundled stands for itself. */
@@ -12,6 +13,6 @@ export const currencyOf = (code) =>
 
 /** The chosen default, else the currency of the device's region, else USD. */
 export const useDefaultCurrency = () =>
-  settings.useValue(({ defaultCurrency }) => defaultCurrency) ??
+  useStored(settings, ({ defaultCurrency }) => defaultCurrency) ??
   data.byRegion[getLocales()[0].regionCode] ??
   "USD";

@@ -4,6 +4,7 @@ import Trash from "lucide-react-native/icons/trash";
 import { memo } from "react";
 import { View } from "react-native";
 import { useDraft } from "../../state/drafts";
+import { useIsLoading, useStored } from "../../state/storage";
 import { Button, IconButton, Touchable } from "../../ui/Button";
 import { EmptyState } from "../../ui/feedback/EmptyState";
 import { offerUndo } from "../../ui/feedback/undo";
@@ -60,8 +61,8 @@ const EventRow = memo(function EventRow({ event, today }) {
 
 export const DDayScreen = () => {
   const { today } = useClock();
-  const saved = events.useValue();
-  const isLoading = events.useIsLoading();
+  const saved = useStored(events);
+  const isLoading = useIsLoading(events);
 
   return (
     <Screen

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { discardDraft, useDraft } from "../../state/drafts";
 import { newId } from "../../state/records";
+import { useIsLoading, useStored } from "../../state/storage";
 import { Button } from "../../ui/Button";
 import { offerUndo } from "../../ui/feedback/undo";
 import { UnsavedChanges } from "../../ui/feedback/UnsavedChanges";
@@ -105,8 +106,10 @@ const EventForm = ({ event }) => {
 
 export const EventScreen = () => {
   const { id } = useLocalSearchParams();
-  const event = events.useValue((all) => all.find((saved) => saved.id === id));
-  const isLoading = events.useIsLoading();
+  const event = useStored(events, (all) =>
+    all.find((saved) => saved.id === id),
+  );
+  const isLoading = useIsLoading(events);
 
   return (
     <Screen title={id ? "Edit event" : "New event"} parent="/d-day">

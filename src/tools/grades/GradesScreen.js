@@ -4,6 +4,7 @@ import { remembered } from "../../memo/remembered";
 import { formatDigits, KINDS } from "../../numbers/formatNumber";
 import { useDeviceMarks } from "../../numbers/marks";
 import { readField } from "../../numbers/reading/readField";
+import { useIsLoading, useStored } from "../../state/storage";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/feedback/EmptyState";
 import { ChoiceField } from "../../ui/fields/ChoiceField";
@@ -15,7 +16,7 @@ import { gradeAverage, SCALES } from "./gradeAverage";
 import { addCourse, gradeSet, setScale, useScale } from "./gradeSet";
 
 const Average = () => {
-  const { scale, rows } = gradeSet.useValue();
+  const { scale, rows } = useStored(gradeSet);
   const marks = useDeviceMarks();
   const creditsOf = remembered((text) => readField(text, marks).value);
   const { average, reason } = gradeAverage({
@@ -53,7 +54,7 @@ const ScaleField = memo(function ScaleField() {
 });
 
 const NoCourses = () =>
-  !gradeSet.useIsLoading() && (
+  !useIsLoading(gradeSet) && (
     <EmptyState
       icon={GraduationCap}
       message="Add your courses to see their average."
@@ -65,7 +66,7 @@ const renderCourse = ({ item, index }) => (
 );
 
 const Courses = () => {
-  const { rows } = gradeSet.useValue();
+  const { rows } = useStored(gradeSet);
   const list = useRef();
   const isAdding = useRef(false);
 

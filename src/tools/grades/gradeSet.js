@@ -1,6 +1,6 @@
 import { insertedAt, newId, patched, without } from "../../state/records";
 import { listOf, oneOf, recordOf, text } from "../../state/shapes";
-import { createStored } from "../../state/storage";
+import { createStored, useStored } from "../../state/storage";
 import { ALL_LETTERS, SCALES } from "./gradeAverage";
 
 const BLANK = { id: "grades", scale: "4.5", rows: [] };
@@ -25,7 +25,7 @@ export const gradeSet = createStored({
   ),
 });
 
-export const useScale = () => gradeSet.useValue(({ scale }) => scale);
+export const useScale = () => useStored(gradeSet, ({ scale }) => scale);
 
 export const setScale = (scale) =>
   gradeSet.update((set) => ({ ...set, scale }));

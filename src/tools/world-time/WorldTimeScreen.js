@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import Globe from "lucide-react-native/icons/globe";
 import { ScrollView, View } from "react-native";
+import { useIsLoading, useStored } from "../../state/storage";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/feedback/EmptyState";
 import { ToastArea } from "../../ui/feedback/ToastArea";
@@ -29,7 +30,7 @@ const NoZones = () => (
 );
 
 const ZoneList = ({ zones, device, isComparing, onChoose, layout }) => {
-  const isLoading = savedZones.useIsLoading();
+  const isLoading = useIsLoading(savedZones);
   const litId = useLitId();
   const renderZone = ({ item }) => (
     <ZoneRow zone={item} isLit={item.id === litId} onChoose={onChoose} />
@@ -60,7 +61,7 @@ const ZoneList = ({ zones, device, isComparing, onChoose, layout }) => {
 };
 
 const Clocks = ({ maxWidth }) => {
-  const zones = savedZones.useValue();
+  const zones = useStored(savedZones);
   const comparison = useComparison(zones);
   const { moment, chooseZone } = comparison;
   const hasPanel = zones.length > 0;

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
+import { useIsLoading, useStored } from "../../state/storage";
 import { formatLongDate } from "../../time/wallTime";
 import { Button } from "../../ui/Button";
 import { Row } from "../../ui/fields/Field";
@@ -89,8 +90,8 @@ const ZoneDetails = ({ zone, count }) => {
 
 export const ZoneScreen = () => {
   const { id } = useLocalSearchParams();
-  const zones = savedZones.useValue();
-  const isLoading = savedZones.useIsLoading();
+  const zones = useStored(savedZones);
+  const isLoading = useIsLoading(savedZones);
   const zone = zones.find((saved) => saved.id === id);
 
   return (

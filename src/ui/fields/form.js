@@ -7,6 +7,7 @@ import { useDeviceMarks } from "../../numbers/marks";
 import { readField } from "../../numbers/reading/readField";
 import { editDraft, useDraft } from "../../state/drafts";
 import { settings } from "../../state/settings";
+import { useStored } from "../../state/storage";
 import { isDay } from "../../time/days";
 
 /** `{ value: label }` as options, in the order written. */
@@ -76,7 +77,7 @@ export const useForm = (toolId) =>
 /** The form over an entity that has a storage key of its own. */
 export const useStoredForm = (stored) =>
   useFormOver(
-    stored.useValue(),
+    useStored(stored),
     useCallback(
       (patch) => stored.update((record) => ({ ...record, ...patch })),
       [stored],
@@ -95,4 +96,4 @@ export const resultsOf = (formula, fields, constants) => {
 
 /** The places that money is shown to, for figures that must add up as shown. */
 export const useMoneyPlaces = () =>
-  settings.useValue(({ decimals }) => placesFor(KINDS.money, decimals));
+  useStored(settings, ({ decimals }) => placesFor(KINDS.money, decimals));

@@ -1,6 +1,7 @@
 import { memo, useState } from "react";
 import { View } from "react-native";
 import { useNumberFormat } from "../../../state/settings";
+import { useStored } from "../../../state/storage";
 import { Touchable } from "../../../ui/Button";
 import { Text } from "../../../ui/Text";
 import { textWidth } from "../../../ui/textWidth";
@@ -54,7 +55,7 @@ const TapeRow = memo(function TapeRow({ entry, format, width, scale }) {
 export const Tape = (sizes) => {
   const style = useStyle();
   const format = useNumberFormat();
-  const entries = history.useValue();
+  const entries = useStored(history);
   const [rows, setRows] = useState(0);
 
   return (

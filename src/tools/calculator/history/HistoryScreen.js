@@ -1,5 +1,6 @@
 import History from "lucide-react-native/icons/history";
 import { useState } from "react";
+import { useIsLoading, useStored } from "../../../state/storage";
 import { Button } from "../../../ui/Button";
 import { ConfirmDialog } from "../../../ui/feedback/Dialog";
 import { EmptyState } from "../../../ui/feedback/EmptyState";
@@ -10,8 +11,8 @@ import { history } from "./history";
 import { clearHistory, toCalculator } from "./historyActions";
 
 export const HistoryScreen = () => {
-  const entries = history.useValue();
-  const isLoading = history.useIsLoading();
+  const entries = useStored(history);
+  const isLoading = useIsLoading(history);
   const [isAsking, setIsAsking] = useState(false);
   const [menuEntry, setMenuEntry] = useState();
   const hasEntries = entries.length > 0;

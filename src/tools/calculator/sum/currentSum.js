@@ -1,5 +1,6 @@
 // The sum being typed, which is the calculator's draft.
 import { drafts, editDraft, getDraft } from "../../../state/drafts";
+import { useStored } from "../../../state/storage";
 import { fromStored, isExpression, toStored } from "./cells";
 import { moveCaret, sumOf } from "./editing";
 import { evaluate } from "./evaluate";
@@ -49,4 +50,4 @@ export const setSum = (sum) => {
 
 /** The sum, or what `select` takes from it. */
 export const useSum = (select) =>
-  drafts.useValue(select ? () => select(getSum()) : getSum);
+  useStored(drafts, select ? () => select(getSum()) : getSum);

@@ -1,5 +1,6 @@
 import { Keyboard } from "react-native";
 import { newId } from "../../../state/records";
+import { useStored } from "../../../state/storage";
 import { formatUtcOffset } from "../../../time/offsets";
 import { formatTime } from "../../../time/wallTime";
 import { Screen } from "../../../ui/frame/Screen";
@@ -27,7 +28,7 @@ const choose = ({ name, zone }) => {
 export const AddZoneScreen = () => {
   const { loaded, failure } = usePlaceSearch();
   const { now, device } = useClock();
-  const zones = savedZones.useValue();
+  const zones = useStored(savedZones);
 
   const renderPlace = (place) => {
     const timeline = timelineOf(place.zone);
