@@ -6,6 +6,7 @@ const globals = require("globals");
 // A folder imports only from those after it, and no tool from another.
 const LAYERS = [
   "app",
+  "shell",
   "home",
   "settings",
   "tools",
@@ -39,10 +40,6 @@ module.exports = defineConfig([
       "no-new-func": "error",
       "no-restricted-imports": [
         "error",
-        {
-          name: "lucide-react-native",
-          message: "Import one icon: the root adds megabytes.",
-        },
         {
           name: "date-fns",
           message: "Import one function: the root adds them all.",

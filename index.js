@@ -1,3 +1,3 @@
 // The first screen's data is read while the router loads.
-import "./src/home/Launch";
+import "./src/shell/Launch";
 import "expo-router/entry";

@@ -1,5 +1,7 @@
 // Screens are tested under both phone presets; the rest needs neither.
 
+const ROOTS = ["<rootDir>/src", "<rootDir>/test/app-wide"];
+
 const phone = (platform) => {
   const { transformIgnorePatterns } = require(
     `jest-expo/${platform}/jest-preset`,
@@ -7,7 +9,7 @@ const phone = (platform) => {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ["<rootDir>/src"],
+    roots: ROOTS,
     testMatch: ["**/*Screen.test.js"],
     resolver: "<rootDir>/test/resolver.js",
     setupFiles: [
@@ -15,10 +17,6 @@ const phone = (platform) => {
       "<rootDir>/test/nativeModules.js",
     ],
     setupFilesAfterEnv: ["<rootDir>/test/eachScreenTest.js"],
-    moduleNameMapper: {
-      "^lucide-react-native/icons/(.*)$":
-        "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
-    },
     transformIgnorePatterns,
   };
 };
@@ -28,7 +26,7 @@ module.exports = {
   projects: [
     {
       displayName: "logic",
-      roots: ["<rootDir>/src"],
+      roots: ROOTS,
       testPathIgnorePatterns: ["Screen\\.test\\.js$"],
       transformIgnorePatterns: ["/node_modules/(?!expo/virtual/)"],
       setupFiles: ["<rootDir>/test/deviceModules.js"],

@@ -1,39 +1,14 @@
-import { readdirSync, readFileSync } from "node:fs";
-import { build } from "esbuild";
+import { readFileSync } from "node:fs";
 import { inProject, require } from "../scripts/files.mjs";
 import { expect, test } from "./app.mjs";
 
-const { outlineOf } = require("../src/ui/icons/outline");
-
-const iconImports = () =>
-  readdirSync(inProject("src"), { recursive: true })
-    .filter((file) => file.endsWith(".js"))
-    .map((file) => readFileSync(inProject(`src/${file}`), "utf8"))
-    .flatMap((code) => code.match(/"lucide-react-native\/icons\/.+"/g) ?? []);
-
-const dataOnly = {
-  name: "data-only",
-  setup: (bundler) =>
-    bundler.onLoad({ filter: /createLucideIcon/ }, () => ({
-      contents: "export default (data) => data",
-    })),
-};
-
-/** The `{ name, node }` of every icon that the app imports. */
-const usedIcons = async () => {
-  const contents = iconImports()
-    .map((path, index) => `export { default as icon${index} } from ${path};`)
-    .join("");
-  const { outputFiles } = await build({
-    stdin: { contents, resolveDir: inProject("") },
-    bundle: true,
-    write: false,
-    format: "esm",
-    plugins: [dataOnly],
-  });
-  const code = encodeURIComponent(outputFiles[0].text);
-  return Object.values(await import(`data:text/javascript,${code}`));
-};
+/** The `[name, outline]` of every icon that the app has. */
+const outlines = () =>
+  [
+    ...readFileSync(inProject("src/ui/icons/index.js"), "utf8").matchAll(
+      /const (\w+) = createIcon\(\s*"(.+)"/g,
+    ),
+  ].map((match) => match.slice(1));
 
 const markupOf = (shapes) =>
   shapes
@@ -67,9 +42,9 @@ const differing = async (icons) => {
 test("the one path that is drawn for an icon looks as Lucide's shapes do", async ({
   page,
 }) => {
-  const icons = (await usedIcons()).map(({ name, node }) => ({
+  const icons = outlines().map(([name, d]) => ({
     name,
-    drawings: [node, [["path", { d: outlineOf(node) }]]].map(markupOf),
+    drawings: [require("lucide")[name], [["path", { d }]]].map(markupOf),
   }));
   expect(icons.length).toBeGreaterThan(18);
   expect(await page.evaluate(differing, icons)).toEqual([]);

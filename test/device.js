@@ -1,3 +1,5 @@
+import { create } from "zustand";
+
 /** What expo-localization reports of a language tag, such as "de-DE". */
 export const localeOf = (languageTag) => {
   const { language, region } = new Intl.Locale(languageTag);
@@ -23,11 +25,11 @@ const DEFAULTS = {
 /** What the stand-ins for the native modules report. Tests change it. */
 export const device = { ...DEFAULTS };
 
-export const localeListeners = new Set();
+export const useLocale = create(() => DEFAULTS);
 
 const changeDevice = (patch) => {
   Object.assign(device, patch);
-  localeListeners.forEach((listener) => listener());
+  useLocale.setState(patch);
 };
 
 /** Changes the device's language and region. While the app is open, call it in `act`. */

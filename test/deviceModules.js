@@ -6,13 +6,12 @@ jest.mock(
 );
 
 jest.mock("expo-localization", () => {
-  const { device } = require("./device");
-  return { getLocales: () => [device], getCalendars: () => [device] };
-});
-
-jest.mock("expo-localization/build/ExpoLocalization", () => {
-  const { localeListeners } = require("./device");
-  return { addLocaleListener: (listener) => localeListeners.add(listener) };
+  const { device, useLocale } = require("./device");
+  return {
+    getLocales: () => [device],
+    getCalendars: () => [device],
+    useLocales: () => [useLocale()],
+  };
 });
 
 jest.mock("@react-native-community/netinfo", () => {

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "../home/NotFoundScreen";
+export { NotFoundScreen as default } from "../shell/NotFoundScreen";

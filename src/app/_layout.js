@@ -1,7 +1,7 @@
 import { StatusBar } from "expo-status-bar";
 import { StrictMode } from "react";
 import { Platform } from "react-native";
-import { Navigator } from "../home/Navigator";
+import { Navigator } from "../shell/Navigator";
 import { Notices } from "../ui/feedback/Notices";
 import { TapShield } from "../ui/feedback/TapShield";
 import { ThemeProvider } from "../ui/ThemeProvider";

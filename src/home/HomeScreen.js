@@ -1,16 +1,15 @@
 import { router } from "expo-router";
-import Settings from "lucide-react-native/icons/settings";
 import { useState } from "react";
 import { View } from "react-native";
 import { useStored } from "../state/storage";
 import { Button, IconButton } from "../ui/Button";
 import { Screen } from "../ui/frame/Screen";
 import { SortableList } from "../ui/gestures";
+import { Settings } from "../ui/icons";
 import { useStyle } from "./HomeScreen.style";
 import { Tile, useTileSize } from "./Tile";
 import { TileMover } from "./TileMover";
 import { moveTool, toolOrder, toolsInOrder } from "./toolOrder";
-import { WarmUp } from "./WarmUp";
 
 const LONG_PRESS = 400;
 // In reorder mode a hold need only differ from a scroll.
@@ -86,7 +85,6 @@ export const HomeScreen = () => {
           onLeave={leave}
         />
       )}
-      <WarmUp />
     </Screen>
   );
 };

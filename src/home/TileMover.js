@@ -1,10 +1,9 @@
 import { useFocusEffect } from "expo-router";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useCallback } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { IconButton } from "../ui/Button";
 import { useColumn } from "../ui/frame/useColumn";
+import { ChevronLeft, ChevronRight } from "../ui/icons";
 import { interceptBack } from "../ui/platform/host";
 import { Note } from "../ui/Text";
 import { useStyle } from "./HomeScreen.style";

@@ -1,7 +1,7 @@
 import { Fraction } from "fraction.js";
-import { localeOf, setLocale } from "../../test/device";
+import { localeOf } from "../../test/device";
 import { KINDS, forCopying, formatNumber } from "./formatNumber";
-import { deviceMarks, marksOf } from "./marks";
+import { marksOf } from "./marks";
 
 test.each([
   ["1.005", "money", null, "1.01"],
@@ -65,10 +65,13 @@ test.each([
 });
 
 test("a copy keeps the decimal mark, drops the separators and follows the region", () => {
-  const copied = (value) =>
-    formatNumber(new Fraction(value), KINDS.money, forCopying(deviceMarks()));
-  expect(copied("1212.5")).toBe("1212.50");
-  setLocale("de-DE");
-  expect(copied("1212.5")).toBe("1212,50");
-  expect(copied(`15${"0".repeat(21)}`)).toBe("1,5e22");
+  const copied = (value, tag) =>
+    formatNumber(
+      new Fraction(value),
+      KINDS.money,
+      forCopying(marksOf(localeOf(tag))),
+    );
+  expect(copied("1212.5", "en-US")).toBe("1212.50");
+  expect(copied("1212.5", "de-DE")).toBe("1212,50");
+  expect(copied(`15${"0".repeat(21)}`, "de-DE")).toBe("1,5e22");
 });

@@ -1,8 +1,8 @@
 // The one place that knows how the device writes numbers.
-import { getLocales } from "expo-localization";
-// The event behind useLocales, which would ask the device anew for each caller.
-import { addLocaleListener } from "expo-localization/build/ExpoLocalization";
-import { useSyncExternalStore } from "react";
+import { getLocales, useLocales } from "expo-localization";
+import { useLayoutEffect } from "react";
+import { create } from "zustand";
+import { shallow } from "zustand/shallow";
 import habits from "./data/habits.json";
 
 const LATIN_POINT = /^[.,]$/;
@@ -41,20 +41,16 @@ export const marksOf = (locale) => {
   };
 };
 
-let marks;
-const watchers = new Set();
-
-addLocaleListener(() => {
-  marks = undefined;
-  watchers.forEach((watcher) => watcher());
-});
-
-const watch = (watcher) => {
-  watchers.add(watcher);
-  return () => watchers.delete(watcher);
-};
-
 /** The device's marks: the same object until its region changes. */
-export const deviceMarks = () => (marks ??= marksOf(getLocales()[0]));
+export const useDeviceMarks = create(() => marksOf(getLocales()[0]));
 
-export const useDeviceMarks = () => useSyncExternalStore(watch, deviceMarks);
+export const deviceMarks = useDeviceMarks.getState;
+
+/** Keeps the marks up to date. It is called once, as each `useLocales` asks the device anew. */
+export const useFollowRegion = () => {
+  const [locale] = useLocales();
+  useLayoutEffect(() => {
+    const marks = marksOf(locale);
+    if (!shallow(marks, deviceMarks())) useDeviceMarks.setState(marks);
+  }, [locale]);
+};

@@ -10,3 +10,7 @@ export const textWidth = (text) => {
     width += widths[text[index]] ?? widths[0];
   return width;
 };
+
+/** The whole font size, from `largest` down to `smallest`, at which so many ems fit the `room`. */
+export const fitSize = (ems, room, largest, smallest = 8) =>
+  Math.max(smallest, Math.min(largest, Math.floor(room / ems)));

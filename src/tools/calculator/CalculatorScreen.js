@@ -1,9 +1,9 @@
 import { router } from "expo-router";
-import History from "lucide-react-native/icons/history";
 import { View } from "react-native";
 import { IconButton } from "../../ui/Button";
 import { Screen } from "../../ui/frame/Screen";
 import { useColumn } from "../../ui/frame/useColumn";
+import { History } from "../../ui/icons";
 import { style } from "./CalculatorScreen.style";
 import { Display } from "./display/Display";
 import { MAX_TEXT_SCALE } from "./display/Display.style";

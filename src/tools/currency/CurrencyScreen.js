@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useEffect } from "react";
 import { ActivityIndicator, AppState } from "react-native";
 import { KINDS, formatNumber } from "../../numbers/formatNumber";
@@ -13,6 +12,7 @@ import { useForm } from "../../ui/fields/form";
 import { NumberField } from "../../ui/fields/NumberField";
 import { Result } from "../../ui/fields/Result";
 import { Screen } from "../../ui/frame/Screen";
+import { RefreshCw } from "../../ui/icons";
 import { Banner, Note } from "../../ui/Text";
 import { useClock } from "../../ui/useClock";
 import { useIsOffline } from "./connection";

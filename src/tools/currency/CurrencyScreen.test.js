@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import {
   fill,
   openApp,
@@ -7,7 +7,7 @@ import {
   textsOf,
   wait,
 } from "../../../test/app";
-import { device } from "../../../test/device";
+import { device, setLocale } from "../../../test/device";
 import { storedData } from "../../../test/disk";
 import bundled from "./data/rates.json";
 import { bundledSource } from "./rateSource";
@@ -73,10 +73,12 @@ test("a slow refresh spins over the cached value, and a failed one says so", asy
 });
 
 test("the cache fills soon after launch, and the region gives the first currency", async () => {
-  device.regionCode = "JP";
+  setLocale("ja-JP");
   await openApp("/");
   await wait(1500);
   expect(storedData("rate-cache").date).toBe(bundled.date);
   await tap(screen.getByTestId("tile-currency"));
   expect(textsOf("field-from")).toEqual(["JPYJapanese Yen"]);
+  act(() => setLocale("en-IN"));
+  expect(textsOf("field-from")).toEqual(["INRIndian Rupee"]);
 });

@@ -1,4 +1,4 @@
-import { getLocales } from "expo-localization";
+import { useDeviceMarks } from "../../numbers/marks";
 import { settings } from "../../state/settings";
 import { useStored } from "../../state/storage";
 import data from "./data/currencies.json";
@@ -12,7 +12,8 @@ export const currencyOf = (code) =>
   };
 
 /** The chosen default, else the currency of the device's region, else USD. */
-export const useDefaultCurrency = () =>
-  useStored(settings, ({ defaultCurrency }) => defaultCurrency) ??
-  data.byRegion[getLocales()[0].regionCode] ??
-  "USD";
+export const useDefaultCurrency = () => {
+  const chosen = useStored(settings, ({ defaultCurrency }) => defaultCurrency);
+  const { region } = useDeviceMarks();
+  return chosen ?? data.byRegion[region] ?? "USD";
+};

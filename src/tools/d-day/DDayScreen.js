@@ -1,6 +1,4 @@
 import { router } from "expo-router";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
-import Trash from "lucide-react-native/icons/trash";
 import { memo } from "react";
 import { View } from "react-native";
 import { useDraft } from "../../state/drafts";
@@ -9,6 +7,7 @@ import { Button, IconButton, Touchable } from "../../ui/Button";
 import { EmptyState } from "../../ui/feedback/EmptyState";
 import { offerUndo } from "../../ui/feedback/undo";
 import { Screen } from "../../ui/frame/Screen";
+import { CalendarDays, Trash } from "../../ui/icons";
 import { List } from "../../ui/lists/List";
 import { Note, Text } from "../../ui/Text";
 import { useClock } from "../../ui/useClock";

@@ -1,4 +1,3 @@
-import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import { memo, useRef } from "react";
 import { remembered } from "../../memo/remembered";
 import { formatDigits, KINDS } from "../../numbers/formatNumber";
@@ -10,6 +9,7 @@ import { EmptyState } from "../../ui/feedback/EmptyState";
 import { ChoiceField } from "../../ui/fields/ChoiceField";
 import { Result } from "../../ui/fields/Result";
 import { Screen } from "../../ui/frame/Screen";
+import { GraduationCap } from "../../ui/icons";
 import { List } from "../../ui/lists/List";
 import { Course } from "./Course";
 import { gradeAverage, SCALES } from "./gradeAverage";

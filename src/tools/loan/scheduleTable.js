@@ -1,5 +1,5 @@
 import { KINDS, formatNumber } from "../../numbers/formatNumber";
-import { textWidth } from "../../ui/textWidth";
+import { fitSize, textWidth } from "../../ui/textWidth";
 
 const COLUMNS = {
   payment: "Payment",
@@ -48,8 +48,8 @@ export const tableLayout = ({ loan, format, width, fontScale }) => {
         GAP_EMS,
     ),
   ];
-  const fitting = Math.floor(width / ems.reduce((sum, size) => sum + size));
-  const fontSize = Math.min(Math.max(fitting, SMALLEST_FONT), LARGEST_FONT);
+  const rowEms = ems.reduce((sum, size) => sum + size);
+  const fontSize = fitSize(rowEms, width, LARGEST_FONT, SMALLEST_FONT);
 
   return {
     fontSize,

@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import Globe from "lucide-react-native/icons/globe";
 import { ScrollView, View } from "react-native";
 import { useIsLoading, useStored } from "../../state/storage";
 import { Button } from "../../ui/Button";
@@ -8,6 +7,7 @@ import { ToastArea } from "../../ui/feedback/ToastArea";
 import { Screen } from "../../ui/frame/Screen";
 import { useColumn } from "../../ui/frame/useColumn";
 import { SortableList } from "../../ui/gestures";
+import { Globe } from "../../ui/icons";
 import { ComparePanel } from "./compare/ComparePanel";
 import { useComparison } from "./compare/useComparison";
 import { StripKey } from "./rows/DayStrip";

@@ -1,9 +1,8 @@
-import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { Children } from "react";
 import { View } from "react-native";
 import { IconButton, Touchable } from "../Button";
 import { useColumn } from "../frame/useColumn";
+import { ArrowLeftRight, ChevronDown } from "../icons";
 import { Note, Text } from "../Text";
 import { useColors } from "../theme";
 import { useStyle } from "./Field.style";

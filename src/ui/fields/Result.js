@@ -10,7 +10,7 @@ import { Touchable } from "../Button";
 import { copy } from "../feedback/copy";
 import { useColumn } from "../frame/useColumn";
 import { Note, Text } from "../Text";
-import { textWidth } from "../textWidth";
+import { fitSize, textWidth } from "../textWidth";
 import { themed, TOUCH } from "../theme";
 
 const LONG_RESULT = 16;
@@ -80,8 +80,9 @@ export const Result = ({
   const largestScale = main ? 1.4 : 1.75;
   const usualSize = shown.length > LONG_RESULT ? 18 : main ? 32 : 24;
   const ems = textWidth(shown) * BOLD_WIDTH * Math.min(fontScale, largestScale);
-  const fittingSize = Math.floor((width - 2 * inset) / ems);
-  const fontSize = isFigure ? Math.min(usualSize, fittingSize) : usualSize;
+  const fontSize = isFigure
+    ? fitSize(ems, width - 2 * inset, usualSize)
+    : usualSize;
 
   const caption = (
     <Text

@@ -1,10 +1,10 @@
 import { router, useFocusEffect } from "expo-router";
-import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { useCallback } from "react";
 import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "../Button";
 import { ToastArea } from "../feedback/ToastArea";
+import { ArrowLeft } from "../icons";
 import { setWindowTitle } from "../platform/host";
 import { Text } from "../Text";
 import { BAR_HEIGHT, useStyle } from "./Screen.style";

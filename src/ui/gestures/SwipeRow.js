@@ -1,7 +1,7 @@
-import Trash from "lucide-react-native/icons/trash";
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Touchable } from "../Button";
+import { Trash } from "../icons";
 import { themed, useColors } from "../theme";
 import { Pan } from "./Pan";
 

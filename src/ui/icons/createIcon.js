@@ -1,12 +1,8 @@
-// metro.config.js puts this in the place of Lucide's createLucideIcon.
-import { memo } from "react";
-import { outlineOf } from "./outline";
 import { Path, Svg } from "./svg";
 
-const createIcon = ({ node }) => {
-  const outline = outlineOf(node);
-
-  return memo(function Icon({ color, size = 24, strokeWidth = 2, ...props }) {
+/** A line icon, from its outline on a grid of 24. One path is fewer views than a shape each. */
+export const createIcon = (outline) =>
+  function Icon({ color, size = 24, strokeWidth = 2, ...props }) {
     return (
       <Svg
         aria-hidden
@@ -25,7 +21,4 @@ const createIcon = ({ node }) => {
         />
       </Svg>
     );
-  });
-};
-
-export default createIcon;
+  };

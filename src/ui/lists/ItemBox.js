@@ -1,6 +1,6 @@
-import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
 import { IconButton } from "../Button";
+import { Trash } from "../icons";
 import { Text } from "../Text";
 import { RADIUS, themed, TOUCH } from "../theme";
 

@@ -1,13 +1,12 @@
 import { Fragment, memo, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { Button, Touchable } from "../Button";
-import { TextField } from "../fields/TextField";
 import { SCROLLING } from "../frame/scrolling";
 import { useColumn } from "../frame/useColumn";
 import { Note, Text } from "../Text";
 import { GAP, themed } from "../theme";
+import { SearchBox } from "./SearchBox";
 
-const LONGEST_QUERY = 80;
 // A keystroke draws only about as many rows as a keyboard leaves in sight.
 const FIRST_ROWS = 8;
 const MORE_ROWS = 50;
@@ -81,15 +80,12 @@ export const SearchList = ({
   return (
     <>
       <View style={padding}>
-        <TextField
+        <SearchBox
           testID={testID}
           label={label}
-          limit={LONGEST_QUERY}
-          field={{ text: query, onChange: change }}
+          query={query}
+          onChange={change}
           autoFocus
-          autoCorrect={false}
-          autoCapitalize="none"
-          inputMode="search"
           onSubmitEditing={() =>
             query.trim() &&
             matches.length > 0 &&

@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { ToastArea } from "../../../ui/feedback/ToastArea";
+import { PasteQuestion } from "../paste/PasteQuestion";
 import { useStyle } from "./Display.style";
-import { ClipboardMenu, PasteButton, PasteQuestion } from "./Pasting";
+import { ClipboardMenu, PasteButton } from "./Pasting";
 import { PercentOffer } from "./PercentOffer";
 import { ResultLine } from "./ResultLine";
 import { SumLines } from "./SumLines";

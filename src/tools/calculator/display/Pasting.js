@@ -1,16 +1,10 @@
-import X from "lucide-react-native/icons/x";
 import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { Button, IconButton } from "../../../ui/Button";
-import { ReadingsDialog } from "../../../ui/fields/Readings";
+import { X } from "../../../ui/icons";
 import { useSum } from "../sum/currentSum";
-import {
-  closePasteQuestion,
-  copySum,
-  pasteFromClipboard,
-  takePaste,
-  usePasteQuestion,
-} from "../sum/sumActions";
+import { pasteFromClipboard } from "../paste/pasteActions";
+import { copySum } from "../sum/sumActions";
 import { useStyle } from "./Display.style";
 
 const isEmpty = ({ cells }) => cells.length === 0;
@@ -52,19 +46,5 @@ export const ClipboardMenu = ({ onClose }) => {
         onPress={onClose}
       />
     </View>
-  );
-};
-
-export const PasteQuestion = () => {
-  const question = usePasteQuestion();
-  useEffect(() => closePasteQuestion, []);
-  return (
-    question && (
-      <ReadingsDialog
-        question={question}
-        onChoose={takePaste}
-        onClose={closePasteQuestion}
-      />
-    )
   );
 };

@@ -3,13 +3,12 @@ import { formatNumber, KINDS } from "../../../numbers/formatNumber";
 import { useNumberFormat } from "../../../state/settings";
 import { Touchable } from "../../../ui/Button";
 import { Text } from "../../../ui/Text";
-import { textWidth } from "../../../ui/textWidth";
+import { fitSize, textWidth } from "../../../ui/textWidth";
 import { onHeld } from "../onHeld";
 import { getSum, useSum } from "../sum/currentSum";
 import { workOut } from "../sum/evaluate";
 import { copyResult } from "../sum/sumActions";
 import { RESULT_SIZES, sized, useStyle } from "./Display.style";
-import { fitSize } from "./fitting";
 import { Scroller } from "./Scroller";
 
 // Phones are told the answer by `press`, which a browser cannot do.

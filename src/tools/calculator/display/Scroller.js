@@ -1,9 +1,11 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { useImperativeHandle, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
+import {
+  ChevronDown,
+  ChevronLeft,
+  ChevronRight,
+  ChevronUp,
+} from "../../../ui/icons";
 import { useColors } from "../../../ui/theme";
 import { ARROW_SIZE, useStyle } from "./Display.style";
 

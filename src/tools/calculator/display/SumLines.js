@@ -2,7 +2,7 @@ import { memo, useEffect, useMemo, useRef } from "react";
 import { Platform, Pressable, View } from "react-native";
 import { useNumberFormat } from "../../../state/settings";
 import { Text } from "../../../ui/Text";
-import { textWidth } from "../../../ui/textWidth";
+import { fitSize, textWidth } from "../../../ui/textWidth";
 import { onHeld } from "../onHeld";
 import { getSum, useSum } from "../sum/currentSum";
 import { placeCaret, stepCaret } from "../sum/sumActions";
@@ -14,7 +14,6 @@ import {
   SUM_SIZES,
   useStyle,
 } from "./Display.style";
-import { fitSize } from "./fitting";
 import { Scroller } from "./Scroller";
 import { caretInLine, createWrapper, lineOfCaret } from "./wrapSum";
 

@@ -4,7 +4,7 @@ import { useNumberFormat } from "../../../state/settings";
 import { useStored } from "../../../state/storage";
 import { Touchable } from "../../../ui/Button";
 import { Text } from "../../../ui/Text";
-import { textWidth } from "../../../ui/textWidth";
+import { fitSize, textWidth } from "../../../ui/textWidth";
 import { TOUCH } from "../../../ui/theme";
 import { formatEntry } from "../history/formatEntry";
 import { history } from "../history/history";
@@ -20,7 +20,7 @@ const TapeRow = memo(function TapeRow({ entry, format, width, scale }) {
   const { name } = entry;
   const { expression, result } = formatEntry(entry, format);
   const size = 16 * scale;
-  const sizeFor = (text) => Math.min(size, Math.floor(width / textWidth(text)));
+  const sizeFor = (text) => fitSize(textWidth(text), width, size);
   // A name stands for its sum. A sum too long for the line is left out whole, not cut.
   const hasSum = !name && sizeFor(`${expression} = ${result}`) >= size - 2;
   const lead = `${hasSum ? expression : ""}\u00a0=\u00a0`;

@@ -1,49 +1,21 @@
-import X from "lucide-react-native/icons/x";
 import { useNumberFormat } from "../../../state/settings";
 import { dayNumber, formatTime } from "../../../time/wallTime";
-import { IconButton } from "../../../ui/Button";
-import { TextField } from "../../../ui/fields/TextField";
 import { useColumn } from "../../../ui/frame/useColumn";
 import { GestureArea } from "../../../ui/gestures";
 import { List } from "../../../ui/lists/List";
+import { SearchBox } from "../../../ui/lists/SearchBox";
 import { Note, Text } from "../../../ui/Text";
 import { useClock } from "../../../ui/useClock";
 import { setQuery, useQuery } from "./bookmark";
 import { MAX_ENTRIES } from "./entryList";
 import { EntryRow } from "./EntryRow";
-import { formatDay } from "./formatDay";
+import { formatDayHeading } from "./formatDayHeading";
 import { useStyle } from "./HistoryScreen.style";
 import { indexEntries, searchHistory } from "./searchHistory";
 import { useKeptPlace } from "./useKeptPlace";
 
-const LONGEST_QUERY = 80;
-
 // Rows keep their place as the search changes, and only their text is replaced.
 const byPlace = (_, index) => String(index);
-
-const SearchBox = ({ query, onChange, onFocus }) => (
-  <TextField
-    testID="history-search"
-    label="Search by sum, result or name"
-    limit={LONGEST_QUERY}
-    field={{ text: query, onChange }}
-    autoCorrect={false}
-    autoCapitalize="none"
-    inputMode="search"
-    onFocus={onFocus}
-    after={
-      query !== "" && (
-        <IconButton
-          icon={X}
-          label="Clear search"
-          tone="quiet"
-          size={20}
-          onPress={() => onChange("")}
-        />
-      )
-    }
-  />
-);
 
 /** The search box over the entries that it finds, opened where the user last was. */
 export const Entries = ({ entries, onMenu }) => {
@@ -60,17 +32,18 @@ export const Entries = ({ entries, onMenu }) => {
     setQuery(text);
   };
 
-  const wallOf = (entry) => device.timeline.wallAt(Date.parse(entry.createdAt));
+  const savedAt = (entry) =>
+    device.timeline.wallAt(Date.parse(entry.createdAt));
 
   const renderItem = ({ item, index }) => {
-    const wall = wallOf(item);
+    const wall = savedAt(item);
     const startsDay =
-      index === 0 || dayNumber(wallOf(found[index - 1])) !== dayNumber(wall);
+      index === 0 || dayNumber(savedAt(found[index - 1])) !== dayNumber(wall);
     return (
       <EntryRow
         entry={item}
         index={index}
-        day={startsDay && formatDay(wall, device.timeline.wallAt(now))}
+        day={startsDay && formatDayHeading(wall, device.timeline.wallAt(now))}
         time={formatTime(wall, device.uses24Hours)}
         format={format}
         width={width}
@@ -88,6 +61,8 @@ export const Entries = ({ entries, onMenu }) => {
         testID="history-list"
         pinned={
           <SearchBox
+            testID="history-search"
+            label="Search by sum, result or name"
             query={query}
             onChange={search}
             // The first letter then has nothing to wait for.

@@ -1,10 +1,10 @@
-import History from "lucide-react-native/icons/history";
 import { useState } from "react";
 import { useIsLoading, useStored } from "../../../state/storage";
 import { Button } from "../../../ui/Button";
 import { ConfirmDialog } from "../../../ui/feedback/Dialog";
 import { EmptyState } from "../../../ui/feedback/EmptyState";
 import { Screen } from "../../../ui/frame/Screen";
+import { History } from "../../../ui/icons";
 import { Entries } from "./Entries";
 import { EntryMenu } from "./EntryMenu";
 import { history } from "./history";

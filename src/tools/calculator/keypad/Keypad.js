@@ -1,8 +1,8 @@
-import Delete from "lucide-react-native/icons/delete";
 import { useEffect, useMemo } from "react";
 import { View } from "react-native";
 import { useDeviceMarks } from "../../../numbers/marks";
 import { GestureArea } from "../../../ui/gestures";
+import { Delete } from "../../../ui/icons";
 import { Text } from "../../../ui/Text";
 import { useColors } from "../../../ui/theme";
 import { fingerOn } from "./fingers";

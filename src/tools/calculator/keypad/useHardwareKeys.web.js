@@ -2,8 +2,9 @@ import { useFocusEffect } from "expo-router";
 import { deviceMarks } from "../../../numbers/marks";
 import { showToast } from "../../../ui/feedback/toast";
 import { listen } from "../../../ui/platform/listen";
+import { paste, usePasteQuestion } from "../paste/pasteActions";
 import { getSum } from "../sum/currentSum";
-import { copySum, paste, press, usePasteQuestion } from "../sum/sumActions";
+import { copySum, press } from "../sum/sumActions";
 import { KEYS } from "./keys";
 
 const TYPED_AS = {

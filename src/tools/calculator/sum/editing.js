@@ -213,11 +213,18 @@ const join = (sum, added) => {
   return splice(moveCaret(sum, at), at, at, [...lead, ...own, ...trail]);
 };
 
+const insertAmount = (sum, added) => {
+  const previous = sum.cells[sum.caret - 1];
+  const isSplit = !sum.answered && isOperator(previous) && previous !== "+";
+  return insertCells(sum, isSplit ? ["(", ...added, ")"] : added);
+};
+
 /**
  * Puts pasted cells into the sum. After a number they keep their own leading
  * operator; with none they are added, unless they start with a bracket.
  */
-export const insertCells = (sum, added) => {
+export const insertCells = (sum, added, { isOneAmount } = {}) => {
+  if (isOneAmount) return insertAmount(sum, added);
   const multiplies = added[0] === "×" || added[0] === "÷";
   if (sum.answered) {
     return multiplies || added[0] === "+"

@@ -28,7 +28,7 @@ import {
 import { evaluate, NO_SENSE } from "./evaluate";
 import { formatCells, formatForCopy } from "./formatCells";
 import { percentOffer } from "./percentOffer";
-import { readPaste } from "./readPaste";
+import { readPaste } from "../paste/readPaste";
 
 const marksIn = (locale) => marksOf(localeOf(locale));
 const REGIONS = ["en-US", "de-DE", "fr-FR", "en-IN", "de-CH", "es-ES"].map(

@@ -1,7 +1,5 @@
 // What the user does to the sum, and what they are told about it.
-import { getStringAsync } from "expo-clipboard";
-import { AccessibilityInfo, Platform } from "react-native";
-import { create } from "zustand";
+import { AccessibilityInfo } from "react-native";
 import { forCopying, formatNumber, KINDS } from "../../../numbers/formatNumber";
 import { deviceMarks } from "../../../numbers/marks";
 import { getNumberFormat } from "../../../state/settings";
@@ -20,7 +18,6 @@ import {
   sumOf,
 } from "./editing";
 import { formatCells, formatForCopy } from "./formatCells";
-import { readPaste } from "./readPaste";
 
 // A shorter sum is typed again sooner than a toast is read.
 const WORTH_AN_UNDO = 8;
@@ -86,27 +83,9 @@ export const copyResult = (value) =>
 
 export const copySum = (cells) => copy(formatForCopy(cells, deviceMarks()));
 
-/** The question that a paste has raised, until it is answered or closed. */
-export const usePasteQuestion = create(() => null);
-
-export const closePasteQuestion = () => usePasteQuestion.setState(null, true);
-
-/** Acts on what `readPaste` gave, or on the reading that the user chose. */
-export const takePaste = ({ cells, question, refusal }) => {
-  if (question) usePasteQuestion.setState(question, true);
-  else apply(cells ? insertCells(getSum(), cells) : { refusal });
+/** Puts cells in at the caret, and says whether it could. With `isOneAmount`, the sum around them cannot split them. */
+export const insert = (cells, options) => {
+  const outcome = insertCells(getSum(), cells, options);
+  apply(outcome);
+  return !outcome.refusal;
 };
-
-export const paste = (text) => takePaste(readPaste(text, deviceMarks()));
-
-export const pasteFromClipboard = () =>
-  getStringAsync().then(
-    // iOS gives the same empty text when its prompt is refused.
-    (text) =>
-      text === "" && Platform.OS === "ios"
-        ? showToast("Nothing was pasted.", {
-            detail: "Copy a number or a sum, and choose Allow Paste if asked.",
-          })
-        : paste(text),
-    () => showToast("Couldn't read the clipboard."),
-  );

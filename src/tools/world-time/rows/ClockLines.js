@@ -1,8 +1,7 @@
-import Moon from "lucide-react-native/icons/moon";
-import Sun from "lucide-react-native/icons/sun";
 import { memo, use } from "react";
 import { View } from "react-native";
 import { formatTime } from "../../../time/wallTime";
+import { Moon, Sun } from "../../../ui/icons";
 import { Note, Text } from "../../../ui/Text";
 import { useColors } from "../../../ui/theme";
 import { clockFace } from "../clockFace";

@@ -1,6 +1,6 @@
-import MapPin from "lucide-react-native/icons/map-pin";
 import { View } from "react-native";
 import { Touchable } from "../../../ui/Button";
+import { MapPin } from "../../../ui/icons";
 import { Text } from "../../../ui/Text";
 import { useColors } from "../../../ui/theme";
 import { placeOfHere } from "../rules/zoneNames";

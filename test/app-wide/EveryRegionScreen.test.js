@@ -7,13 +7,13 @@ import {
   tap,
   textOf,
   textsOf,
-} from "../../test/app";
-import cases from "../../test/cases/numbers.json";
-import { device, setLocale } from "../../test/device";
-import { readingsOf } from "../../test/writtenNumbers";
-import { deviceMarks } from "../numbers/marks";
-import { evaluate } from "../tools/calculator/sum/evaluate";
-import { readPaste } from "../tools/calculator/sum/readPaste";
+} from "../app";
+import cases from "../cases/numbers.json";
+import { device, localeOf, setLocale } from "../device";
+import { readingsOf } from "../writtenNumbers";
+import { deviceMarks, marksOf } from "../../src/numbers/marks";
+import { evaluate } from "../../src/tools/calculator/sum/evaluate";
+import { readPaste } from "../../src/tools/calculator/paste/readPaste";
 
 const READINGS = ["thousands", "decimal"];
 
@@ -54,8 +54,7 @@ test.each(typed)(
 test.each(pasted)(
   "a paste in $locale reads $text",
   ({ locale, text, value, asks = value ? [value] : [] }) => {
-    setLocale(locale);
-    const sums = readingsOf(readPaste(text, deviceMarks()));
+    const sums = readingsOf(readPaste(text, marksOf(localeOf(locale))));
     expect(sums.map((sum) => evaluate(sum).value.toString())).toEqual(asks);
   },
 );

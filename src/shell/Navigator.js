@@ -1,12 +1,13 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
+import { markUsed } from "../home/toolOrder";
+import { useFollowRegion } from "../numbers/marks";
 import { readAgain } from "../state/storage";
 import { refreshRates } from "../tools/currency/rateCache";
 import { ErrorScreen } from "../ui/frame/ErrorScreen";
 import { onStorageChangedElsewhere } from "../ui/platform/host";
 import { useColors } from "../ui/theme";
 import { Launch, OnceLaunched } from "./Launch";
-import { markUsed } from "./toolOrder";
 
 const AFTER_LAUNCH = 1000;
 
@@ -18,6 +19,7 @@ const screenLayout = ({ children }) => <OnceLaunched>{children}</OnceLaunched>;
 export const Navigator = () => {
   const colors = useColors();
 
+  useFollowRegion();
   useEffect(() => onStorageChangedElsewhere(readAgain), []);
 
   // Soon after launch, so that someone who is offline by the time they open Currency has fresh rates.

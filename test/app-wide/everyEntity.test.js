@@ -4,53 +4,57 @@ import { readdirSync } from "node:fs";
 /** A full store of each released format, the oldest first. */
 const FIXTURES = readdirSync("test/fixtures")
   .sort((a, b) => a.localeCompare(b, "en", { numeric: true }))
-  .map((file) => [file, require(`../../test/fixtures/${file}`)]);
+  .map((file) => [file, require(`../fixtures/${file}`)]);
 const [, fullStore] = FIXTURES.at(-1);
 
 const ENTITIES = {
   settings: [
-    "../state/settings",
+    "../../src/state/settings",
     "settings",
     (all) => ({ ...all, decimals: 3 }),
   ],
   "tool-order": [
-    "./toolOrder",
+    "../../src/home/toolOrder",
     "toolOrder",
     (order) => ({ ...order, lastUsedToolId: "vat" }),
   ],
   history: [
-    "../tools/calculator/history/history",
+    "../../src/tools/calculator/history/history",
     "history",
     withRecord({ id: "new" }),
   ],
-  "tool-drafts": ["../state/drafts", "drafts", withRecord({ toolId: "new" })],
+  "tool-drafts": [
+    "../../src/state/drafts",
+    "drafts",
+    withRecord({ toolId: "new" }),
+  ],
   "world-zones": [
-    "../tools/world-time/savedZones",
+    "../../src/tools/world-time/savedZones",
     "savedZones",
     withRecord({ id: "new", ianaZone: "UTC" }),
   ],
   "rate-cache": [
-    "../tools/currency/rateCache",
+    "../../src/tools/currency/rateCache",
     "rateCache",
     (cache) => ({ ...cache, date: "2027-03-02" }),
   ],
   "grade-set": [
-    "../tools/grades/gradeSet",
+    "../../src/tools/grades/gradeSet",
     "gradeSet",
     (set) => ({ ...set, scale: "4.0" }),
   ],
   "cycle-input": [
-    "../tools/ovulation/cycleInput",
+    "../../src/tools/ovulation/cycleInput",
     "cycleInput",
     (input) => ({ ...input, cycleLength: "31" }),
   ],
   "health-profile": [
-    "../tools/health/healthProfile",
+    "../../src/tools/health/healthProfile",
     "healthProfile",
     (profile) => ({ ...profile, age: "31" }),
   ],
   "d-day-events": [
-    "../tools/d-day/events",
+    "../../src/tools/d-day/events",
     "events",
     withRecord({ id: "new" }),
   ],
@@ -62,7 +66,7 @@ function withRecord(record) {
 
 jest.mock("expo-router", () => ({}));
 jest.mock("react-native", () => ({}));
-jest.mock("./catalog", () => ({ TOOLS: [] }));
+jest.mock("../../src/home/catalog", () => ({ TOOLS: [] }));
 
 beforeEach(() => {
   jest.resetModules();
@@ -86,17 +90,17 @@ describe.each(Object.entries(ENTITIES))(
 
     /** Starts the app afresh on a stored text. `prepare` may make the storage fail first. */
     const launch = (text, prepare) => {
-      const { disk, storage, storedData } = require("../../test/disk");
+      const { disk, storage, storedData } = require("../disk");
       disk.set(key, text);
       prepare?.(storage);
       const {
         useStorageHealth,
         ...messages
-      } = require("../state/storageHealth");
+      } = require("../../src/state/storageHealth");
       const store = require(path)[exported];
       return {
         ...messages,
-        ...require("../state/storage"),
+        ...require("../../src/state/storage"),
         store,
         disk,
         storage,

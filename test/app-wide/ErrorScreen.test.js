@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
-import { fill, openApp, tap, tapButton, textsOf } from "../../test/app";
-import { splitVat } from "../tools/vat/splitVat";
+import { fill, openApp, tap, tapButton, textsOf } from "../app";
+import { splitVat } from "../../src/tools/vat/splitVat";
 
-jest.mock("../tools/vat/splitVat", () => ({ splitVat: jest.fn() }));
+jest.mock("../../src/tools/vat/splitVat", () => ({ splitVat: jest.fn() }));
 
 const VAT = { "tool-drafts": [{ toolId: "vat", fields: { price: "110" } }] };
 
@@ -31,7 +31,7 @@ test.each(["Back", "All tools"])(
 test("Try again brings the screen back with what was typed", async () => {
   await openApp("/vat", VAT);
   splitVat.mockImplementation(
-    jest.requireActual("../tools/vat/splitVat").splitVat,
+    jest.requireActual("../../src/tools/vat/splitVat").splitVat,
   );
   await tapButton("Try again");
   expect(textsOf("result-supply")).toEqual(["100"]);

@@ -4,10 +4,10 @@ import { holds } from "../../../../test/property";
 import { readingsOf, surveyReader } from "../../../../test/writtenNumbers";
 import { forCopying } from "../../../numbers/formatNumber";
 import { marksOf } from "../../../numbers/marks";
-import { isExpression } from "./cells";
-import { TOO_LONG } from "./editing";
-import { evaluate } from "./evaluate";
-import { formatCells } from "./formatCells";
+import { isExpression } from "../sum/cells";
+import { TOO_LONG } from "../sum/editing";
+import { evaluate } from "../sum/evaluate";
+import { formatCells } from "../sum/formatCells";
 import { NOTHING_TO_PASTE, readPaste } from "./readPaste";
 
 const on = (tag) => marksOf(localeOf(tag));

@@ -1,10 +1,10 @@
 import { SplashScreen } from "expo-router";
 import { createContext, use, useEffect, useState } from "react";
+import { toolOrder } from "../home/toolOrder";
 import { drafts } from "../state/drafts";
 import { settings } from "../state/settings";
 import { useIsLoading } from "../state/storage";
 import { useFontsSettled } from "../ui/platform/fonts";
-import { toolOrder } from "./toolOrder";
 
 const LONGEST_WAIT = 1000;
 

@@ -10,9 +10,9 @@ import {
   textOf,
   textsOf,
   wait,
-} from "../../test/app";
-import cases from "../../test/cases/tools.json";
-import { device } from "../../test/device";
+} from "../app";
+import cases from "../cases/tools.json";
+import { device } from "../device";
 
 const resultsLike = (results) =>
   Object.fromEntries(

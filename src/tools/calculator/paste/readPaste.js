@@ -8,9 +8,9 @@ import { readTogether } from "../../../numbers/reading/convention";
 import { areOneCurrency } from "../../../numbers/reading/currencySigns";
 import { hasDate } from "../../../numbers/reading/hasDate";
 import { DECIMAL_CHOICES } from "../../../state/settings";
-import { MAX_LENGTH } from "./cells";
-import { TOO_LONG } from "./editing";
-import { evaluate, NO_SENSE } from "./evaluate";
+import { MAX_LENGTH } from "../sum/cells";
+import { TOO_LONG } from "../sum/editing";
+import { evaluate, NO_SENSE } from "../sum/evaluate";
 
 export const NOTHING_TO_PASTE = "There is nothing to paste.";
 
