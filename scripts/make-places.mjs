@@ -1,10 +1,11 @@
-// Writes the zone names, and the places and the index that the city picker searches.
+// Writes the zones' names and weekends, and the places and the index that the city picker searches.
 import { writeFileSync } from "node:fs";
 import { countryNames } from "./country-names.mjs";
 import { inProject, require, writeData } from "./files.mjs";
 import { namesakes, places, populationOf } from "./places/places.mjs";
 import { codeOfRegion, terms } from "./places/terms.mjs";
 import { groupBy, regionNames } from "./places/towns.mjs";
+import { weekends } from "./places/weekends.mjs";
 import { offsetsOf, otherNames, zones } from "./places/zones.mjs";
 
 const { searchKey, searchWords } = require("../src/text/searchKey.js");
@@ -51,6 +52,8 @@ writeData(`${FOLDER}/zoneNames.json`, {
       .map((zone) => [zone, otherNames[zone]]),
   ),
 });
+
+writeData(`${FOLDER}/weekends.json`, weekends);
 
 writeFileSync(
   inProject(`${FOLDER}/places.js`),
