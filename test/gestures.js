@@ -47,6 +47,19 @@ export const pan = async (element, x, y) => {
   await finger.lift();
 };
 
+/** Drags along the Scrub around an element, through these shares of its width. */
+export const scrub = async (element, ...shares) => {
+  const width = 300;
+  const detector = closest(element, ({ type }) => type === GestureDetector);
+  fireEvent(detector.findByType(View), "layout", {
+    nativeEvent: { layout: { width } },
+  });
+  const finger = await startPan(element);
+  for (const share of shares)
+    await finger.move(share * width - pointOn(element).x, 0);
+  await finger.lift();
+};
+
 /**
  * Lays out the SortableList in front, as Jest does not. `frameAt(index)` gives
  * an item's `{ x, y, width, height }`, and `height` is that of the part in sight.

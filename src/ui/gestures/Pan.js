@@ -1,3 +1,4 @@
+import { createContext, use } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
@@ -5,6 +6,8 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 export { GestureHandlerRootView as GestureArea } from "react-native-gesture-handler";
 
 const SLOP = [-12, 12];
+
+const OuterPans = createContext([]);
 
 const recogniser = (sideways, holdTime) => {
   if (sideways) return Gesture.Pan().activeOffsetX(SLOP).failOffsetY(SLOP);
@@ -28,16 +31,19 @@ export const Pan = ({
   ...props
 }) => {
   const gesture = recogniser(sideways, holdTime)
+    .blocksExternalGesture(...use(OuterPans))
     .runOnJS(true)
     .onStart(({ x, y }) => onStart({ x, y }))
     .onUpdate((event) =>
       onMove({ x: event.translationX, y: event.translationY }),
     )
-    .onEnd((event, isLifted) => onEnd(isLifted));
+    .onEnd((event, isLifted) => onEnd?.(isLifted));
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View {...props} />
-    </GestureDetector>
+    <OuterPans value={[gesture]}>
+      <GestureDetector gesture={gesture}>
+        <View {...props} />
+      </GestureDetector>
+    </OuterPans>
   );
 };

@@ -44,7 +44,7 @@ const follow = (down, props) => {
   const end = (isLifted) => {
     clearTimeout(timer);
     stopListening();
-    if (isPanning) props.current.onEnd(isLifted);
+    if (isPanning) props.current.onEnd?.(isLifted);
     isPanning = false;
   };
   const move = ({ clientX, clientY }) => {
@@ -99,6 +99,8 @@ export const Pan = ({
     let pointer;
     const stopListening = listen(view.current, {
       pointerdown: (event) => {
+        // The innermost pan has the finger.
+        event.stopPropagation();
         if (event.button !== 0 || pointer?.isPanning()) return;
         pointer?.cancel();
         pointer = follow(event, latest);
