@@ -2,6 +2,7 @@ const { readdirSync } = require("node:fs");
 const expo = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
 const globals = require("globals");
+const compiles = require("./scripts/compiler-rule");
 
 // A folder imports only from those after it, and no tool from another.
 const LAYERS = [
@@ -43,6 +44,23 @@ module.exports = defineConfig([
         {
           name: "date-fns",
           message: "Import one function: the root adds them all.",
+        },
+      ],
+    },
+  },
+  {
+    files: ["src/**/*.js"],
+    ignores: ["**/*.test.js"],
+    plugins: { compiler: { rules: { compiles } } },
+    rules: {
+      "compiler/compiles": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "CallExpression[callee.name!='memo'] > FunctionExpression[id.name=/^[A-Z]/]",
+          message:
+            "The React Compiler does not see a component here. Declare it as a const, and pass that.",
         },
       ],
     },

@@ -13,17 +13,18 @@ export const UnitsScreen = () => {
   const category = form.choice("category", CATEGORIES);
   const { units, usual } = chosenOption(category);
   // Each category keeps its own pair. A draft may also hold one under the bare names.
-  const keyOf = (side) => `${side}-${category.value}`;
   const [from, to] = ["from", "to"].map((side, index) => ({
     ...form.choice(
-      keyOf(side),
+      `${side}-${category.value}`,
       units,
       form.choice(side, units, usual[index]).value,
     ),
     name: side,
   }));
-  const swap = () =>
-    form.edit({ [keyOf("from")]: to.value, [keyOf("to")]: from.value });
+  const swap = () => {
+    from.onChange(to.value);
+    to.onChange(from.value);
+  };
   const value = form.number("value", { min: leastOf(chosenOption(from)) });
   const converted = resultsOf(
     convertUnits,

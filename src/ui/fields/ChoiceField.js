@@ -50,19 +50,18 @@ const Segments = ({ label, field: { name, value, options, onChange } }) => {
   );
 };
 
-/**
- * A choice for a `field`: `{ name, value, options, error, onChange }`, where an
- * option is `{ value, label }`. A few options are buttons, and more a `picker`.
- */
-export const ChoiceField = memoField(function ChoiceField({
-  label,
-  field,
-  picker = field.options.length > MOST_BUTTONS,
-}) {
-  const Control = picker ? Dropdown : Segments;
+const Choice = ({ label, field, picker }) => {
+  const Control =
+    picker || field.options.length > MOST_BUTTONS ? Dropdown : Segments;
   return (
     <Field label={label} error={field.error}>
       <Control label={label} field={field} />
     </Field>
   );
-});
+};
+
+/**
+ * A choice for a `field`: `{ name, value, options, error, onChange }`, where an
+ * option is `{ value, label }`. A few options are buttons, and more a `picker`.
+ */
+export const ChoiceField = memoField(Choice);

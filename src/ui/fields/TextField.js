@@ -5,11 +5,7 @@ import { Field } from "./Field";
 import { useStyle } from "./Field.style";
 import { memoField } from "./memoField";
 
-/**
- * A text box for a `field`: `{ name, text, error, onChange }`. An edit that
- * would pass the `limit` is refused whole, where `maxLength` would silently cut it.
- */
-export const TextField = memoField(function TextField({
+const TextBox = ({
   label,
   field,
   limit,
@@ -17,7 +13,7 @@ export const TextField = memoField(function TextField({
   after,
   below,
   ...props
-}) {
+}) => {
   const style = useStyle();
   const colors = useColors();
   const [isRefused, setIsRefused] = useState(false);
@@ -57,4 +53,10 @@ export const TextField = memoField(function TextField({
       {below}
     </Field>
   );
-});
+};
+
+/**
+ * A text box for a `field`: `{ name, text, error, onChange }`. An edit that
+ * would pass the `limit` is refused whole, where `maxLength` would silently cut it.
+ */
+export const TextField = memoField(TextBox);

@@ -36,7 +36,6 @@ export const useFormOver = (record, edit) => {
   });
 
   return {
-    edit,
     text,
     number: (name, { initial, optional, orZero, ...limits } = {}) => {
       const field = text(name, initial);
@@ -51,10 +50,11 @@ export const useFormOver = (record, edit) => {
         isLeftOut: isBlank && optional,
       };
     },
-    choice: (name, options, initial = options[0].value) => {
+    choice: (name, options, initial) => {
       const field = text(name);
       const isKnown = options.some(({ value }) => value === field.text);
-      return { ...field, options, value: isKnown ? field.text : initial };
+      const value = isKnown ? field.text : (initial ?? options[0].value);
+      return { ...field, options, value };
     },
     date: (name, initial) => {
       const field = text(name, initial);
