@@ -1,5 +1,5 @@
-import { Text as NativeText } from "react-native";
 import { BOLD, REGULAR } from "./platform/fonts";
+import { ScaledText } from "./platform/scaledText";
 import { RADIUS, themed } from "./theme";
 
 const useStyle = themed((colors) => ({
@@ -22,7 +22,7 @@ const useStyle = themed((colors) => ({
 export const Text = ({ bold, small, figures, tone, style: own, ...props }) => {
   const style = useStyle();
   return (
-    <NativeText
+    <ScaledText
       {...props}
       // On a phone, only a View translates this.
       accessibilityLiveRegion={props["aria-live"]}

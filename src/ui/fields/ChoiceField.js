@@ -9,10 +9,13 @@ import { memoField } from "./memoField";
 
 const MOST_BUTTONS = 3;
 const LARGE_TEXT = 1.5;
+const NARROWEST_ROW = 200;
 
 const Segments = ({ label, field: { name, value, options, onChange } }) => {
   const style = useStyle();
-  const isStacked = useColumn().fontScale >= LARGE_TEXT;
+  const { width, fontScale } = useColumn();
+  const isStacked =
+    fontScale >= LARGE_TEXT || width / fontScale < NARROWEST_ROW;
   return (
     <View
       role="radiogroup"

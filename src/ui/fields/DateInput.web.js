@@ -1,8 +1,13 @@
 import { useRef } from "react";
 import { unstable_createElement as createElement } from "react-native-web";
+import { scaledStyle, useFontScale } from "../platform/scaledText.web";
 import { useStyle } from "./Field.style";
 
-const Input = (props) => createElement("input", props);
+const Input = ({ style, ...props }) =>
+  createElement("input", {
+    ...props,
+    style: scaledStyle(style, useFontScale()),
+  });
 
 /** The date picker library draws nothing in a browser, which has its own. */
 export const DateInput = ({

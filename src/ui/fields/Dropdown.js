@@ -14,8 +14,7 @@ const style = StyleSheet.create({
     opacity: 0,
     width: "100%",
     height: "100%",
-    fontSize: 16,
-    cursor: "pointer",
+    ...Platform.select({ web: { fontSize: "1rem", cursor: "pointer" } }),
   },
 });
 

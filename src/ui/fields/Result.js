@@ -56,7 +56,7 @@ export const Results = View;
  * `text`; with neither it is "—", and a `reason` may say why. The `main` one is
  * larger. Its `look` is "ruled", "bare", or "stacked" to sit beside a field.
  *
- * A figure shrinks to stay on one line of the column, less an `inset` on each side.
+ * A figure or a short text shrinks to stay on one line of the column, less an `inset` on each side.
  */
 export const Result = ({
   name,
@@ -78,11 +78,13 @@ export const Result = ({
   const isStacked = look === "stacked";
 
   const largestScale = main ? 1.4 : 1.75;
-  const usualSize = shown.length > LONG_RESULT ? 18 : main ? 32 : 24;
+  const isLong = shown.length > LONG_RESULT;
+  const usualSize = isLong ? 18 : main ? 32 : 24;
   const ems = textWidth(shown) * BOLD_WIDTH * Math.min(fontScale, largestScale);
-  const fontSize = isFigure
-    ? fitSize(ems, width - 2 * inset, usualSize)
-    : usualSize;
+  const fontSize =
+    isFigure || !isLong
+      ? fitSize(ems, width - 2 * inset, usualSize)
+      : usualSize;
 
   const caption = (
     <Text

@@ -1,5 +1,6 @@
 import { useState } from "react";
-import { TextInput, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
+import { ScaledInput } from "../platform/scaledText";
 import { useColors } from "../theme";
 import { Field } from "./Field";
 import { useStyle } from "./Field.style";
@@ -18,6 +19,17 @@ const TextBox = ({
   const colors = useColors();
   const [isRefused, setIsRefused] = useState(false);
   const error = isRefused ? `At most ${limit} characters.` : field.error;
+  const look = [
+    style.box,
+    style.entry,
+    style.input,
+    own ?? style.words,
+    error && style.invalid,
+  ];
+  // Android takes a single centred line to scroll sideways, and keeps every drag from the form.
+  const wraps =
+    Platform.OS === "android" &&
+    StyleSheet.flatten(look).textAlign === "center";
 
   const change = (text) => {
     const fits = text.length <= 2 * limit && [...text].length <= limit;
@@ -28,7 +40,7 @@ const TextBox = ({
   return (
     <Field label={label} error={error}>
       <View style={style.inputRow}>
-        <TextInput
+        <ScaledInput
           testID={`field-${field.name}`}
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -38,15 +50,11 @@ const TextBox = ({
           autoComplete="off"
           cursorColor={colors.accent}
           returnKeyType="done"
+          submitBehavior="blurAndSubmit"
+          multiline={wraps}
           disableFullscreenUI
           {...props}
-          style={[
-            style.box,
-            style.entry,
-            style.input,
-            own ?? style.words,
-            error && style.invalid,
-          ]}
+          style={look}
         />
         {after}
       </View>

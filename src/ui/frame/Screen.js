@@ -1,15 +1,14 @@
 import { router, useFocusEffect } from "expo-router";
 import { useCallback } from "react";
-import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
+import { Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { IconButton } from "../Button";
 import { ToastArea } from "../feedback/ToastArea";
-import { ArrowLeft } from "../icons";
 import { setWindowTitle } from "../platform/host";
-import { Text } from "../Text";
+import { Header } from "./Header";
 import { BAR_HEIGHT, useStyle } from "./Screen.style";
 import { SCROLLING } from "./scrolling";
 import { useColumn } from "./useColumn";
+import { useKeyboardCover } from "./useKeyboardCover";
 
 /**
  * The frame of every screen. `parent` is where Back leads when the screen was
@@ -28,8 +27,10 @@ export const Screen = ({
 }) => {
   const style = useStyle();
   const insets = useSafeAreaInsets();
-  const { width, padding, isLow } = useColumn(maxWidth);
-  const isTitleSmall = isLow || width < 320 || title.length > 14;
+  const { padding } = useColumn(maxWidth);
+  const covered = useKeyboardCover();
+  // Android draws edge to edge, so its window does not shrink. iOS insets its scroll views.
+  const paddingBottom = Platform.OS === "android" ? covered : 0;
 
   useFocusEffect(useCallback(() => setWindowTitle(title), [title]));
 
@@ -39,36 +40,14 @@ export const Screen = ({
       : router.dismissTo(parent);
 
   return (
-    <KeyboardAvoidingView
-      role="main"
-      // Android draws edge to edge, so its window does not shrink for the keyboard.
-      behavior={Platform.OS === "android" ? "padding" : undefined}
-      style={style.page}
-    >
+    <View role="main" style={[style.page, { paddingBottom }]}>
       <View style={[style.bar, { height: insets.top + BAR_HEIGHT }]} />
-      <View style={padding}>
-        <View style={[style.header, isLow && style.lowHeader]}>
-          <View style={style.heading}>
-            {parent && (
-              <IconButton
-                icon={ArrowLeft}
-                label="Back"
-                style={style.back}
-                onPress={goBack}
-              />
-            )}
-            <Text
-              role="heading"
-              bold
-              maxFontSizeMultiplier={1.2}
-              style={[style.title, isTitleSmall && style.smallTitle]}
-            >
-              {title}
-            </Text>
-          </View>
-          <View style={style.actions}>{actions}</View>
-        </View>
-      </View>
+      <Header
+        title={title}
+        onBack={parent && goBack}
+        actions={actions}
+        maxWidth={maxWidth}
+      />
       <View style={[style.body, { marginBottom: insets.bottom }]}>
         {bare ? (
           children
@@ -82,6 +61,6 @@ export const Screen = ({
         )}
         {!placesToasts && <ToastArea style={padding} />}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 };

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useFontScale } from "../platform/scaledText";
 
 const COLUMN_WIDTH = 600;
 
@@ -8,7 +9,8 @@ const COLUMN_WIDTH = 600;
  * window `isLow`, as a phone on its side is.
  */
 export const useColumn = (maxWidth = COLUMN_WIDTH) => {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { left, right } = useSafeAreaInsets();
   const side = Math.max(width * 0.05, (width - maxWidth) / 2, left, right);
   return {

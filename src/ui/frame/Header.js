@@ -1,0 +1,62 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { IconButton } from "../Button";
+import { ArrowLeft } from "../icons";
+import { Text } from "../Text";
+import { fitSize } from "../textWidth";
+import { style } from "./Header.style";
+import { useColumn } from "./useColumn";
+
+const [LARGE_TITLE, SMALL_TITLE, SMALLEST_TITLE] = [32, 24, 14];
+const MAX_TEXT_SCALE = 1.2;
+const LETTER_EMS = 0.56;
+const NARROW_COLUMN = 240;
+
+/** The title shrinks to the room that Back and the actions leave it. Only past its smallest do they wrap. */
+const Title = ({ title, largest, fontScale }) => {
+  const [room, setRoom] = useState(Infinity);
+  const ems = title.length * LETTER_EMS * Math.min(fontScale, MAX_TEXT_SCALE);
+  const fontSize = fitSize(ems, room, largest, SMALLEST_TITLE);
+  return (
+    <View
+      style={[style.title, { flexBasis: ems * SMALLEST_TITLE }]}
+      // A screen that lies under another has no width in a browser.
+      onLayout={({ nativeEvent: { layout } }) =>
+        setRoom(layout.width || Infinity)
+      }
+    >
+      <Text
+        role="heading"
+        bold
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        style={{ fontSize, letterSpacing: fontSize / -40 }}
+      >
+        {title}
+      </Text>
+    </View>
+  );
+};
+
+export const Header = ({ title, onBack, actions, maxWidth }) => {
+  const { width, padding, isLow, fontScale } = useColumn(maxWidth);
+  const isTight = isLow || width < NARROW_COLUMN;
+  const isTitleSmall = isLow || width < 320 || title.length > 14;
+  return (
+    <View style={[style.header, isTight && style.tight, padding]}>
+      {onBack && (
+        <IconButton
+          icon={ArrowLeft}
+          label="Back"
+          style={style.back}
+          onPress={onBack}
+        />
+      )}
+      <Title
+        title={title}
+        largest={isTitleSmall ? SMALL_TITLE : LARGE_TITLE}
+        fontScale={fontScale}
+      />
+      {actions ? <View style={style.actions}>{actions}</View> : null}
+    </View>
+  );
+};

@@ -1,0 +1,15 @@
+import { StyleSheet } from "react-native";
+import { TOUCH } from "../theme";
+
+export const style = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    paddingVertical: 10,
+  },
+  tight: { paddingVertical: 2 },
+  back: { marginLeft: -10, marginRight: 2 },
+  title: { flexGrow: 1, minHeight: TOUCH, justifyContent: "center" },
+  actions: { flexDirection: "row", marginLeft: "auto", marginRight: -10 },
+});

@@ -1,0 +1,6 @@
+// Text that follows the system's text size. scaledText.web.js makes it do so in a browser.
+import { useWindowDimensions } from "react-native";
+
+export { Text as ScaledText, TextInput as ScaledInput } from "react-native";
+
+export const useFontScale = () => useWindowDimensions().fontScale;
