@@ -1,12 +1,13 @@
-// Writes the zones' names and weekends, and the places and the index that the city picker searches.
+// Writes the zones' names, newer rules and weekends, and the places and the index that the city picker searches.
 import { writeFileSync } from "node:fs";
 import { countryNames } from "./country-names.mjs";
 import { inProject, require, writeData } from "./files.mjs";
 import { namesakes, places, populationOf } from "./places/places.mjs";
+import { newerRules } from "./places/rules.mjs";
 import { codeOfRegion, terms } from "./places/terms.mjs";
 import { groupBy, regionNames } from "./places/towns.mjs";
 import { weekends } from "./places/weekends.mjs";
-import { offsetsOf, otherNames, zones } from "./places/zones.mjs";
+import { namesByZone, offsetsOf, zones } from "./places/zones.mjs";
 
 const { searchKey, searchWords } = require("../src/text/searchKey.js");
 
@@ -48,11 +49,12 @@ const indexOf = (list) => {
 writeData(`${FOLDER}/zoneNames.json`, {
   otherNames: Object.fromEntries(
     zones
-      .filter((zone) => otherNames[zone].length > 0)
-      .map((zone) => [zone, otherNames[zone]]),
+      .filter((zone) => namesByZone[zone].length > 1)
+      .map((zone) => [zone, namesByZone[zone].slice(1)]),
   ),
 });
 
+writeData(`${FOLDER}/newerRules.json`, newerRules);
 writeData(`${FOLDER}/weekends.json`, weekends);
 
 writeFileSync(

@@ -10,9 +10,10 @@ import {
   towns,
   zonesOfCountry,
 } from "./towns.mjs";
-import { cityIn, labelOf, namedTimes, zones } from "./zones.mjs";
+import { labelOf, namedTimes, zones } from "./zones.mjs";
 
 const { searchKey } = require("../src/text/searchKey.js");
+const { cityIn } = require("../src/time/cityIn.js");
 
 // A hamlet across a zone's border is more often a misplaced point than a fact.
 const SMALLEST_TO_SPLIT_A_REGION = 2500;

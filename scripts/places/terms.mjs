@@ -13,15 +13,15 @@ import {
 import { groupBy, regionNames } from "./towns.mjs";
 import {
   abbreviationsOf,
-  allNames,
-  cityIn,
   foreignLabelsOf,
   labelOf,
+  namesByZone,
   ownTimeNamesOf,
   zones,
 } from "./zones.mjs";
 
 const { searchKey, searchWords } = require("../src/text/searchKey.js");
+const { cityIn } = require("../src/time/cityIn.js");
 
 const FIRST = Number.MAX_VALUE;
 const TOO_COMMON = new Set(
@@ -136,13 +136,16 @@ for (const zone of zones) {
   const place = namesakes.get(zone);
   for (const abbreviation of abbreviationsOf(zone))
     add("codes", abbreviation, place, populationOf(zone));
-  for (const name of allNames(zone)) {
+  for (const name of namesByZone[zone]) {
     if (name.includes("/")) add("codes", name, place, FIRST);
     add("hints", name, place);
   }
   for (const name of [labelOf(zone), cityIn(zone), ...ownTimeNamesOf(zone)])
     add("names", name, place);
-  for (const name of [...allNames(zone).map(cityIn), ...foreignLabelsOf(zone)])
+  for (const name of [
+    ...namesByZone[zone].map(cityIn),
+    ...foreignLabelsOf(zone),
+  ])
     add("hints", name, place);
 }
 

@@ -5,33 +5,31 @@ import * as corrections from "./corrections.mjs";
 import { countryOfZone } from "./towns.mjs";
 
 const moment = require("moment-timezone");
+const { cityIn } = require("../src/time/cityIn.js");
 const cldrZones = require("cldr-bcp47/bcp47/timezone.json").keyword.u.tz;
 const { metazoneInfo, metazones } =
   require("cldr-core/supplemental/metaZones.json").supplemental.metaZones;
 
 const WIDELY_SPOKEN = ["de", "en", "es", "fr", "it", "pt"];
 
+// Every name of each zone, the present one first.
 // CLDR joins a zone's old and new names, and keeps apart the zones that only
 // share their rules. The links of the IANA database merge those.
-export const otherNames = Object.fromEntries(
+export const namesByZone = Object.fromEntries(
   Object.values(cldrZones)
     .filter(({ _alias }) => _alias && !_alias.startsWith("Etc/Unknown"))
     .map(({ _alias, _iana }) => {
       const names = _alias.split(" ");
       const zone = names.includes("UTC") ? "UTC" : (_iana ?? names[0]);
-      return [zone, names.filter((name) => name !== zone)];
+      return [zone, [...new Set([zone, ...names])]];
     }),
 );
 
-export const zones = Object.keys(otherNames).sort();
-
-export const allNames = (zone) => [zone, ...otherNames[zone]];
-
-export const cityIn = (name) => name.split("/").at(-1).replaceAll("_", " ");
+export const zones = Object.keys(namesByZone).sort();
 
 /** CLDR files a zone under the parts of its oldest name. */
 const lookUp = (tree, zone) =>
-  allNames(zone)
+  namesByZone[zone]
     .map((name) => name.split("/").reduce((node, part) => node?.[part], tree))
     .find(Boolean);
 
@@ -93,7 +91,7 @@ export const namedTimes = Object.entries(wordsIn("en").metazone).flatMap(
     const main =
       members.find((zone) =>
         Object.values(corrections.ABBREVIATIONS).includes(zone),
-      ) ?? members.find((zone) => allNames(zone).includes(typical));
+      ) ?? members.find((zone) => namesByZone[zone].includes(typical));
     if (!main) return [];
     // CLDR can be older than the rules, and still count a zone that has left.
     const rest = members.filter(

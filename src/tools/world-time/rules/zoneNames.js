@@ -1,3 +1,4 @@
+import { cityIn } from "../../../time/cityIn";
 import names from "../data/zoneNames.json";
 
 const currentNames = new Map(
@@ -18,7 +19,7 @@ export const allNames = (name) => {
   ];
 };
 
-export const cityIn = (name) => name.split("/").at(-1).replace(/_/g, " ");
+export { cityIn };
 
 /** What follows "Here": " (Kolkata)". A name such as Etc/GMT+5 gives nothing: it has no city, and its sign is reversed. */
 export const placeOfHere = (deviceZone) => {

@@ -1,8 +1,11 @@
 import { remembered } from "../../../memo/remembered";
 import { engineOffsets } from "../../../time/engineOffsets";
 import { createTimeline } from "../../../time/timeline";
-import { RULE_CHANGES } from "./ruleChanges";
+import { MINUTE } from "../../../time/wallTime";
+import newerRules from "../data/newerRules.json";
 import { allNames, currentName } from "./zoneNames";
+
+const NEWER_RULES = new Map(Object.entries(newerRules.zones));
 
 /** Engines differ in which of a zone's names they take. */
 const offsetsByAnyName = (zone) => {
@@ -16,23 +19,34 @@ const offsetsByAnyName = (zone) => {
   return undefined;
 };
 
-const withRuleChange = (engine, { from, until, was, offset, follows }) => {
-  const start = Date.parse(from);
-  if (engine(start) !== was) return engine;
-  const end = until ? Date.parse(until) : Infinity;
-  const newRule = follows ? offsetsByAnyName(follows) : () => offset;
-  return (instant) =>
-    (instant >= start && instant < end ? newRule : engine)(instant);
+/** From `start`, `steps` are in turn an offset and how many minutes it lasts. */
+const offsetsByStep = (start, steps) => (instant) => {
+  let minutes = (instant - start) / MINUTE;
+  let index = 0;
+  for (; minutes >= steps[index + 1]; index += 2) minutes -= steps[index + 1];
+  return steps[index];
 };
 
-/** A new timeline for a zone, or undefined if this engine knows it under no name. */
+/**
+ * Every older release of the rules is wrong at one of the `probes`. An engine
+ * that is right at them all is left alone, so later rules win over ours.
+ */
+const corrected = (engine, { probes, from, steps }) => {
+  const start = Date.parse(from);
+  const bundled = offsetsByStep(start, steps);
+  if (!engine) return bundled;
+  return probes.map(Date.parse).every((at) => engine(at) === bundled(at))
+    ? engine
+    : (instant) => (instant < start ? engine : bundled)(instant);
+};
+
+/** A new timeline for a zone, or undefined if neither the engine nor the app knows it. */
 export const loadTimeline = (name) => {
   const zone = currentName(name);
   const engine = offsetsByAnyName(zone);
-  const change = RULE_CHANGES.get(zone);
-  return (
-    engine && createTimeline(change ? withRuleChange(engine, change) : engine)
-  );
+  const rules = NEWER_RULES.get(zone);
+  const offsets = rules ? corrected(engine, rules) : engine;
+  return offsets && createTimeline(offsets);
 };
 
 export const timelineOf = remembered(loadTimeline);

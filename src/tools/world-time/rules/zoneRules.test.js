@@ -1,7 +1,13 @@
 import * as fc from "fast-check";
 import { holds } from "../../../../test/property";
-import { changesOf, offsetIn } from "../../../../test/zoneTruth";
+import {
+  changesOf,
+  offsetIn,
+  offsetsInRelease,
+  withEngine,
+} from "../../../../test/zoneTruth";
 import moment from "moment-timezone";
+import current from "moment-timezone/data/packed/latest.json";
 import newRules from "../../../../test/cases/world-time-new-rules.json";
 import cases from "../../../../test/cases/world-time.json";
 import { device } from "../../../../test/device";
@@ -9,7 +15,6 @@ import { deviceClock } from "../../../time/deviceClock";
 import { DAY, dayOf, HOUR, MINUTE } from "../../../time/wallTime";
 import { clockFace, formatNextChange } from "../clockFace";
 import { ZONES } from "../places/placeIndex";
-import { RULE_CHANGES } from "./ruleChanges";
 import { loadTimeline, timelineOf } from "./zoneRules";
 
 const momentOf = (zone, now, timeZone = "UTC") => {
@@ -27,25 +32,6 @@ const minutesIn = (difference) => {
   const part = (unit) =>
     Number(difference.match(new RegExp(`(\\d+)${unit}`))?.[1] ?? 0);
   return (difference.startsWith("−") ? -1 : 1) * (part("h") * 60 + part("m"));
-};
-
-/** Makes Intl answer every zone with these rules. */
-const withEngine = (offsetAt, run) => {
-  const utc = new Intl.DateTimeFormat("en-US", {
-    timeZone: "UTC",
-    dateStyle: "short",
-    timeStyle: "short",
-    hourCycle: "h23",
-  });
-  const format = (instant) =>
-    utc
-      .format(instant + offsetAt(instant) * MINUTE)
-      .replace(/\/(\d\d),/, "/20$1,");
-  const spy = jest
-    .spyOn(Intl, "DateTimeFormat")
-    .mockImplementation(() => ({ format }));
-  run();
-  spy.mockRestore();
 };
 
 test.each([...cases, ...newRules])("$zone at $now: $why", (expected) => {
@@ -82,32 +68,10 @@ test("every bundled zone agrees with moment-timezone through 2027", () => {
   ).toEqual([]);
 });
 
-test.each([...RULE_CHANGES.keys()])(
-  "%s is right before and after its rules changed",
-  (zone) => {
-    expect(differences(zone, Date.UTC(2021), Date.UTC(2031))).toEqual([]);
-  },
-);
-
-test("a rule change corrects a stale engine, and leaves a later one alone", () => {
-  const [winter, later] = [Date.UTC(2027, 0, 6), Date.UTC(2030, 0)];
-  withEngine(
-    () => -480,
-    () => expect(loadTimeline("America/Vancouver").offsetAt(winter)).toBe(-420),
-  );
-  withEngine(
-    (instant) => (instant < later ? -420 : -480),
-    () =>
-      expect(loadTimeline("America/Vancouver").offsetAt(later + DAY)).toBe(
-        -480,
-      ),
-  );
-});
-
 test("the offset from a stale device is from the clock that it shows", () => {
   timelineOf("America/Los_Angeles").offsetAt(Date.parse("2027-01-06T12:00Z"));
   withEngine(
-    () => -480,
+    () => () => -480,
     () => {
       expect(
         faceOf("America/Los_Angeles", "2027-01-06T12:00Z", "America/Vancouver")
@@ -236,32 +200,41 @@ test("every zone's offset, DST mark and notice agree with moment-timezone, whene
   );
 });
 
+const offsetsOf = offsetsInRelease(current);
+const BY_SIZE = ZONES.map(({ zone }) => zone);
+
+const changingIn = (pattern) =>
+  BY_SIZE.filter(
+    (zone) => pattern.test(zone) && changesOf(zone).at(-1)?.at > Date.UTC(2028),
+  );
+
 test.each([
-  "2027-01-06T12:00Z",
-  "2027-03-10T17:30Z",
-  "2027-03-20T09:00Z",
-  "2027-10-24T12:00Z",
+  ["largest zones", BY_SIZE],
+  ["largest zones with summer time", changingIn(/./)],
+  ["largest such zones in Europe", changingIn(/^Europe/)],
+  ["largest such zones in America", changingIn(/^America/)],
 ])(
-  "the 30 largest zones and the device's take at most 200 calls to Intl at %s",
-  (now) => {
-    let calls = 0;
-    const { DateTimeFormat } = Intl;
-    const spy = jest
-      .spyOn(Intl, "DateTimeFormat")
-      .mockImplementation((...options) => {
-        const { format } = new DateTimeFormat(...options);
+  "the 30 %s and the device's take at most 200 calls to Intl, all year",
+  (_, zones) => {
+    const callsAt = (instant) => {
+      let calls = 0;
+      const counted = (name) => {
+        const offsetAt = offsetsOf(name);
         calls++;
-        return { format: (instant) => ++calls && format(instant) };
-      });
-    const timelines = [
-      "Europe/London",
-      ...ZONES.slice(0, 30).map(({ zone }) => zone),
-    ].map(loadTimeline);
-    const here = { timeline: timelines[0] };
-    for (const timeline of timelines)
-      clockFace({ timeline, instant: Date.parse(now), device: here });
-    spy.mockRestore();
-    expect(calls).toBeGreaterThan(timelines.length);
-    expect(calls).toBeLessThanOrEqual(200);
+        return (at) => ++calls && offsetAt(at);
+      };
+      const timelines = withEngine(counted, () =>
+        ["Europe/London", ...zones.slice(0, 30)].map(loadTimeline),
+      );
+      const here = { timeline: timelines[0] };
+      for (const timeline of timelines)
+        clockFace({ timeline, instant, device: here });
+      return calls;
+    };
+    const counts = Array.from({ length: 365 }, (_, day) =>
+      callsAt(Date.UTC(2027, 0, 1 + day, (day * 7) % 24, day % 60)),
+    );
+    expect(Math.min(...counts)).toBeGreaterThan(31);
+    expect(Math.max(...counts)).toBeLessThanOrEqual(200);
   },
 );
