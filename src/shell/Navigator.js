@@ -4,6 +4,7 @@ import { markUsed } from "../home/toolOrder";
 import { useFollowRegion } from "../numbers/marks";
 import { readAgain } from "../state/storage";
 import { refreshRates } from "../tools/currency/rateCache";
+import { endUndos } from "../ui/feedback/undo";
 import { ErrorScreen } from "../ui/frame/ErrorScreen";
 import { onStorageChangedElsewhere } from "../ui/platform/host";
 import { useColors } from "../ui/theme";
@@ -11,7 +12,18 @@ import { Launch, OnceLaunched } from "./Launch";
 
 const AFTER_LAUNCH = 1000;
 
-const listeners = ({ route }) => ({ focus: () => markUsed(route.name) });
+let currentTool;
+
+/** An offer to undo ends with the visit to its tool. History is part of the calculator. */
+const visit = (routeName) => {
+  const [id] = routeName.split("/");
+  const tool = id === "history" ? "calculator" : id;
+  if (tool !== currentTool) endUndos();
+  currentTool = tool;
+  markUsed(routeName);
+};
+
+const listeners = ({ route }) => ({ focus: () => visit(route.name) });
 
 // The stack itself must not wait: mounted late, it forgets a deep link.
 const screenLayout = ({ children }) => <OnceLaunched>{children}</OnceLaunched>;

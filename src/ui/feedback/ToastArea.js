@@ -8,7 +8,7 @@ import Toast from "react-native-toast-notifications/lib/commonjs/toast";
 import { useStorageHealth } from "../../state/storageHealth";
 import { Touchable } from "../Button";
 import { Text } from "../Text";
-import { expireToast, hideToast, useToasts } from "./toast";
+import { hideToast, useToasts } from "./toast";
 import { useStyle } from "./ToastArea.style";
 
 const MAX_TEXT_SCALE = 1.4;
@@ -28,7 +28,7 @@ const Words = (props) => (
   <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />
 );
 
-const ToastView = ({ id, message, detail, action }) => {
+const ToastView = ({ id, message, detail, action, atTop }) => {
   const style = useStyle();
   return (
     <View role="alert" style={[style.toast, action && style.withAction]}>
@@ -42,7 +42,8 @@ const ToastView = ({ id, message, detail, action }) => {
       </View>
       {action && (
         <Touchable
-          style={style.action}
+          repeats={action.repeats}
+          style={[style.action, atTop && style.topAction]}
           pressedStyle={style.actionPressed}
           onPress={() => {
             hideToast(id);
@@ -69,13 +70,13 @@ const Messages = ({ toasts, warning, atTop, style: own }) => {
     <View style={[style.area, atTop ? style.atTop : { bottom: lift }, own]}>
       {toasts.map((toast) => (
         <Toast
-          key={toast.id}
+          // The next offer takes this one's place at once, so Undo stays under the finger.
+          key={toast.slot}
           open
           placement={atTop ? "top" : "bottom"}
-          duration={toast.duration}
+          duration={0}
           animationDuration={120}
-          onDestroy={() => expireToast(toast.id)}
-          renderToast={() => <ToastView {...toast} />}
+          renderToast={() => <ToastView {...toast} atTop={atTop} />}
         />
       ))}
       {warning && (

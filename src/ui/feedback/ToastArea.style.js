@@ -1,4 +1,4 @@
-import { GAP, RADIUS, themed, TOUCH } from "../theme";
+import { RADIUS, themed, TOUCH } from "../theme";
 
 export const useStyle = themed((colors) => ({
   area: { gap: 4, paddingVertical: 6 },
@@ -7,6 +7,7 @@ export const useStyle = themed((colors) => ({
     flexDirection: "row",
     alignItems: "center",
     maxWidth: "100%",
+    minHeight: TOUCH,
     borderRadius: RADIUS,
     backgroundColor: colors.toast,
   },
@@ -15,17 +16,19 @@ export const useStyle = themed((colors) => ({
   words: {
     flexGrow: 1,
     flexShrink: 1,
-    paddingHorizontal: GAP,
-    paddingVertical: 11,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
   },
   message: { color: colors.onToast },
   action: {
-    minHeight: TOUCH,
-    alignSelf: "stretch",
+    // It keeps to the edge that does not move when the words take another line.
+    height: TOUCH,
+    alignSelf: "flex-end",
     justifyContent: "center",
     paddingLeft: 4,
-    paddingRight: GAP,
+    paddingRight: 12,
   },
+  topAction: { alignSelf: "flex-start" },
   actionPressed: { opacity: 0.6 },
   actionLabel: { color: colors.toastAction },
   warning: {

@@ -1,8 +1,10 @@
 import { setStringAsync } from "expo-clipboard";
 import { showToast } from "./toast";
 
-export const copy = async (text) => {
+/** `message` says what was copied, where that is not plain. */
+export const copy = async (text, message) => {
   const isCopied = await setStringAsync(text).catch(() => false);
-  if (isCopied) showToast("Copied", { duration: 1500 });
-  else showToast("Couldn't copy.");
+  if (!isCopied) showToast("Couldn't copy.");
+  else if (message) showToast(message);
+  else showToast("Copied", { duration: 1500 });
 };

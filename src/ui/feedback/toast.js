@@ -9,6 +9,7 @@ const DECIDING_TIME = 8000;
 const SLOTS = ["version", "storage", "reply", "undo"];
 
 let lastId = 0;
+const timers = {};
 
 /** The toasts that show, in the order of their slots. */
 export const useToasts = create(() => []);
@@ -21,21 +22,21 @@ export const hideToast = (id) =>
 /**
  * Shows and speaks a message in place of the last one in its `slot`, and
  * returns its id. `detail` is a second line, and `action` a button:
- * `{ label, onPress }`. `onExpire` is called if its `duration` runs out.
+ * `{ label, onPress, repeats }`. `onExpire` is called if its `duration` runs out.
  */
 export const showToast = (
   message,
   { detail, action, slot = "reply", duration, onExpire } = {},
 ) => {
-  const toast = {
-    id: String(++lastId),
-    slot,
-    message,
-    detail,
-    action,
-    duration: duration ?? (action ? DECIDING_TIME : READING_TIME),
-    onExpire,
-  };
+  const toast = { id: String(++lastId), slot, message, detail, action };
+  clearTimeout(timers[slot]);
+  timers[slot] = setTimeout(
+    () => {
+      hideToast(toast.id);
+      onExpire?.();
+    },
+    duration ?? (action ? DECIDING_TIME : READING_TIME),
+  );
   setToasts((toasts) =>
     SLOTS.flatMap((each) =>
       each === slot ? toast : toasts.filter((other) => other.slot === each),
@@ -45,12 +46,6 @@ export const showToast = (
     [message, detail].filter(Boolean).join(" "),
   );
   return toast.id;
-};
-
-export const expireToast = (id) => {
-  const toast = useToasts.getState().find((shown) => shown.id === id);
-  hideToast(id);
-  toast?.onExpire?.();
 };
 
 onDataCleared(() => setToasts([]));
