@@ -51,11 +51,18 @@
       }
     </style>
     <script>
-      // The page is painted before the app has read its settings.
+      // These settings must hold before the app has read them.
       try {
-        const { theme } = JSON.parse(localStorage["calculators/settings"]).data;
+        const { theme, opensOnCalculator } = JSON.parse(
+          localStorage["calculators/settings"],
+        ).data;
         if (theme !== "system")
           document.documentElement.style.colorScheme = theme;
+        // Home stays behind the calculator, and going back to it is no launch.
+        const [{ type }] = performance.getEntriesByType("navigation");
+        const isLaunch = location.pathname === "/" && type !== "back_forward";
+        if (opensOnCalculator && isLaunch)
+          history.pushState(null, "", "/calculator");
       } catch {}
     </script>
   </head>

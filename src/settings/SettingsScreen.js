@@ -32,7 +32,7 @@ const clear = () =>
   );
 
 export const SettingsScreen = () => {
-  const { theme, decimals, thousandsSep, analyticsEnabled } =
+  const { theme, decimals, thousandsSep, analyticsEnabled, opensOnCalculator } =
     useStored(settings);
   const currency = currencyOf(useDefaultCurrency());
   const [isAsking, setIsAsking] = useState(false);
@@ -72,6 +72,12 @@ export const SettingsScreen = () => {
         label="Thousands separator"
         value={thousandsSep}
         onChange={(isOn) => changeSettings({ thousandsSep: isOn })}
+      />
+      <SwitchField
+        name="open-on-calculator"
+        label="Open on the calculator"
+        value={opensOnCalculator}
+        onChange={(isOn) => changeSettings({ opensOnCalculator: isOn })}
       />
       <Field>
         <SwitchField

@@ -6,7 +6,7 @@ import { settings } from "../state/settings";
 import { useIsLoading } from "../state/storage";
 import { useFontsSettled } from "../ui/platform/fonts";
 
-const LONGEST_WAIT = 1000;
+export const LONGEST_WAIT = 1000;
 
 // Naming a store opens it, which starts its read.
 [settings, toolOrder, drafts].forEach((stored) => stored.settled());

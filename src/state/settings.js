@@ -12,6 +12,7 @@ const DEFAULTS = {
   defaultCurrency: null,
   theme: "system",
   analyticsEnabled: false,
+  opensOnCalculator: false,
 };
 
 export const settings = createStored({
@@ -24,6 +25,7 @@ export const settings = createStored({
       defaultCurrency: orNull(currencyCode),
       theme: oneOf(["system", "light", "dark"]),
       analyticsEnabled: flag,
+      opensOnCalculator: flag,
     },
     DEFAULTS,
   ),

@@ -1,0 +1,1 @@
+export { firstPath as redirectSystemPath } from "../shell/firstPath";

@@ -1,0 +1,33 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { openApp, restartApp } from "../../test/app";
+import { changeSettings } from "../state/settings";
+import { firstPath } from "./firstPath";
+
+test("with the switch on, a launch shows the keypad, and Home is behind it", async () => {
+  await openApp("/settings");
+  const toggle = screen.getByLabelText("Open on the calculator");
+  expect(toggle.props.value).toBe(false);
+  fireEvent(toggle, "valueChange", true);
+  await restartApp("/");
+  expect(screen.getByTestId("key-7")).toBeOnTheScreen();
+  expect(screen.queryByTestId("tile-calculator")).toBeNull();
+  await act(async () => router.back());
+  expect(screen.getByTestId("tile-calculator")).toBeOnTheScreen();
+
+  await restartApp("/tip");
+  expect(screen.getByRole("heading", { name: "Tip" })).toBeOnTheScreen();
+});
+
+test.each([
+  ["multipurpose-calculator:///", "/calculator"],
+  ["multipurpose-calculator://", "/calculator"],
+  ["exp://127.0.0.1:8081/--/", "/calculator"],
+  ["multipurpose-calculator://tip", undefined],
+  ["multipurpose-calculator:///world-time/add", undefined],
+  ["exp://127.0.0.1:8081/--/tip", undefined],
+])("a launch by %s is led to %s", async (path, led) => {
+  changeSettings({ opensOnCalculator: true });
+  expect(await firstPath({ path, initial: true })).toBe(led ?? path);
+  expect(await firstPath({ path, initial: false })).toBe(path);
+});

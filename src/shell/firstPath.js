@@ -1,0 +1,15 @@
+import { settings } from "../state/settings";
+import { LONGEST_WAIT } from "./Launch";
+
+// The app's own scheme or Expo Go's address, with no route after it.
+const NO_ROUTE = /^([\w+.-]+:\/*|exps?:\/\/[^/]+(\/--)?\/?|\/)(\?.*)?$/;
+
+/** Where a launch on a phone leads. public/index.html does the same in a browser. */
+export const firstPath = async ({ path, initial }) => {
+  if (!initial || !NO_ROUTE.test(path)) return path;
+  await new Promise((resolve) => {
+    setTimeout(resolve, LONGEST_WAIT);
+    settings.settled().then(resolve);
+  });
+  return settings.get().opensOnCalculator ? "/calculator" : path;
+};
