@@ -7,7 +7,7 @@ import { outlineOf } from "./outline.mjs";
 
 const NAMES = `
   ArrowLeft ArrowLeftRight BadgePercent Banknote Binary Calculator CalendarDays
-  ChevronDown ChevronLeft ChevronRight ChevronUp Delete Flower2 Fuel Gauge Globe
+  ChevronDown ChevronLeft ChevronRight ChevronUp ClipboardPaste Copy Delete Flower2 Fuel Gauge Globe
   GraduationCap HandCoins HeartPulse History Landmark MapPin Moon PiggyBank
   Receipt RefreshCw Ruler Settings Sun Tag Trash X`.match(/\w+/g);
 

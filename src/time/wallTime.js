@@ -6,9 +6,9 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const WEEKDAYS =
+export const WEEKDAYS =
   "Sunday Monday Tuesday Wednesday Thursday Friday Saturday".split(" ");
-const MONTH_NAMES =
+export const MONTH_NAMES =
   "January February March April May June July August September October November December".split(
     " ",
   );

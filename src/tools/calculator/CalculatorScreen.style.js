@@ -1,12 +1,11 @@
 import { StyleSheet } from "react-native";
-import { GAP, TOUCH } from "../../ui/theme";
+import { GAP } from "../../ui/theme";
 
-const ROW = TOUCH + 5;
+export const FOOT = 8;
 
 export const style = StyleSheet.create({
-  tall: { flex: 1, gap: 6, paddingBottom: 12 },
-  tallDisplay: { flex: 1 },
-  tallPad: { height: "58%", minHeight: 6 * ROW, maxHeight: 520 },
-  wide: { flex: 1, flexDirection: "row", gap: GAP, paddingBottom: 12 },
+  tall: { flexGrow: 1, paddingBottom: FOOT },
+  tallDisplay: { flexGrow: 1 },
+  wide: { flexGrow: 1, flexDirection: "row", gap: GAP, paddingBottom: FOOT },
   widePad: { flex: 1 },
 });

@@ -2,36 +2,50 @@ import { useState } from "react";
 import { View } from "react-native";
 import { ToastArea } from "../../../ui/feedback/ToastArea";
 import { PasteQuestion } from "../paste/PasteQuestion";
-import { useStyle } from "./Display.style";
-import { ClipboardMenu, PasteButton } from "./Pasting";
+import { getSum } from "../sum/currentSum";
+import { CopyMenu } from "./CopyMenu";
+import { oneLineAt, useStyle } from "./Display.style";
 import { PercentOffer } from "./PercentOffer";
 import { ResultLine } from "./ResultLine";
+import { SourceName } from "./SourceName";
 import { SumLines } from "./SumLines";
 import { Tape } from "./Tape";
 
 /**
- * All that is not keys, in a box of a fixed size. A toast or a growing sum takes
- * its room from the latest entries. A key renders only the text of the sum and the result.
+ * All that is not keys. It needs room for a toast, the offers, one line of the
+ * sum and the result; more goes to the sum's other lines, then to the latest
+ * entries. A key renders only the text of the sum and the result.
  */
-export const Display = ({ width, scale }) => {
+export const Display = ({ width, scale, isLow }) => {
   const style = useStyle();
   const [hasMenu, setHasMenu] = useState(false);
-  const openMenu = () => setHasMenu(true);
+  const [offersHeight, setOffersHeight] = useState(0);
+  const openMenu = () => setHasMenu(getSum().cells.length > 0);
 
   return (
     <>
       <ToastArea atTop />
-      <View style={style.display}>
+      <View
+        style={[style.overResult, { height: offersHeight + oneLineAt(scale) }]}
+      >
         <Tape width={width} scale={scale} />
-        <PercentOffer width={width} scale={scale} />
+        <View
+          onLayout={({ nativeEvent }) =>
+            setOffersHeight(nativeEvent.layout.height)
+          }
+        >
+          {hasMenu ? (
+            <CopyMenu onClose={() => setHasMenu(false)} />
+          ) : (
+            <>
+              <SourceName scale={scale} />
+              <PercentOffer width={width} scale={scale} />
+            </>
+          )}
+        </View>
         <SumLines width={width} scale={scale} onHold={openMenu} />
-        {hasMenu ? (
-          <ClipboardMenu onClose={() => setHasMenu(false)} />
-        ) : (
-          <PasteButton />
-        )}
-        <ResultLine width={width} onHold={openMenu} />
       </View>
+      <ResultLine width={width} isLow={isLow} onHold={openMenu} />
       <PasteQuestion />
     </>
   );

@@ -5,18 +5,25 @@ import { RADIUS, themed, TOUCH } from "../../../ui/theme";
 export const ARROW_SIZE = 16;
 export const CARET_WIDTH = 2;
 export const SUM_SIZES = [32, 20];
-export const RESULT_SIZES = [48, 24];
-export const MAX_TEXT_SCALE = 1.3;
 
-const RESULT_HEIGHT = 68;
+// Inter's glyphs reach from 0.97 em above the baseline to 0.24 below it.
+export const lineHeightAt = (fontSize) => Math.ceil(fontSize * 1.35);
 
-export const lineHeightAt = (fontSize) =>
-  Math.min(Math.ceil(fontSize * 1.4), TOUCH);
+/** The room that the caret's line always has. */
+export const oneLineAt = (scale) => lineHeightAt(SUM_SIZES[0] * scale);
 
 /** The styles for each font size in use, which are cheaper to apply than inline ones. */
 export const sized = remembered((fontSize) =>
   StyleSheet.create({
-    text: { fontSize, minWidth: 1, minHeight: 1, userSelect: "none" },
+    text: {
+      fontSize,
+      // A phone cuts the foot off text that is taller than its box, and Android pads it.
+      lineHeight: lineHeightAt(fontSize),
+      includeFontPadding: false,
+      minWidth: 1,
+      minHeight: 1,
+      userSelect: "none",
+    },
     line: {
       height: lineHeightAt(fontSize),
       flexDirection: "row",
@@ -27,7 +34,7 @@ export const sized = remembered((fontSize) =>
 );
 
 export const useStyle = themed((colors) => ({
-  display: { flex: 1, justifyContent: "flex-end", overflow: "hidden" },
+  overResult: { flexGrow: 1, justifyContent: "flex-end", overflow: "hidden" },
   scrollerContent: { flexGrow: 1 },
   more: {
     position: "absolute",
@@ -39,9 +46,7 @@ export const useStyle = themed((colors) => ({
   right: { right: 0, top: 0, bottom: 0 },
   above: { left: 0, top: 0 },
   below: { left: 0, bottom: 0 },
-  // Where room runs out, the sum gives way first, and then the result's margins.
-  sum: { flexShrink: 1000, minHeight: TOUCH },
-  resultLine: { flexShrink: 1, height: RESULT_HEIGHT, minHeight: TOUCH },
+  sum: { flexShrink: 1 },
   expression: {
     flexGrow: 1,
     minHeight: TOUCH,
@@ -57,7 +62,6 @@ export const useStyle = themed((colors) => ({
     justifyContent: "flex-end",
     borderRadius: RADIUS,
   },
-  error: { flexShrink: 1, fontSize: 22, textAlign: "right" },
   offer: {
     minHeight: TOUCH,
     flexDirection: "row",
@@ -67,23 +71,20 @@ export const useStyle = themed((colors) => ({
     justifyContent: "flex-end",
     borderRadius: RADIUS,
   },
-  paste: { position: "absolute", left: 0, bottom: RESULT_HEIGHT },
+  // An operator that counts only if a number is typed before it.
+  replaced: { opacity: 0.3 },
+  name: { flexShrink: 1, textAlign: "right" },
   menu: {
-    position: "absolute",
-    zIndex: 1,
-    right: 0,
-    bottom: 6,
+    alignSelf: "flex-end",
     maxWidth: "100%",
-    minHeight: 56,
     flexDirection: "row",
-    flexWrap: "wrap",
-    alignContent: "center",
     alignItems: "center",
     borderRadius: RADIUS,
     borderWidth: 1,
     borderColor: colors.accent,
-    backgroundColor: colors.page,
   },
+  choices: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap" },
+  choice: { maxWidth: "100%", paddingHorizontal: 8 },
   tape: { flex: 1, justifyContent: "flex-end", overflow: "hidden" },
   tapeRow: {
     height: TOUCH,
@@ -92,5 +93,4 @@ export const useStyle = themed((colors) => ({
     justifyContent: "flex-end",
     borderRadius: RADIUS,
   },
-  tapeName: { flexShrink: 1, textAlign: "right" },
 }));

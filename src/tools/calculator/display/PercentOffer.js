@@ -4,20 +4,29 @@ import { Touchable } from "../../../ui/Button";
 import { Text } from "../../../ui/Text";
 import { Figure } from "../Figure";
 import { useSum } from "../sum/currentSum";
+import { cellsOf } from "../sum/editing";
 import { percentOffer } from "../sum/percentOffer";
 import { rewriteSum } from "../sum/sumActions";
 import { useStyle } from "./Display.style";
 
-const ifEndingInPercent = ({ cells }) =>
-  cells.at(-1) === "%" ? cells : undefined;
+const MOST_NAMED = 2;
 
-const Offer = ({ cells, value, percent, width, scale }) => {
+const ifWithPercent = (sum) => (sum.cells.includes("%") ? sum : undefined);
+
+const formatShares = (percents, format) => {
+  if (percents.length > MOST_NAMED) return "each % as a share";
+  const exact = { ...format, decimals: null };
+  return percents
+    .map((percent) => {
+      const size = formatNumber(percent.abs(), KINDS.sum, exact);
+      return `${size}% ${percent.lt(0) ? "off" : "on top"}`;
+    })
+    .join(", ");
+};
+
+const Offer = ({ cells, value, percents, width, scale }) => {
   const style = useStyle();
   const format = useNumberFormat();
-  const share = formatNumber(percent.abs(), KINDS.sum, {
-    ...format,
-    decimals: null,
-  });
   const size = 16 * scale;
 
   return (
@@ -27,8 +36,12 @@ const Offer = ({ cells, value, percent, width, scale }) => {
       style={style.offer}
       onPress={() => rewriteSum(cells)}
     >
-      <Text tone="accent" allowFontScaling={false} style={{ fontSize: size }}>
-        {`With ${share}% ${percent.lt(0) ? "off" : "on top"}:\u00a0`}
+      <Text
+        tone="accent"
+        allowFontScaling={false}
+        style={[style.name, { fontSize: size }]}
+      >
+        {`With ${formatShares(percents, format)}:\u00a0`}
       </Text>
       <Figure
         text={formatNumber(value, KINDS.sum, format)}
@@ -41,9 +54,9 @@ const Offer = ({ cells, value, percent, width, scale }) => {
   );
 };
 
-/** What most people mean by a sum that ends in +n% or −n%. */
+/** What most people mean by a sum that adds or subtracts percentages. */
 export const PercentOffer = (sizes) => {
-  const cells = useSum(ifEndingInPercent);
-  const offer = cells && percentOffer(cells);
+  const sum = useSum(ifWithPercent);
+  const offer = sum && percentOffer(cellsOf(sum));
   return offer && <Offer {...offer} {...sizes} />;
 };

@@ -6,20 +6,30 @@ import { Text } from "../../../ui/Text";
 import { fitSize, textWidth } from "../../../ui/textWidth";
 import { onHeld } from "../onHeld";
 import { getSum, useSum } from "../sum/currentSum";
+import { cellsOf } from "../sum/editing";
 import { workOut } from "../sum/evaluate";
 import { copyResult } from "../sum/sumActions";
-import { RESULT_SIZES, sized, useStyle } from "./Display.style";
+import { sized, useStyle } from "./Display.style";
 import { Scroller } from "./Scroller";
 
 // Phones are told the answer by `press`, which a browser cannot do.
 const SPOKEN = Platform.select({ web: { "aria-live": "polite" } });
 
+const ACTIONS = [{ name: "longpress", label: "Copy options" }];
+
 const NO_RESULT = { role: "img", "aria-label": "No result" };
 
-const Figures = ({ width, format }) => {
-  const style = useStyle();
-  const { cells, answered, failed } = useSum();
-  const { value, error } = workOut(cells);
+// The line's height, and the largest figures in it.
+const ROOMY = { height: 72, largest: 48 };
+const LOW = { height: 48, largest: 34 };
+// So many ems always fit, and a longer result scrolls.
+const EMS_IN_SIGHT = 12;
+const LONGEST_ERROR_EMS = 13;
+
+const Figures = ({ width, largest, format }) => {
+  const sum = useSum();
+  const { cells, answered, failed } = sum;
+  const { value, error } = workOut(cellsOf(sum));
 
   if (failed && error) {
     return (
@@ -27,8 +37,8 @@ const Figures = ({ width, format }) => {
         testID="result"
         bold
         tone="danger"
-        maxFontSizeMultiplier={1.2}
-        style={[style.error, { width }]}
+        allowFontScaling={false}
+        style={sized(fitSize(LONGEST_ERROR_EMS, width, 26)).text}
       >
         {error}
       </Text>
@@ -37,7 +47,8 @@ const Figures = ({ width, format }) => {
 
   const blank = cells.length === 0 ? "0" : "";
   const shown = value ? formatNumber(value, KINDS.sum, format) : blank;
-  const fontSize = fitSize(textWidth(shown), width, ...RESULT_SIZES);
+  const smallest = fitSize(EMS_IN_SIGHT, width, 24);
+  const fontSize = fitSize(textWidth(shown), width, largest, smallest);
 
   return (
     <Text
@@ -57,22 +68,26 @@ const Figures = ({ width, format }) => {
 };
 
 const copyCurrentResult = () => {
-  const { value } = workOut(getSum().cells);
+  const { value } = workOut(cellsOf(getSum()));
   if (value) copyResult(value);
 };
 
 /** The live result, the answer, or why "=" was refused. A half-typed sum shows no error. */
-export const ResultLine = ({ width, onHold }) => {
+export const ResultLine = ({ width, isLow, onHold }) => {
   const style = useStyle();
+  const format = useNumberFormat();
+  const { height, largest } = isLow ? LOW : ROOMY;
   return (
-    <Scroller {...SPOKEN} horizontal style={style.resultLine}>
+    <Scroller {...SPOKEN} horizontal style={{ height }}>
       <Touchable
         accessibilityHint="Copies the result"
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={onHold}
         style={style.result}
         onPress={copyCurrentResult}
         onLongPress={onHeld(onHold)}
       >
-        <Figures width={width} format={useNumberFormat()} />
+        <Figures width={width} largest={largest} format={format} />
       </Touchable>
     </Scroller>
   );

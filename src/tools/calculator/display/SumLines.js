@@ -1,10 +1,11 @@
-import { memo, useEffect, useMemo, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import { Platform, Pressable, View } from "react-native";
 import { useNumberFormat } from "../../../state/settings";
 import { Text } from "../../../ui/Text";
 import { fitSize, textWidth } from "../../../ui/textWidth";
 import { onHeld } from "../onHeld";
 import { getSum, useSum } from "../sum/currentSum";
+import { isReplacing } from "../sum/editing";
 import { placeCaret, stepCaret } from "../sum/sumActions";
 import {
   ARROW_SIZE,
@@ -15,7 +16,7 @@ import {
   useStyle,
 } from "./Display.style";
 import { Scroller } from "./Scroller";
-import { caretInLine, createWrapper, lineOfCaret } from "./wrapSum";
+import { caretInLine, lineOfCaret, wrapSum } from "./wrapSum";
 
 // On a phone a label would be spoken in place of the sum, not before it.
 const NAME = Platform.select({
@@ -25,26 +26,23 @@ const NAME = Platform.select({
 
 // A screen reader cannot point at a place in the sum.
 const ACTIONS = [
-  { name: "longpress", label: "Paste or copy" },
+  { name: "longpress", label: "Copy options" },
   { name: "previous", label: "Caret to the previous number" },
   { name: "next", label: "Caret to the next number" },
 ];
 const STEPS = { previous: -1, next: 1 };
 
-/** Returns a function that lays cells out: they shrink on one line, and then wrap. */
-const createLayout = (format, width, scale) => {
-  const [largest, smallest] = SUM_SIZES.map((size) => size * scale);
+/** Cells shrink on one line, and then wrap. */
+const layOut = (cells, { format, width, scale }) => {
   const room = width - CARET_WIDTH - ARROW_SIZE;
-  const wrap = createWrapper({ format, room: room / smallest });
-  return (cells) => {
-    const lines = wrap(cells);
-    const widest = lines.reduce((most, { ems }) => Math.max(most, ems), 0);
-    const fontSize =
-      lines.length > 1 ? smallest : fitSize(widest, room, largest, smallest);
-    // Only a number that is longer than a line does this.
-    const overflows = widest * fontSize > width;
-    return { lines, widest, fontSize, overflows };
-  };
+  const [largest, smallest] = SUM_SIZES.map((size) => size * scale);
+  const lines = wrapSum(cells, { format, room: room / smallest });
+  const widest = lines.reduce((most, { ems }) => Math.max(most, ems), 0);
+  const fontSize =
+    lines.length > 1 ? smallest : fitSize(widest, room, largest, smallest);
+  // Only a number that is longer than a line does this.
+  const overflows = widest * fontSize > width;
+  return { lines, widest, fontSize, overflows };
 };
 
 const Piece = ({ text, fontSize, isQuiet }) => (
@@ -83,13 +81,17 @@ const Caret = () => {
 
 const textOf = (lines) => lines.map(({ text }) => text).join("\n");
 
-const Typed = ({ layOut, down, across }) => {
-  const { cells, caret, answered } = useSum();
-  const { lines, widest, fontSize, overflows } = layOut(cells);
+const Typed = ({ space, down, across }) => {
+  const style = useStyle();
+  const sum = useSum();
+  const { cells, caret, answered } = sum;
+  const { lines, widest, fontSize, overflows } = layOut(cells, space);
   const row = lineOfCaret(lines, caret);
   const { start, shown } = lines[row];
   const before = shown.slice(0, caret - start).join("");
-  const after = shown.slice(caret - start).join("");
+  const rest = shown.slice(caret - start);
+  const replaced = isReplacing(sum) && rest.shift();
+  const after = rest.join("");
 
   const y = lines.length > 1 ? row / (lines.length - 1) : 0;
   const x = overflows ? 1 - textWidth(after) / widest : 0;
@@ -105,6 +107,11 @@ const Typed = ({ layOut, down, across }) => {
       <View style={sized(fontSize).line}>
         {before !== "" && <Piece text={before} {...look} />}
         {!answered && <Caret />}
+        {replaced && (
+          <View aria-hidden style={style.replaced}>
+            <Piece text={replaced} {...look} />
+          </View>
+        )}
         {after !== "" && <Piece text={after} {...look} />}
       </View>
       {row + 1 < lines.length && (
@@ -118,10 +125,7 @@ const Typed = ({ layOut, down, across }) => {
 export const SumLines = ({ width, scale, onHold }) => {
   const style = useStyle();
   const format = useNumberFormat();
-  const layOut = useMemo(
-    () => createLayout(format, width, scale),
-    [format, width, scale],
-  );
+  const space = { format, width, scale };
   const down = useRef(null);
   const across = useRef(null);
 
@@ -131,7 +135,7 @@ export const SumLines = ({ width, scale, onHold }) => {
     const { cells } = getSum();
     // A keyboard and TalkBack point at nothing.
     if (nativeEvent.key || x === undefined) return onHold();
-    const { lines, widest, fontSize, overflows } = layOut(cells);
+    const { lines, widest, fontSize, overflows } = layOut(cells, space);
     const row = Math.floor(y / lineHeightAt(fontSize));
     const line = lines[Math.min(Math.max(row, 0), lines.length - 1)];
     // Along a very long line, the screen's rounding of each glyph would add up.
@@ -156,7 +160,7 @@ export const SumLines = ({ width, scale, onHold }) => {
           onPress={tap}
           onLongPress={onHeld(onHold)}
         >
-          <Typed layOut={layOut} down={down} across={across} />
+          <Typed space={space} down={down} across={across} />
         </Pressable>
       </Scroller>
     </Scroller>

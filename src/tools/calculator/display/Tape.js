@@ -8,6 +8,7 @@ import { fitSize, textWidth } from "../../../ui/textWidth";
 import { TOUCH } from "../../../ui/theme";
 import { formatEntry } from "../history/formatEntry";
 import { history } from "../history/history";
+import { formatStart } from "../sum/formatCells";
 import { insertResultOf } from "../sum/sumActions";
 import { useStyle } from "./Display.style";
 
@@ -21,9 +22,10 @@ const TapeRow = memo(function TapeRow({ entry, format, width, scale }) {
   const { expression, result } = formatEntry(entry, format);
   const size = 16 * scale;
   const sizeFor = (text) => fitSize(textWidth(text), width, size);
-  // A name stands for its sum. A sum too long for the line is left out whole, not cut.
-  const hasSum = !name && sizeFor(`${expression} = ${result}`) >= size - 2;
-  const lead = `${hasSum ? expression : ""}\u00a0=\u00a0`;
+  // A name stands for its sum, and a long sum's first terms for the rest.
+  const fits = (sum) => sizeFor(`${sum} = ${result}`) >= size - 2;
+  const sum = name ? "" : formatStart(expression, fits);
+  const lead = `${sum}\u00a0=\u00a0`;
   const font = { fontSize: sizeFor(lead + result) };
 
   return (
@@ -36,7 +38,7 @@ const TapeRow = memo(function TapeRow({ entry, format, width, scale }) {
         <Text
           {...QUIET}
           numberOfLines={scale > 1 ? 1 : 2}
-          style={[style.tapeName, { fontSize: size }]}
+          style={[style.name, { fontSize: size }]}
         >
           {name}
         </Text>

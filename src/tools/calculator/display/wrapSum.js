@@ -26,49 +26,12 @@ const lineAt = (cells, start, { format, room }) => {
   return line;
 };
 
-/** How many cells two sums share at their start, and then at their end. */
-const sharedEnds = (a, b) => {
-  const most = Math.min(a.length, b.length);
-  let head = 0;
-  let tail = 0;
-  while (head < most && a[head] === b[head]) head++;
-  while (
-    head + tail < most &&
-    a[a.length - 1 - tail] === b[b.length - 1 - tail]
-  )
-    tail++;
-  return { head, tail };
-};
-
-/**
- * Returns a function that wraps cells in a `space` of `{ format, room }`, with
- * the room in ems. It keeps its last lines, so a key rewraps only those near it.
- */
-export const createWrapper = (space) => {
-  let last = { cells: [], lines: [] };
-
-  return (cells) => {
-    const { head, tail } = sharedEnds(last.cells, cells);
-    const growth = cells.length - last.cells.length;
-    // Where a line ends depends on the first term of the next.
-    const touched = last.lines.findIndex(({ end }) => end >= head);
-    const lines = last.lines.slice(0, Math.max(touched - 1, 0));
-
-    let start = lines.at(-1)?.end ?? 0;
-    do {
-      const old =
-        start > cells.length - tail &&
-        last.lines.find((line) => line.start === start - growth);
-      const line = old
-        ? { ...old, start, end: old.end + growth }
-        : lineAt(cells, start, space);
-      lines.push(line);
-      start = line.end;
-    } while (start < cells.length);
-
-    last = { cells, lines };
-    return lines;
-  };
+/** The lines of cells in a `space` of `{ format, room }`, with the room in ems. */
+export const wrapSum = (cells, space) => {
+  const lines = [lineAt(cells, 0, space)];
+  while (lines.at(-1).end < cells.length)
+    lines.push(lineAt(cells, lines.at(-1).end, space));
+  return lines;
 };
 
 /** The line that shows the caret. Between two lines, that is the first. */

@@ -1,3 +1,5 @@
+import { useDeferredValue } from "react";
+import { View } from "react-native";
 import { useNumberFormat } from "../../../state/settings";
 import { dayNumber, formatTime } from "../../../time/wallTime";
 import { useColumn } from "../../../ui/frame/useColumn";
@@ -10,45 +12,34 @@ import { setQuery, useQuery } from "./bookmark";
 import { MAX_ENTRIES } from "./entryList";
 import { EntryRow } from "./EntryRow";
 import { formatDayHeading } from "./formatDayHeading";
+import { savedAt } from "./history";
 import { useStyle } from "./HistoryScreen.style";
-import { indexEntries, searchHistory } from "./searchHistory";
+import { searchHistory } from "./searchHistory";
 import { useKeptPlace } from "./useKeptPlace";
 
-// Rows keep their place as the search changes, and only their text is replaced.
-const byPlace = (_, index) => String(index);
-
-/** The search box over the entries that it finds, opened where the user last was. */
-export const Entries = ({ entries, onMenu }) => {
+const Found = ({ entries, query, onMenu }) => {
   const style = useStyle();
   const format = useNumberFormat();
-  const { now, device } = useClock();
+  const clock = useClock();
+  const { now, device } = clock;
+  const { timeline } = device;
   const { width, fontScale } = useColumn();
-  const query = useQuery();
-  const found = searchHistory(entries, query, format);
-  const { listProps, measure, toTop } = useKeptPlace(found);
-
-  const search = (text) => {
-    toTop();
-    setQuery(text);
-  };
-
-  const savedAt = (entry) =>
-    device.timeline.wallAt(Date.parse(entry.createdAt));
+  const found = searchHistory(entries, query, format, clock);
+  const listProps = useKeptPlace(found, query);
 
   const renderItem = ({ item, index }) => {
-    const wall = savedAt(item);
+    const wall = savedAt(item, timeline);
     const startsDay =
-      index === 0 || dayNumber(savedAt(found[index - 1])) !== dayNumber(wall);
+      index === 0 ||
+      dayNumber(savedAt(found[index - 1], timeline)) !== dayNumber(wall);
     return (
       <EntryRow
         entry={item}
-        index={index}
-        day={startsDay && formatDayHeading(wall, device.timeline.wallAt(now))}
+        day={startsDay && formatDayHeading(wall, timeline.wallAt(now))}
         time={formatTime(wall, device.uses24Hours)}
         format={format}
         width={width}
         fontScale={fontScale}
-        onMeasure={measure}
         onMenu={onMenu}
       />
     );
@@ -59,18 +50,7 @@ export const Entries = ({ entries, onMenu }) => {
       <List
         {...listProps}
         testID="history-list"
-        pinned={
-          <SearchBox
-            testID="history-search"
-            label="Search by sum, result or name"
-            query={query}
-            onChange={search}
-            // The first letter then has nothing to wait for.
-            onFocus={() => indexEntries(entries, format)}
-          />
-        }
         data={found}
-        keyExtractor={byPlace}
         renderItem={renderItem}
         ListEmptyComponent={
           <Text role="status" aria-live="polite" tone="quiet" style={style.end}>
@@ -86,5 +66,25 @@ export const Entries = ({ entries, onMenu }) => {
         }
       />
     </GestureArea>
+  );
+};
+
+/** The search box over the entries that it finds, opened where the user last was. A letter shows at once, and the rows follow. */
+export const Entries = ({ entries, onMenu }) => {
+  const { padding } = useColumn();
+  const query = useQuery();
+  const searched = useDeferredValue(query);
+  return (
+    <>
+      <View style={padding}>
+        <SearchBox
+          testID="history-search"
+          label="Search by sum, name or day"
+          query={query}
+          onChange={setQuery}
+        />
+      </View>
+      <Found entries={entries} query={searched} onMenu={onMenu} />
+    </>
   );
 };

@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { memo } from "react";
 import { View } from "react-native";
 import { Touchable } from "../../../ui/Button";
 import { SwipeRow } from "../../../ui/gestures";
@@ -9,6 +9,7 @@ import { insertResultOf, loadEntry } from "../sum/sumActions";
 import { formatEntry } from "./formatEntry";
 import { deleteEntry, toCalculator } from "./historyActions";
 import { BESIDE_TEXT, useStyle } from "./HistoryScreen.style";
+import { measureRow } from "./rowOffsets";
 
 const SUM_SIZE = 16;
 const RESULT_SIZE = 24;
@@ -24,18 +25,14 @@ const Glyph = ({ name, children }) => {
 
 export const EntryRow = memo(function EntryRow({
   entry,
-  index,
   day,
   time,
   format,
   width,
   fontScale,
-  onMeasure,
   onMenu,
 }) {
   const style = useStyle();
-  // The next entry takes this row's place, and must not find it swiped aside.
-  const [swipes, setSwipes] = useState(0);
   const { name } = entry;
   const { expression, result } = formatEntry(entry, format);
   const room = width - BESIDE_TEXT;
@@ -49,21 +46,17 @@ export const EntryRow = memo(function EntryRow({
     <View
       style={style.entry}
       onLayout={({ nativeEvent: { layout } }) =>
-        onMeasure(index, layout.height)
+        measureRow(entry.id, layout.height)
       }
     >
       {day && <Heading style={style.day}>{day}</Heading>}
       <SwipeRow
-        key={swipes}
         testID="history-row"
         aria-label={`${name && `${name}, `}${expression} = ${result}, ${time}, load`}
         style={style.main}
         onPress={reuse(loadEntry)}
         onLongPress={onHeld(openMenu)}
-        onDelete={() => {
-          setSwipes(swipes + 1);
-          deleteEntry(entry);
-        }}
+        onDelete={() => deleteEntry(entry)}
         after={
           <>
             <Touchable

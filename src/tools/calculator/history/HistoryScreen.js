@@ -4,11 +4,12 @@ import { Button } from "../../../ui/Button";
 import { ConfirmDialog } from "../../../ui/feedback/Dialog";
 import { EmptyState } from "../../../ui/feedback/EmptyState";
 import { Screen } from "../../../ui/frame/Screen";
-import { History } from "../../../ui/icons";
+import { Copy, History, Trash } from "../../../ui/icons";
+import { Action } from "../Action";
 import { Entries } from "./Entries";
 import { EntryMenu } from "./EntryMenu";
 import { history } from "./history";
-import { clearHistory, toCalculator } from "./historyActions";
+import { clearHistory, copyList, toCalculator } from "./historyActions";
 
 export const HistoryScreen = () => {
   const entries = useStored(history);
@@ -23,7 +24,19 @@ export const HistoryScreen = () => {
       bare={hasEntries}
       actions={
         hasEntries && (
-          <Button label="Clear all" onPress={() => setIsAsking(true)} />
+          <>
+            <Action
+              testID="history-copy"
+              icon={Copy}
+              label="Copy"
+              onPress={copyList}
+            />
+            <Action
+              icon={Trash}
+              label="Clear all"
+              onPress={() => setIsAsking(true)}
+            />
+          </>
         )
       }
     >

@@ -6,13 +6,15 @@ export const useQuery = create(() => "");
 
 /**
  * The row at the top of the list, `{ id, index, into }`, with how far `into` it
- * the list is scrolled, and the `heights` that the rows had, by their index.
+ * the list is scrolled.
  */
 let place;
 
 export const getPlace = () => place;
 
 export const keepPlace = (next) => void (place = next);
+
+export const getQuery = useQuery.getState;
 
 export const setQuery = (query) => useQuery.setState(query, true);
 

@@ -43,3 +43,7 @@ export const resultOf = ({ result }) => {
   const [n, d = "1"] = result.split("/");
   return new Fraction(BigInt(n), BigInt(d));
 };
+
+/** What the clock of a timeline read when an entry was saved. */
+export const savedAt = ({ createdAt }, timeline) =>
+  timeline.wallAt(Date.parse(createdAt));

@@ -1,31 +1,43 @@
 // What the user does to History, and what they are told about it.
 import { router } from "expo-router";
 import { newId, patched, without } from "../../../state/records";
+import { getNumberFormat } from "../../../state/settings";
+import { readClock } from "../../../time/deviceClock";
+import { copy } from "../../../ui/feedback/copy";
 import { showToast } from "../../../ui/feedback/toast";
 import { endUndos, offerUndo } from "../../../ui/feedback/undo";
-import { toStored } from "../sum/cells";
-import { dropBookmark } from "./bookmark";
+import { fromStored, toStored } from "../sum/cells";
+import { formatBriefly } from "../sum/formatCells";
+import { dropBookmark, getQuery } from "./bookmark";
 import { canRestore, nextToGo, withNewest, withRestored } from "./entryList";
+import { formatTable } from "./formatTable";
 import { history } from "./history";
+import { searchHistory } from "./searchHistory";
 
 const ALL_NAMED = "History is full of named entries";
 
-/** Offers to put an entry back where it stands now. */
-const offerToRestore = (message, entry) => {
+/** Offers to put an entry back where it stands now, after `first` has been done to the list. */
+const offerToRestore = (message, entry, first = (entries) => entries) => {
   const ids = history.get().map(({ id }) => id);
   const older = ids.slice(ids.indexOf(entry.id) + 1);
-  offerUndo(message, () =>
-    canRestore(history.get())
-      ? history.update((entries) => withRestored(entries, entry, older))
-      : showToast(`Couldn't undo: ${ALL_NAMED}.`),
-  );
+  offerUndo(message, () => {
+    if (!canRestore(first(history.get())))
+      return `${ALL_NAMED}. Delete one to make room.`;
+    history.update((entries) => withRestored(first(entries), entry, older));
+    return undefined;
+  });
 };
 
+const fieldsOf = (cells, value) => ({
+  ...toStored(cells),
+  result: value.toFraction(),
+});
+
+/** Returns the new entry's id. */
 export const saveEntry = (cells, value) => {
   const entry = {
     id: newId(),
-    ...toStored(cells),
-    result: value.toFraction(),
+    ...fieldsOf(cells, value),
     createdAt: new Date().toISOString(),
     name: "",
   };
@@ -33,10 +45,25 @@ export const saveEntry = (cells, value) => {
   if (dropped?.name)
     offerToRestore(`${ALL_NAMED}, so “${dropped.name}” went.`, dropped);
   history.update((entries) => withNewest(entries, entry));
+  return entry.id;
+};
+
+export const rewriteEntry = (id, cells, value) =>
+  history.update((entries) => patched(entries, id, fieldsOf(cells, value)));
+
+/** The entry with this id takes the name of the `named` one, which goes. */
+export const replaceNamed = (named, id) => {
+  offerToRestore(`Replaced ${named.name}`, named, (entries) =>
+    patched(entries, id, { name: "" }),
+  );
+  history.update((entries) =>
+    patched(without(entries, named.id), id, { name: named.name }),
+  );
 };
 
 export const deleteEntry = (entry) => {
-  offerToRestore("Deleted", entry);
+  const sum = formatBriefly(fromStored(entry), getNumberFormat());
+  offerToRestore(`Deleted ${entry.name || sum}`, entry);
   history.update((entries) => without(entries, entry.id));
 };
 
@@ -46,10 +73,24 @@ export const nameEntry = ({ id }, typed) => {
   history.update((entries) => patched(entries, id, { name }));
 };
 
+/** Copies the entries that the search finds, which with no search is all. */
+export const copyList = () => {
+  const [format, clock] = [getNumberFormat(), readClock()];
+  const found = searchHistory(history.get(), getQuery(), format, clock);
+  if (found.length === 0)
+    return showToast("Nothing matches, so nothing was copied.");
+  return copy(
+    formatTable(found, format, clock.device.timeline),
+    `Copied ${found.length} ${found.length === 1 ? "entry" : "entries"}`,
+  );
+};
+
+/** Only the entries that the user saw go: if this is saved late, another tab may have added more. */
 export const clearHistory = () => {
+  const seen = new Set(history.get().map(({ id }) => id));
   endUndos();
   dropBookmark();
-  history.update(() => []);
+  history.update((entries) => entries.filter(({ id }) => !seen.has(id)));
 };
 
 /** Back to the calculator under History, or in place of History if there is none. */

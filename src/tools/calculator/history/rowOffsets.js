@@ -1,18 +1,28 @@
 export const USUAL_HEIGHT = 72;
 
-/** Where the rows of a list lie, from the `heights` that are known by index. */
-const createRowOffsets = (heights) => {
-  const offsets = [0];
-  const heightOf = (index) => heights[index] ?? USUAL_HEIGHT;
+// By id, and kept while the user goes to the calculator and back.
+const heights = new Map();
+let measures = 0;
+
+export const measureRow = (id, height) => {
+  heights.set(id, height);
+  measures++;
+};
+
+/** Where the rows of these entries lie, as far as they have been measured. */
+export const rowOffsetsOf = (entries) => {
+  let offsets;
+  let asOf;
+  const heightOf = (index) => heights.get(entries[index]?.id) ?? USUAL_HEIGHT;
 
   const offsetOf = (index) => {
+    if (asOf !== measures) [offsets, asOf] = [[0], measures];
     for (let next = offsets.length; next <= index; next++)
       offsets.push(offsets[next - 1] + heightOf(next - 1));
     return offsets[index];
   };
 
   return {
-    heights,
     offsetOf,
     layoutOf: (_, index) => ({
       index,
@@ -24,23 +34,14 @@ const createRowOffsets = (heights) => {
       while (offsetOf(index + 1) <= y) index++;
       return index;
     },
-    measure: (index, height) => {
-      heights[index] = height;
-      offsets.length = Math.min(offsets.length, index + 1);
-    },
   };
 };
 
-/** The `rows` of a list that opens at a kept place, and the `index` and `y` to open at. */
+/** The `index` and `y` at which a list opens at a kept place. */
 export const resumeAt = (place, entries) => {
-  if (!place) return { rows: createRowOffsets([]), index: 0, y: 0 };
+  if (!place) return { index: 0, y: 0 };
   // If the entry at the top was deleted, the next has taken its place.
   const found = entries.findIndex(({ id }) => id === place.id);
   const index = found < 0 ? place.index : found;
-  // Sums that were saved meanwhile have moved the rows down.
-  const shift = index - place.index;
-  const rows = createRowOffsets(
-    entries.map((_, row) => place.heights[row - shift]),
-  );
-  return { rows, index, y: rows.offsetOf(index) + place.into };
+  return { index, y: rowOffsetsOf(entries).offsetOf(index) + place.into };
 };

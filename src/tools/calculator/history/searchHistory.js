@@ -3,7 +3,8 @@ import { foldLetters } from "../../../text/searchKey";
 import { toAscii } from "../../../text/toAscii";
 import { fromStored } from "../sum/cells";
 import { formatCells } from "../sum/formatCells";
-import { resultOf } from "./history";
+import { resultOf, savedAt } from "./history";
+import { readDays } from "./readDays";
 
 const PLAIN = { point: ".", separator: "" };
 
@@ -25,15 +26,14 @@ const textOf = (entry, decimals) => {
   return `${figures} ${name} ${name.replace(/(\d)[., ](?=\d{3})/g, "$1")}`;
 };
 
-const indexed = new WeakMap();
+const texts = new WeakMap();
 
 /** What a search looks through: the sum, the result as it is shown, and the name. */
-export const indexEntries = (entries, { decimals }) =>
-  entries.map((entry) => {
-    if (indexed.get(entry)?.decimals !== decimals)
-      indexed.set(entry, { decimals, text: textOf(entry, decimals) });
-    return indexed.get(entry).text;
-  });
+const indexed = (entry, { decimals }) => {
+  if (texts.get(entry)?.decimals !== decimals)
+    texts.set(entry, { decimals, text: textOf(entry, decimals) });
+  return texts.get(entry).text;
+};
 
 const escaped = (character) =>
   character === "x" ? "[x*]" : character.replace(/[$()*+?[\\\]^{|}]/, "\\$&");
@@ -55,15 +55,30 @@ const patternOf = (word, { point }) =>
     ),
   );
 
-/** The entries that hold every word of the query. */
-export const searchHistory = (entries, query, format) => {
-  const patterns = fold(query)
-    .split(/\s+/)
+const holdsAll = (words, format) => {
+  const patterns = words
+    .split(" ")
     .filter(Boolean)
     .map((word) => patternOf(word, format));
-  if (patterns.length === 0) return entries;
-  const texts = indexEntries(entries, format);
-  return entries.filter((_, index) =>
-    patterns.every((pattern) => pattern.test(texts[index])),
-  );
+  return (text) => patterns.every((pattern) => pattern.test(text));
+};
+
+/**
+ * The entries that hold every word of the query. Where some words name days, as
+ * "22 feb" does, so do those days' entries that hold the others, by the `clock`.
+ */
+export const searchHistory = (entries, query, format, clock) => {
+  const words = fold(query).replace(/\s+/g, " ").trim();
+  if (words === "") return entries;
+  const holdsWords = holdsAll(words, format);
+  const days = readDays(words);
+  const holdsRest = days && holdsAll(days.rest, format);
+  const isOnDays = (entry) => {
+    const { timeline } = clock.device;
+    return days.isOn(savedAt(entry, timeline), timeline.wallAt(clock.now));
+  };
+  return entries.filter((entry) => {
+    const text = indexed(entry, format);
+    return holdsWords(text) || (days && holdsRest(text) && isOnDays(entry));
+  });
 };

@@ -7,12 +7,17 @@ import { searchHistory } from "./searchHistory";
 
 const formatIn = (locale) => ({ ...marksOf(localeOf(locale)), decimals: null });
 
+const CLOCK = {
+  now: Date.parse("2027-03-10T17:30Z"),
+  device: { timeline: { wallAt: (instant) => instant } },
+};
+
 const ENTRIES = [
   { id: "rent", expression: "1250×12", result: "15000", name: "March rent" },
   { id: "cafe", expression: "8.3+4.2", result: "25/2", name: "Café (Zoë’s)" },
   { id: "third", expression: "(1÷3)×45", carried: "0", result: "15", name: "" },
   { id: "debt", expression: "70−99", result: "-29", name: "Box 7,700 家賃" },
-];
+].map((entry) => ({ ...entry, createdAt: "2027-01-06T12:00Z" }));
 
 test.each([
   ["1250", "rent"],
@@ -42,7 +47,7 @@ test.each([
   ["\\", ""],
   ["  ", "rent cafe third debt"],
 ])("%s finds %s", (query, ids) => {
-  const found = searchHistory(ENTRIES, query, formatIn("en-US"));
+  const found = searchHistory(ENTRIES, query, formatIn("en-US"), CLOCK);
   expect(found.map(({ id }) => id).join(" ")).toBe(ids);
 });
 
@@ -67,12 +72,52 @@ test("whatever a row shows finds it, at every letter on the way, in every region
       ])) {
         for (let length = 1; length <= text.length; length++) {
           const query = text.slice(0, length).join("");
-          expect([query, searchHistory([entry], query, format).length]).toEqual(
-            [query, 1],
-          );
+          expect([
+            query,
+            searchHistory([entry], query, format, CLOCK).length,
+          ]).toEqual([query, 1]);
         }
       }
     },
     300,
   );
+});
+
+const DATED = [
+  ["new", "2027-03-10", "5", "Market"],
+  ["eve", "2027-03-09", "22", ""],
+  ["rent", "2027-02-22", "1250", "Rent"],
+  ["fruit", "2027-02-03", "220", "Market"],
+  ["old", "2026-02-22", "7", ""],
+].map(([id, day, result, name]) => ({
+  id,
+  createdAt: `${day}T12:00:00.000Z`,
+  expression: result,
+  result,
+  name,
+}));
+
+test.each([
+  ["feb", "rent fruit old"],
+  ["February", "rent fruit old"],
+  ["22 feb", "rent old"],
+  ["22. Feb.", "rent old"],
+  ["22nd of february", "rent old"],
+  ["Feb 22, 2027", "rent"],
+  ["feb 2026", "old"],
+  ["3 feb", "fruit"],
+  ["2 feb", ""],
+  ["feb 1250", "rent"],
+  ["22 feb 7", "old"],
+  ["market feb", "fruit"],
+  ["mar", "new eve fruit"],
+  ["yesterday", "eve"],
+  ["wed", "new fruit"],
+  ["Monday, 22 February 2027", "rent"],
+  ["22", "eve fruit"],
+  ["2027", ""],
+  ["febz", ""],
+])("by the day, %s finds %s", (query, ids) => {
+  const found = searchHistory(DATED, query, formatIn("en-US"), CLOCK);
+  expect(found.map(({ id }) => id).join(" ")).toBe(ids);
 });

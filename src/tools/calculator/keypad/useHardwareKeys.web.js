@@ -4,7 +4,9 @@ import { showToast } from "../../../ui/feedback/toast";
 import { listen } from "../../../ui/platform/listen";
 import { paste, usePasteQuestion } from "../paste/pasteActions";
 import { getSum } from "../sum/currentSum";
-import { copySum, press } from "../sum/sumActions";
+import { cellsOf } from "../sum/editing";
+import { evaluate } from "../sum/evaluate";
+import { copyResult, copySum, press } from "../sum/sumActions";
 import { KEYS } from "./keys";
 
 const TYPED_AS = {
@@ -58,8 +60,10 @@ const listenToKeys = () => {
 
       paste: ({ clipboardData }) => paste(clipboardData.getData("text/plain")),
       copy: () => {
-        const { cells } = getSum();
-        if (getSelection().isCollapsed && cells.length > 0) copySum(cells);
+        const sum = getSum();
+        if (!getSelection().isCollapsed || sum.cells.length === 0) return;
+        if (sum.answered) copyResult(evaluate(sum).value);
+        else copySum(cellsOf(sum));
       },
     },
     true,

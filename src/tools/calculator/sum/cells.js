@@ -56,6 +56,18 @@ export const openBracketAt = (cells, end) => {
 export const bracketsOpen = (cells) =>
   cells.reduce((open, cell) => open + (cell === "(") - (cell === ")"), 0);
 
+/** The cells, in brackets if they add or subtract outside any. */
+export const asOneTerm = (cells) => {
+  let depth = 0;
+  const hasTerms = cells.some((cell, index) => {
+    depth += (cell === "(") - (cell === ")");
+    return (
+      depth === 0 && (cell === "+" || cell === "−") && !isSign(cells, index)
+    );
+  });
+  return hasTerms ? ["(", ...cells, ")"] : cells;
+};
+
 export const lengthOf = (cells) => cells.join("").length;
 
 export const carriedValue = (cell) =>

@@ -1,41 +1,46 @@
-// The sum being typed, which is the calculator's draft.
+// The sum being typed, which is the calculator's draft. Its `origin` has the ids
+// of two History entries: the one it was last saved as, and the one it came from.
+import { shallow } from "zustand/shallow";
 import { drafts, editDraft, getDraft } from "../../../state/drafts";
 import { useStored } from "../../../state/storage";
-import { fromStored, isExpression, toStored } from "./cells";
+import { HOUR } from "../../../time/wallTime";
+import { fromStored, isExpression, isOperator, toStored } from "./cells";
 import { moveCaret, sumOf } from "./editing";
 import { evaluate } from "./evaluate";
 
-const stageOf = ({ failed, answered, isSaved }) =>
-  failed ? "failed" : answered ? "answered" : isSaved ? "saved" : "typing";
+const stageOf = ({ failed, answered }) =>
+  failed ? "failed" : answered ? "answered" : "typing";
 
-const fromDraft = ({ expression, carried, caret, stage }) => {
-  const typed = sumOf(
-    isExpression(expression) ? fromStored({ expression, carried }) : [],
-  );
+const fromDraft = (draft) => {
+  const { expression, caret, stage, inserting, savedId, sourceId } = draft;
+  const typed = sumOf(isExpression(expression) ? fromStored(draft) : []);
   const sum = caret >= 0 ? moveCaret(typed, Math.trunc(caret)) : typed;
-  const answered = stage === "answered" && Boolean(evaluate(sum).value);
   return {
     ...sum,
-    answered,
-    isSaved: answered || stage === "saved",
+    answered: stage === "answered" && Boolean(evaluate(sum).value),
     failed: stage === "failed",
+    isInserting: Boolean(inserting) && isOperator(sum.cells[sum.caret]),
+    origin: { savedId, sourceId },
   };
 };
 
 // The draft is parsed only when something else has changed it, such as a restart.
 let known = { draft: {}, sum: sumOf([]) };
 
-const isKnown = ({ expression, carried, caret, stage }) =>
-  expression === known.draft.expression &&
-  carried === known.draft.carried &&
-  caret === known.draft.caret &&
-  stage === known.draft.stage;
-
 /** The sum, with `failed` set if "=" was just refused. */
 export const getSum = () => {
   const draft = getDraft("calculator");
-  if (!isKnown(draft)) known = { draft, sum: fromDraft(draft) };
+  if (draft !== known.draft) {
+    const sum = shallow(draft, known.draft) ? known.sum : fromDraft(draft);
+    known = { draft, sum };
+  }
   return known.sum;
+};
+
+/** The sum as the next key finds it: it `hasRested` if it was last touched an hour ago, or nobody knows when. */
+export const getSumNow = () => {
+  const touchedAt = Number(getDraft("calculator").touchedAt ?? 0);
+  return { ...getSum(), hasRested: Date.now() - touchedAt >= HOUR };
 };
 
 export const setSum = (sum) => {
@@ -43,6 +48,10 @@ export const setSum = (sum) => {
     ...toStored(sum.cells),
     caret: String(sum.caret),
     stage: stageOf(sum),
+    inserting: sum.isInserting ? "yes" : "",
+    savedId: sum.origin?.savedId ?? "",
+    sourceId: sum.origin?.sourceId ?? "",
+    touchedAt: String(Date.now()),
   };
   known = { draft, sum };
   editDraft("calculator", draft);

@@ -1,8 +1,13 @@
 // The editor. A sum is `{ cells, caret, answered }`; every function here takes
 // one and returns `{ sum }`, with a `refusal` for the user if it could not act.
-// A sum `isSaved` from "=" until its cells change.
+// A sum's `origin` is not the editor's: it stays until the sum starts afresh.
+//
+// No key but ⌫ and ⌦ takes out the operator between two numbers. One that is
+// typed in its place stands before it, 5×|+3, and the sum `isInserting` until
+// the caret is moved. Only with no number between them is the old one left out.
 import { exactDigits } from "../../../numbers/formatNumber";
 import {
+  asOneTerm,
   bracketsOpen,
   endsOperand,
   isFigure,
@@ -35,12 +40,38 @@ export const sumOf = (cells) => ({
 
 const EMPTY = sumOf([]);
 
-const splice = ({ cells, caret }, start, end, added = []) => ({
-  cells: cells.slice(0, start).concat(added, cells.slice(end)),
-  caret:
-    caret < start ? caret : Math.max(caret, end) - (end - start) + added.length,
-  answered: false,
-});
+const splice = (sum, start, end, added = []) => {
+  const { cells, caret } = sum;
+  return {
+    cells: cells.slice(0, start).concat(added, cells.slice(end)),
+    caret:
+      caret < start
+        ? caret
+        : Math.max(caret, end) - (end - start) + added.length,
+    answered: false,
+    isInserting: sum.isInserting && end <= caret,
+    origin: sum.origin,
+  };
+};
+
+/** Whether the operator after the caret gives way to the one before it. */
+export const isReplacing = ({ cells, caret, isInserting }) =>
+  Boolean(isInserting) && isOperator(cells[caret - 1]);
+
+/** The cells that count. */
+export const cellsOf = (sum) =>
+  isReplacing(sum) ? splice(sum, sum.caret, sum.caret + 1).cells : sum.cells;
+
+export const moveCaret = (sum, to) => {
+  const cells = cellsOf(sum);
+  const caret = isReplacing(sum) && to > sum.caret ? to - 1 : to;
+  return {
+    cells,
+    caret: Math.min(Math.max(caret, 0), cells.length),
+    answered: false,
+    origin: sum.origin,
+  };
+};
 
 const type = (sum, ...added) => splice(sum, sum.caret, sum.caret, added);
 
@@ -57,29 +88,29 @@ const typeFigure = (sum, figure) => {
     : type(sum, figure);
 };
 
+/** Types what a number has yet to follow. */
+const typeOpening = (sum, cell) => {
+  const { cells, caret, isInserting } = sum;
+  const isBetween = endsOperand(cells[caret - 1]) && isOperator(cells[caret]);
+  return { ...type(sum, cell), isInserting: isInserting || isBetween };
+};
+
 const typeOperator = (sum, operator) => {
   const { cells, caret } = sum;
   const [previous, next] = [cells[caret - 1], cells[caret]];
-  if (endsOperand(previous) && isOperator(next)) {
-    const replaced = splice(sum, caret, caret + 1, [operator]);
-    return { ...replaced, displaced: next };
-  }
-  if (operator === "−" && previous !== "+")
-    return previous === "−" || isOperator(next) ? sum : type(sum, "−");
-  const start = runStart(cells, caret, isOperator);
-  if (endsOperand(cells[start - 1]))
-    return splice(sum, start, caret, [operator]);
-  // With no number before it, only a plus means something: it takes a sign away.
-  return operator === "+" && start < caret ? splice(sum, start, caret) : sum;
-};
+  if (endsOperand(previous)) return typeOpening(sum, operator);
+  if (operator === "−" && isSign(cells, caret - 1)) return sum;
+  if (operator === "−" && previous !== "+" && previous !== "−")
+    return type(sum, "−");
 
-/**
- * An operator typed before another replaces it. If a number is typed next, it
- * was an insertion after all (5|+3 to 5×2|+3), and the other one comes back.
- */
-const withDisplaced = (sum) => {
-  const { caret, displaced } = sum;
-  return displaced ? { ...type(sum, displaced), caret } : sum;
+  const start = runStart(cells, caret, isOperator);
+  // With no number before it, only a plus means something: it takes a sign away.
+  if (!endsOperand(cells[start - 1]))
+    return operator === "+" && start < caret ? splice(sum, start, caret) : sum;
+  if (!startsOperand(next)) return splice(sum, start, caret, [operator]);
+  // The caret is just past the operator between two numbers. It is as if it were before.
+  const both = splice(sum, start, caret, [operator, cells[start]]);
+  return { ...both, caret: start + 1, isInserting: true };
 };
 
 const typeClose = (sum) => {
@@ -88,8 +119,11 @@ const typeClose = (sum) => {
   if (!endsOperand(cells[start - 1]) || openBracketAt(cells, start) < 0)
     return sum;
   // An operator with nothing after it is dropped. Any other stays, outside the bracket.
-  const isInUse = startsOperand(cells[runEnd(cells, caret, isOperator)]);
-  return splice(sum, start, isInUse ? start : caret, [")"]);
+  const isInUse =
+    !sum.isInserting && startsOperand(cells[runEnd(cells, caret, isOperator)]);
+  return isInUse
+    ? type(moveCaret(sum, start), ")")
+    : splice(sum, start, caret, [")"]);
 };
 
 /** Where the number, or the bracket just closed, at the caret starts. */
@@ -104,7 +138,8 @@ const toggleSign = (sum) => {
   const { cells } = sum;
   const start = operandStart(sum);
   if (isSign(cells, start - 1)) return splice(sum, start - 1, start);
-  if (isSign(cells, start)) return splice(sum, start, start + 1);
+  if (isSign(cells, start) && !sum.isInserting)
+    return splice(sum, start, start + 1);
   // After an operand, a bare minus would subtract.
   return splice(
     sum,
@@ -114,20 +149,13 @@ const toggleSign = (sum) => {
   );
 };
 
-export const moveCaret = ({ cells, isSaved }, caret) => ({
-  cells,
-  isSaved,
-  caret: Math.min(Math.max(caret, 0), cells.length),
-  answered: false,
-});
-
 const edit = (sum, key) => {
-  if (isFigure(key)) return typeFigure(withDisplaced(sum), key);
+  if (isFigure(key)) return typeFigure(sum, key);
   if (isOperator(key)) return typeOperator(sum, key);
   const { cells, caret } = sum;
   switch (key) {
     case "(":
-      return type(withDisplaced(sum), key);
+      return typeOpening(sum, key);
     case ")":
       return typeClose(sum);
     case "%":
@@ -169,71 +197,78 @@ export const resultCells = (value) => {
 
 /** Closes the open brackets and drops what trails. `value` is the answer. */
 const answer = (sum) => {
-  if (sum.answered) return { sum };
-  const { value, error } = evaluate(sum);
+  const typed = cellsOf(sum);
+  const { value, error } = evaluate({ cells: typed });
   if (!value) return { sum, error };
-  const complete = sum.cells.slice(0, completeLength(sum.cells));
+  const complete = typed.slice(0, completeLength(typed));
   const closed = [...complete, ...")".repeat(bracketsOpen(complete))];
   const cells = lengthOf(closed) > MAX_LENGTH ? complete : closed;
-  return { sum: { ...sumOf(cells), answered: true, isSaved: true }, value };
+  return {
+    sum: { ...sumOf(cells), answered: true, origin: sum.origin },
+    value,
+  };
 };
 
 /** Goes on from the answer, with `change` made to it. */
 const carry = (sum, change) => {
   const cells = resultCells(evaluate(sum).value);
   return cells
-    ? withinLimit(sum, change(sumOf(cells)))
+    ? withinLimit(sum, change({ ...sumOf(cells), origin: sum.origin }))
     : { sum, refusal: TOO_LONG_TO_CARRY };
 };
 
-/** Acts on a key. For "=" the outcome also has the answer's `value`, or the `error`. */
+/** Whether a number starts a new sum: after "=", or where a complete one `hasRested`. */
+const isOver = (sum) =>
+  sum.answered ||
+  (sum.hasRested && endsOperand(sum.cells.at(-1)) && !isReplacing(sum));
+
+const afresh = (sum, next) => ({ ...withinLimit(sum, next), isFresh: true });
+
+/**
+ * Acts on a key. For "=" the outcome also has the answer's `value`, or the
+ * `error`. It `isFresh` if a new sum has taken this one's place.
+ */
 export const pressKey = (sum, key) => {
   if (key === "=") return answer(sum);
-  if (sum.answered && (isFigure(key) || key === "("))
-    return { sum: edit(EMPTY, key) };
+  if (isOver(sum) && (isFigure(key) || key === "("))
+    return afresh(sum, edit(EMPTY, key));
   if (sum.answered && (isOperator(key) || key === "%" || key === "±"))
     return carry(sum, (carried) => edit(carried, key));
   return withinLimit(sum, edit(sum, key));
 };
 
-/** What joins an operand to the `cell` that is put after it. */
-const jointTo = (cell) => (isOperator(cell) ? [] : [cell === "(" ? "×" : "+"]);
-
 /** Puts cells at the caret, or after the number that the caret is in. */
-const join = (sum, added) => {
+const join = (sum, added, isOneAmount) => {
   const { cells, caret } = sum;
   const isInFigures = isFigure(cells[caret - 1]);
   const end = isInFigures ? runEnd(cells, caret, isFigure) : caret;
   const follows = endsOperand(cells[end - 1]);
   const at = follows ? runEnd(cells, end, (cell) => cell === "%") : end;
-  const lead = follows ? jointTo(added[0]) : [];
+  const joint = added[0] === "(" && !isOneAmount ? "×" : "+";
+  const lead = follows && !isOperator(added[0]) ? [joint] : [];
   const own = !follows && added[0] === "+" ? added.slice(1) : added;
   const isOpenEnded = !endsOperand(added.at(-1));
   const trail = !isOpenEnded && startsOperand(cells[at]) ? ["+"] : [];
-  return splice(moveCaret(sum, at), at, at, [...lead, ...own, ...trail]);
-};
-
-const insertAmount = (sum, added) => {
-  const previous = sum.cells[sum.caret - 1];
-  const isSplit = !sum.answered && isOperator(previous) && previous !== "+";
-  return insertCells(sum, isSplit ? ["(", ...added, ")"] : added);
+  return type({ ...sum, caret: at }, ...lead, ...own, ...trail);
 };
 
 /**
  * Puts pasted cells into the sum. After a number they keep their own leading
- * operator; with none they are added, unless they start with a bracket.
+ * operator; with none they are added, unless they start with a bracket. What
+ * `isOneAmount` gets brackets, so that no operator before or after can split it.
  */
-export const insertCells = (sum, added, { isOneAmount } = {}) => {
-  if (isOneAmount) return insertAmount(sum, added);
+export const insertCells = (sum, pasted, { isOneAmount } = {}) => {
+  const added = isOneAmount
+    ? asOneTerm(pasted.slice(pasted[0] === "+" ? 1 : 0))
+    : pasted;
+  const into = (target) => join(target, added, isOneAmount);
   const multiplies = added[0] === "×" || added[0] === "÷";
-  if (sum.answered) {
-    return multiplies || added[0] === "+"
-      ? carry(sum, (carried) => join(carried, added))
-      : withinLimit(sum, join(EMPTY, added));
-  }
+  if (isOver(sum) && !multiplies && added[0] !== "+")
+    return afresh(sum, into(EMPTY));
+  if (sum.answered) return carry(sum, into);
   if (multiplies && !endsOperand(sum.cells[sum.caret - 1]))
     return { sum, refusal: NEEDS_NUMBER };
-  return withinLimit(sum, join(withDisplaced(sum), added));
+  return withinLimit(sum, into(sum));
 };
 
 export const insertResult = (sum, value) => {

@@ -57,3 +57,28 @@ export const formatForCopy = (cells, { point }) =>
     .join("")
     .replace(/^\(([\d.]+)\)$/, "$1")
     .replaceAll(".", point);
+
+// Of a longer first term, only some figures are shown.
+const FIRST_TERM = /^[^ ]{0,16}/;
+
+/** As much of a sum's text as `fits(text)`: all of it, or else its first terms and "…". */
+export const formatStart = (text, fits) => {
+  if (fits(text)) return text;
+  const [first] = text.match(FIRST_TERM);
+  let shown = first === text ? text : `${first}…`;
+  for (const { index } of text.matchAll(/ /g)) {
+    const start = `${text.slice(0, index + 2)}\u00a0…`;
+    if (index > first.length && !fits(start)) break;
+    shown = start;
+  }
+  return shown;
+};
+
+const BRIEF = 20;
+
+/** A sum in a few words, for a toast. */
+export const formatBriefly = (cells, format) =>
+  formatStart(
+    formatCells(cells, format).join(""),
+    ({ length }) => length <= BRIEF,
+  );

@@ -1,9 +1,7 @@
-import { Fraction } from "fraction.js";
 import {
+  asOneTerm,
+  endsOperand,
   isOperator,
-  isSign,
-  lengthOf,
-  MAX_LENGTH,
   numberStart,
   openBracketAt,
   runStart,
@@ -11,44 +9,42 @@ import {
 import { resultCells } from "./editing";
 import { evaluate, workOut } from "./evaluate";
 
-/** Whether cells add or subtract outside their brackets. */
-const hasTerms = (cells) => {
-  let depth = 0;
-  return cells.some((cell, index) => {
-    if (cell === "(") depth++;
-    else if (cell === ")") depth--;
-    return (
-      depth === 0 && (cell === "+" || cell === "−") && !isSign(cells, index)
-    );
-  });
+const endsTerm = (cell) =>
+  cell === undefined || cell === "+" || cell === "−" || cell === ")";
+
+/** For cells that end in +n or −n: the signed `percent`, and the `cells` that multiply what is before it instead. */
+const asFactor = (cells) => {
+  const number = numberStart(cells, cells.length);
+  const operator = runStart(cells, number, isOperator);
+  const isTerm =
+    number < cells.length &&
+    endsOperand(cells[operator - 1]) &&
+    /^[+−]−*$/.test(cells.slice(operator, number).join(""));
+  const percent =
+    isTerm && evaluate({ cells: ["0", ...cells.slice(operator)] }).value;
+  const factor = percent && resultCells(percent.add(100));
+  if (!factor) return undefined;
+  const start = openBracketAt(cells, operator) + 1;
+  const base = asOneTerm(cells.slice(start, operator));
+  return { percent, cells: cells.slice(0, start).concat(base, "×", factor) };
 };
 
 /**
- * The other reading of a sum that ends in +n% or −n%, as a share of what comes
- * before it: `{ cells, value, percent }`, where 1200+19% has the cells 1200×119%
- * and a percent of 19. Inside an open bracket it is a share of that bracket.
+ * The other reading of a sum, in which each +n% or −n% is a share of what comes
+ * before it in its bracket: `{ cells, value, percents }`. 1200−10%+19% has the
+ * cells 1200×90%×119%, and the percents −10 and 19.
  */
-export const percentOffer = (cells) => {
-  const end = cells.length - 1;
-  if (cells[end] !== "%") return undefined;
-  const number = numberStart(cells, end);
-  const operator = runStart(cells, number, isOperator);
-  const signs = cells.slice(operator, number).join("");
-  if (number === end || !/^[+−]−?$/.test(signs)) return undefined;
-
-  const percent = evaluate({
-    cells: cells.slice(operator + (signs[0] === "+" ? 1 : 0), end),
-  }).value;
-  const factor = percent && resultCells(new Fraction(100).add(percent));
-  const start = openBracketAt(cells, operator) + 1;
-  if (!factor || start === operator) return undefined;
-
-  const base = cells.slice(start, operator);
-  const rewritten = cells
-    .slice(0, start)
-    .concat(hasTerms(base) ? ["(", ...base, ")"] : base, "×", factor, "%");
-  const { value } = workOut(rewritten);
-  return value && lengthOf(rewritten) <= MAX_LENGTH
-    ? { cells: rewritten, value, percent }
-    : undefined;
+export const percentOffer = (typed) => {
+  const percents = [];
+  let cells = [];
+  typed.forEach((cell, index) => {
+    const share = cell === "%" && endsTerm(typed[index + 1]) && asFactor(cells);
+    if (share) {
+      cells = share.cells;
+      percents.push(share.percent);
+    }
+    cells.push(cell);
+  });
+  const value = percents.length > 0 && workOut(cells).value;
+  return value ? { cells, value, percents } : undefined;
 };

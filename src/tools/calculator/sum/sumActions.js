@@ -5,53 +5,90 @@ import { deviceMarks } from "../../../numbers/marks";
 import { getNumberFormat } from "../../../state/settings";
 import { copy } from "../../../ui/feedback/copy";
 import { showToast } from "../../../ui/feedback/toast";
-import { offerUndo } from "../../../ui/feedback/undo";
+import { endUndos } from "../../../ui/feedback/undo";
+import { entryById, namedSource } from "../history/entryList";
 import { history, resultOf } from "../history/history";
-import { saveEntry } from "../history/historyActions";
-import { fromStored, numberEndFrom, numberStart } from "./cells";
-import { getSum, setSum } from "./currentSum";
+import { rewriteEntry, saveEntry } from "../history/historyActions";
+import {
+  fromStored,
+  lengthOf,
+  MAX_LENGTH,
+  numberEndFrom,
+  numberStart,
+} from "./cells";
+import { getSum, getSumNow, setSum } from "./currentSum";
 import {
   insertCells,
   insertResult,
   moveCaret,
   pressKey,
+  resultCells,
   sumOf,
+  TOO_LONG,
 } from "./editing";
 import { formatCells, formatForCopy } from "./formatCells";
-
-// A shorter sum is typed again sooner than a toast is read.
-const WORTH_AN_UNDO = 8;
+import { CLEARED, offerCleared, offerErased, offerReplaced } from "./lostSums";
 
 const announce = (text) => AccessibilityInfo.announceForAccessibility(text);
 
-const apply = ({ sum, refusal, error }) =>
-  refusal ? showToast(refusal) : setSum({ ...sum, failed: Boolean(error) });
-
-const isUnsaved = ({ cells, isSaved }) => {
-  if (isSaved || cells.length === 0) return false;
-  const text = cells.join("");
-  return !history.get().some(({ expression }) => expression === text);
+/** Makes an editor's outcome the sum, and says whether it could. */
+const apply = ({ sum, refusal, error, isFresh }) => {
+  if (refusal) {
+    showToast(refusal);
+    return false;
+  }
+  const before = getSum();
+  setSum({ ...sum, failed: Boolean(error) });
+  if (isFresh && !before.answered) offerReplaced(before);
+  return true;
 };
 
-/** Undo is itself a replacement, so what was typed in between can be had back too. */
-const replaceSum = (sum, message = "Replaced your sum") => {
-  const replaced = getSum();
-  setSum(sum);
-  if (isUnsaved(replaced)) offerUndo(message, () => replaceSum(replaced));
+/** Whether cells say no more than an entry does: they are its sum, or its bare result. */
+const repeats = (cells, entry) =>
+  [entry.expression, resultCells(resultOf(entry))?.join("")].includes(
+    cells.join(""),
+  );
+
+/** The origin of an answered sum, once it is in History. */
+const save = ({ cells, origin }, value) => {
+  const entries = history.get();
+  const saved = entryById(entries, origin?.savedId);
+  if (saved && repeats(cells, saved)) return origin;
+  return {
+    sourceId: namedSource(entries, origin)?.id,
+    savedId: saveEntry(cells, value),
+  };
+};
+
+const answer = ({ sum, value }, origin) => {
+  setSum({ ...sum, origin, failed: false });
+  announce(`equals ${formatNumber(value, KINDS.sum, getNumberFormat())}`);
 };
 
 export const press = (key) => {
   const before = getSum();
-  const outcome = pressKey(before, key);
-  if (key === "C" && before.cells.length >= WORTH_AN_UNDO)
-    return replaceSum(outcome.sum, "Cleared your sum");
-
+  const outcome = pressKey(getSumNow(), key);
   const { sum, value, error } = outcome;
-  if (value && !before.isSaved) saveEntry(sum.cells, value);
+  if (value) {
+    endUndos(CLEARED);
+    answer(outcome, save(sum, value));
+    return;
+  }
   apply(outcome);
   if (error) announce(error);
-  if (value)
-    announce(`equals ${formatNumber(value, KINDS.sum, getNumberFormat())}`);
+  if (key === "C") offerCleared(before);
+  if (key === "⌫" || key === "⌦") offerErased(before, sum);
+};
+
+/** Takes the other reading of the sum. After "=", it replaces the entry just saved. */
+export const rewriteSum = (cells) => {
+  const { answered, origin } = getSum();
+  const sum = { ...sumOf(cells), origin };
+  if (lengthOf(cells) > MAX_LENGTH) return showToast(TOO_LONG);
+  if (!answered) return setSum(sum);
+  const outcome = pressKey(sum, "=");
+  rewriteEntry(origin?.savedId, outcome.sum.cells, outcome.value);
+  return answer(outcome, save(outcome.sum, outcome.value));
 };
 
 export const placeCaret = (caret) => setSum(moveCaret(getSum(), caret));
@@ -71,21 +108,20 @@ export const stepCaret = (step) => {
   return announce(`After ${shown.join("")}`);
 };
 
-export const rewriteSum = (cells) => setSum(sumOf(cells));
-
-export const loadEntry = (entry) => replaceSum(sumOf(fromStored(entry)));
+export const loadEntry = (entry) => {
+  const before = getSum();
+  setSum({ ...sumOf(fromStored(entry)), origin: { sourceId: entry.id } });
+  offerReplaced(before);
+};
 
 export const insertResultOf = (entry) =>
-  apply(insertResult(getSum(), resultOf(entry)));
+  apply(insertResult(getSumNow(), resultOf(entry)));
 
-export const copyResult = (value) =>
-  copy(formatNumber(value, KINDS.sum, forCopying(getNumberFormat())));
+/** Puts cells in at the caret, as `insertCells` does, and says whether it could. */
+export const insert = (cells, options) =>
+  apply(insertCells(getSumNow(), cells, options));
+
+export const copyResult = (value, kind = KINDS.sum) =>
+  copy(formatNumber(value, kind, forCopying(getNumberFormat())));
 
 export const copySum = (cells) => copy(formatForCopy(cells, deviceMarks()));
-
-/** Puts cells in at the caret, and says whether it could. With `isOneAmount`, the sum around them cannot split them. */
-export const insert = (cells, options) => {
-  const outcome = insertCells(getSum(), cells, options);
-  apply(outcome);
-  return !outcome.refusal;
-};

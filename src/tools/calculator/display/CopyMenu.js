@@ -1,0 +1,60 @@
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+import { formatNumber, KINDS } from "../../../numbers/formatNumber";
+import { useNumberFormat } from "../../../state/settings";
+import { Button, IconButton } from "../../../ui/Button";
+import { X } from "../../../ui/icons";
+import { useSum } from "../sum/currentSum";
+import { cellsOf } from "../sum/editing";
+import { workOut } from "../sum/evaluate";
+import { copyResult, copySum } from "../sum/sumActions";
+import { useStyle } from "./Display.style";
+
+const hasMoreThanCents = (value, { decimals }) =>
+  /\.\d{3,}$/.test(formatNumber(value, KINDS.sum, { decimals })) &&
+  formatNumber(value, KINDS.share) !== "0";
+
+/** It belongs to the sum that it was opened on, so a key or a tap on the sum closes it. */
+export const CopyMenu = ({ onClose }) => {
+  const style = useStyle();
+  const format = useNumberFormat();
+  const sum = useSum();
+  const [openedOn] = useState(sum);
+  const cells = cellsOf(sum);
+  const { value } = workOut(cells);
+
+  useEffect(() => {
+    if (sum !== openedOn) onClose();
+  }, [sum, openedOn, onClose]);
+
+  const choice = (label, action) => (
+    <Button
+      label={label}
+      style={style.choice}
+      onPress={() => {
+        onClose();
+        action();
+      }}
+    />
+  );
+
+  return (
+    <View style={style.menu}>
+      <View style={style.choices}>
+        {value && choice("Copy result", () => copyResult(value))}
+        {hasMoreThanCents(value, format) &&
+          choice(`Copy ${formatNumber(value, KINDS.share, format)}`, () =>
+            copyResult(value, KINDS.share),
+          )}
+        {choice("Copy sum", () => copySum(cells))}
+      </View>
+      <IconButton
+        icon={X}
+        label="Close"
+        tone="quiet"
+        size={20}
+        onPress={onClose}
+      />
+    </View>
+  );
+};

@@ -1,0 +1,44 @@
+import { useStored } from "../../../state/storage";
+import { Touchable } from "../../../ui/Button";
+import { Text } from "../../../ui/Text";
+import { entryById, namedSource } from "../history/entryList";
+import { history } from "../history/history";
+import { replaceNamed } from "../history/historyActions";
+import { useSum } from "../sum/currentSum";
+import { sized, useStyle } from "./Display.style";
+
+/** The name of the entry that the sum comes from. Once "=" has saved another, it offers to replace it. */
+export const SourceName = ({ scale }) => {
+  const style = useStyle();
+  const entries = useStored(history);
+  const origin = useSum((sum) => sum.origin);
+  const answered = useSum((sum) => sum.answered);
+  const named = namedSource(entries, origin);
+  if (!named) return null;
+
+  const saved = answered && entryById(entries, origin.savedId);
+  const isCorrection = saved && saved !== named;
+  const words = (
+    <Text
+      bold
+      tone={isCorrection ? "accent" : "quiet"}
+      allowFontScaling={false}
+      numberOfLines={2}
+      style={[sized(16 * scale).text, style.name]}
+    >
+      {isCorrection ? `Replace ${named.name}` : named.name}
+    </Text>
+  );
+
+  return isCorrection ? (
+    <Touchable
+      accessibilityHint="Gives this answer the name, and deletes the old entry"
+      style={style.offer}
+      onPress={() => replaceNamed(named, saved.id)}
+    >
+      {words}
+    </Touchable>
+  ) : (
+    words
+  );
+};
