@@ -4,18 +4,19 @@ import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { KEYS } from "../src/tools/calculator/keypad/keys";
 import { textOf, wait } from "./app";
 
-/** Sends a key one `phase` of a touch, so far from the window's left. */
-export const finger = (symbol, phase, absoluteX = 200) =>
+/** Calls one of Gesture Handler's callbacks on a key, for the finger `id` so far from the window's left. */
+export const finger = (symbol, phase, absoluteX = 200, id = 0) =>
   act(() =>
     getByGestureTestId(`key-${KEYS[symbol].id}-touch`).handlers[phase]({
       absoluteX,
-      changedTouches: [{ absoluteX }],
+      changedTouches: [{ id, absoluteX }],
+      numberOfTouches: phase === "onTouchesDown" ? 1 : 0,
     }),
   );
 
 export const type = async (keys) => {
   for (const symbol of keys) {
-    for (const phase of ["onBegin", "onTouchesUp", "onFinalize"])
+    for (const phase of ["onTouchesDown", "onTouchesUp", "onFinalize"])
       finger(symbol, phase);
   }
   await wait();

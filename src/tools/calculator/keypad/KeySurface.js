@@ -16,31 +16,35 @@ const spokenTap = Platform.select({
 /**
  * Reports each finger that lands on a key. React Native's own touch events
  * cannot: there is one responder at a time, and Android sends a second finger
- * to the view under the first. A long press that never fires has neither fault.
+ * to the view under the first. A pan that never starts has neither fault. Only
+ * its touch callbacks count: it begins once for two fingers, twice for a touch
+ * that iOS 26 cancels, and not at all for a click of Android's mouse.
  */
 const watchTouches = (finger, color, pressedColor, testID) => {
   const view = createRef();
   // Painting the view itself spares two renders on each tap.
   const paint = (backgroundColor) =>
     view.current?.setNativeProps({ style: { backgroundColor } });
+  const end = () => {
+    paint(color);
+    finger.end();
+  };
 
-  const gesture = Gesture.LongPress()
-    .minDuration(NEVER)
-    .maxDistance(NEVER)
+  const gesture = Gesture.Pan()
+    .minDistance(NEVER)
+    .shouldCancelWhenOutside(true)
     .runOnJS(true)
     .withTestId(`${testID}-touch`)
-    .onBegin(({ absoluteX }) => {
+    .onTouchesDown(({ changedTouches }) => {
       paint(pressedColor);
-      finger.down(absoluteX);
+      changedTouches.forEach(({ id, absoluteX }) => finger.down(id, absoluteX));
     })
-    // Only this tells a lift from a cancel: on iOS, both fail the gesture.
-    .onTouchesUp(({ changedTouches }) =>
-      finger.lift(changedTouches[0].absoluteX),
-    )
-    .onFinalize(() => {
-      paint(color);
-      finger.end();
-    });
+    .onTouchesUp(({ changedTouches, numberOfTouches }) => {
+      if (numberOfTouches === 0) paint(color);
+      changedTouches.forEach(({ id, absoluteX }) => finger.lift(id, absoluteX));
+    })
+    .onTouchesCancelled(end)
+    .onFinalize(end);
   return [gesture, view];
 };
 

@@ -10,6 +10,10 @@ export const KeySurface = ({ finger, color, pressedColor, ...props }) => {
     const element = ref.current;
     let awaitsClick = false;
 
+    const eachFinger = ({ changedTouches }, report) => {
+      for (const { target, identifier, clientX } of changedTouches)
+        if (element.contains(target)) report(identifier, clientX);
+    };
     // Cancelling a touch spares the mouse events that would follow it, and
     // cancelling a mouse press keeps the focus off the key.
     const down = (event) => {
@@ -17,13 +21,14 @@ export const KeySurface = ({ finger, color, pressedColor, ...props }) => {
       if (event.button > 0) return;
       awaitsClick = event.type === "mousedown";
       element.style.backgroundColor = pressedColor;
-      finger.down(event.targetTouches?.[0].clientX);
+      if (awaitsClick) finger.down();
+      else eachFinger(event, finger.down);
     };
-    const up = ({ type, changedTouches }) => {
-      if (type === "mouseleave") awaitsClick = false;
-      if (type === "touchend") finger.lift(changedTouches[0].clientX);
-      element.style.backgroundColor = "";
-      finger.end();
+    const up = (event) => {
+      if (event.type === "mouseleave") awaitsClick = false;
+      if (!event.targetTouches?.length) element.style.backgroundColor = "";
+      if (event.type === "touchend") eachFinger(event, finger.lift);
+      else finger.end();
     };
     // A click with no press before it comes from a keyboard or a screen reader.
     const click = () => {

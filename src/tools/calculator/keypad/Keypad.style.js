@@ -27,7 +27,13 @@ export const useStyle = themed((colors) => ({
   },
   operator: { backgroundColor: colors.tint },
   equals: { backgroundColor: colors.accent },
-  label: { fontSize: 28, userSelect: "none" },
+  // A phone cuts the foot off a line that is taller than its key.
+  label: {
+    fontSize: 28,
+    lineHeight: 32,
+    includeFontPadding: false,
+    userSelect: "none",
+  },
   operatorLabel: { color: colors.accent },
   equalsLabel: { color: colors.onAccent },
 }));

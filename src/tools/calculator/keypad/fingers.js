@@ -1,5 +1,6 @@
 // What a finger on a key does, on a phone and in a browser alike.
 import { Dimensions } from "react-native";
+import { getSum } from "../sum/currentSum";
 import { press } from "../sum/sumActions";
 import { keyFeedback } from "./keyFeedback";
 import { KEYS } from "./keys";
@@ -13,53 +14,57 @@ const SLOP = 10;
 
 const isAtEdge = (x) => x < EDGE || x > Dimensions.get("window").width - EDGE;
 
-// The key at the edge whose finger is still down, so that it has not acted yet.
+// The finger at the edge that is still down, so that its key has not acted yet.
 let waiting;
+// The pad's one repeat. Should a touch never end, another key stops it, and so does the sum's start.
+let timer;
+
+const strike = (symbol, delay) => {
+  press(symbol);
+  if (KEYS[symbol].repeats && getSum().caret > 0)
+    timer = setTimeout(() => strike(symbol, REPEAT_DELAY), delay);
+};
+
+const act = (symbol, delay = HOLD_DELAY) => {
+  waiting = undefined;
+  clearTimeout(timer);
+  keyFeedback();
+  strike(symbol, delay);
+};
 
 /**
- * The touch handlers of one key. It acts as the finger lands, except where a back
+ * The touch handlers of one key. It acts as each finger lands, except where a back
  * swipe could start: there it acts as the finger lifts, or as another one lands.
- * `x` is measured in the window, and a keyboard or a screen reader has none.
+ * `x` is measured in the window, and a mouse in a browser has none.
  */
 export const fingerOn = (symbol) => {
-  let timer;
-  let startX;
-
-  const strike = (delay) => {
-    press(symbol);
-    if (KEYS[symbol].repeats)
-      timer = setTimeout(() => strike(REPEAT_DELAY), delay);
-  };
-
-  const act = (delay = HOLD_DELAY) => {
-    waiting = undefined;
-    clearTimeout(timer);
-    keyFeedback();
-    strike(delay);
-  };
+  const { repeats } = KEYS[symbol];
 
   const end = () => {
-    clearTimeout(timer);
-    if (waiting === act) waiting = undefined;
+    if (repeats) clearTimeout(timer);
+    if (waiting?.symbol === symbol) waiting = undefined;
   };
 
   return {
-    down: (x) => {
-      waiting?.();
-      if (!isAtEdge(x)) return act();
-      startX = x;
-      waiting = act;
-      if (KEYS[symbol].repeats)
-        timer = setTimeout(() => act(REPEAT_DELAY), HOLD_DELAY);
+    down: (id, x) => {
+      if (waiting) act(waiting.symbol);
+      if (!isAtEdge(x)) return act(symbol);
+      waiting = { symbol, id, x };
+      clearTimeout(timer);
+      if (repeats)
+        timer = setTimeout(() => act(symbol, REPEAT_DELAY), HOLD_DELAY);
     },
-    lift: (x) => {
-      if (waiting === act && Math.abs(x - startX) <= SLOP) act();
+    lift: (id, x) => {
+      if (waiting?.symbol === symbol) {
+        if (waiting.id !== id) return;
+        if (Math.abs(x - waiting.x) <= SLOP) act(symbol);
+      }
       end();
     },
-    /** The touch is over, whether it was lifted, slid off, or taken by the system. */
+    /** The key's touches are over: they slid off, or the system took them. */
     end,
     activate: () => {
-      act();
+      act(symbol);
       end();
     },
   };
