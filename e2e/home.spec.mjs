@@ -78,7 +78,7 @@ test.describe("on a small phone", () => {
     fingers,
   }) => {
     await open("");
-    await button("Reorder tiles").scrollIntoViewIfNeeded();
+    await id("tile-number-base").scrollIntoViewIfNeeded();
     const tile = id("tile-fuel-economy");
     const before = await centreOf(tile);
     await hold({ fingers, button }, tile);
@@ -88,5 +88,37 @@ test.describe("on a small phone", () => {
     await expect(id("tile-calculator")).toBeInViewport({ ratio: 1 });
     await fingers.up();
     await expectFirst(id, ["Fuel economy", "Calculator"]);
+  });
+});
+
+test.describe("at 390 × 844", () => {
+  test.use({ viewport: { width: 390, height: 844 } });
+
+  test("the first screen has every tile and Reorder whole", async ({
+    open,
+    id,
+    button,
+  }) => {
+    await open("");
+    for (const control of [id("tile-number-base"), button("Reorder tiles")])
+      await expect(control).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test.describe("at 200% zoom", () => {
+  test.use({ viewport: { width: 195, height: 422 }, insets: {} });
+
+  test("tiles are reordered and opened", async ({ page, open, id, button }) => {
+    await open("");
+    await expect(id("tile-units")).toBeInViewport({ ratio: 1 });
+    await expect(button("Reorder tiles")).toBeInViewport({ ratio: 1 });
+    await button("Reorder tiles").tap();
+    await page.clock.runFor(1000);
+    await button("Move Calculator later").tap();
+    await expectFirst(id, ["History", "Calculator"]);
+    await expect(id("tile-calculator")).toBeInViewport({ ratio: 1 });
+    await button("Done").tap();
+    await id("tile-number-base").tap();
+    await expect(page).toHaveURL(/number-base/);
   });
 });

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useStored } from "../state/storage";
 import { Button, IconButton } from "../ui/Button";
 import { Screen } from "../ui/frame/Screen";
+import { useColumn } from "../ui/frame/useColumn";
 import { SortableList } from "../ui/gestures";
 import { Settings } from "../ui/icons";
 import { useStyle } from "./HomeScreen.style";
@@ -19,6 +20,7 @@ const openTool = (id) => router.navigate(`/${id}`);
 
 export const HomeScreen = () => {
   const style = useStyle();
+  const { padding, isLow } = useColumn();
   const size = useTileSize();
   const { toolIds, lastUsedToolId } = useStored(toolOrder);
   const tools = toolsInOrder(toolIds);
@@ -41,6 +43,21 @@ export const HomeScreen = () => {
     />
   );
 
+  const reorder = (
+    <Button label="Reorder tiles" onPress={() => follow(tools[0].id)} />
+  );
+  // These stay out of the grid's scrolling, so that they are whole at any size.
+  const bar = chosen ? (
+    <TileMover
+      tools={tools}
+      chosenId={chosen.id}
+      onMoved={() => follow(chosen.id)}
+      onLeave={leave}
+    />
+  ) : (
+    !isLow && reorder
+  );
+
   return (
     <Screen
       title={chosen ? "Reorder" : "Calculators"}
@@ -50,11 +67,14 @@ export const HomeScreen = () => {
         chosen ? (
           <Button label="Done" onPress={leave} />
         ) : (
-          <IconButton
-            icon={Settings}
-            label="Settings"
-            onPress={() => router.navigate("/settings")}
-          />
+          <>
+            {isLow && reorder}
+            <IconButton
+              icon={Settings}
+              label="Settings"
+              onPress={() => router.navigate("/settings")}
+            />
+          </>
         )
       }
     >
@@ -66,25 +86,8 @@ export const HomeScreen = () => {
         holdTime={chosen ? SHORT_HOLD : LONG_PRESS}
         onLift={choose}
         onMove={moveTool}
-        footer={
-          <View style={style.footer}>
-            {!chosen && (
-              <Button
-                label="Reorder tiles"
-                onPress={() => follow(tools[0].id)}
-              />
-            )}
-          </View>
-        }
       />
-      {chosen && (
-        <TileMover
-          tools={tools}
-          chosenId={chosen.id}
-          onMoved={() => follow(chosen.id)}
-          onLeave={leave}
-        />
-      )}
+      {bar && <View style={[style.bar, padding]}>{bar}</View>}
     </Screen>
   );
 };

@@ -1,4 +1,4 @@
-import { GAP, RADIUS, themed, TOUCH } from "../ui/theme";
+import { RADIUS, themed } from "../ui/theme";
 
 export const TILE_GAP = 8;
 
@@ -17,15 +17,15 @@ export const useStyle = themed((colors) => ({
   marked: { borderColor: colors.accent, backgroundColor: colors.tint },
   name: { textAlign: "center", userSelect: "none" },
   mark: { fontSize: 12, userSelect: "none" },
-  // It keeps its height in reorder mode, or a scrolled grid would jump.
-  footer: { minHeight: TOUCH, marginTop: GAP },
-  mover: {
+  bar: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: TILE_GAP,
+    justifyContent: "center",
+    columnGap: TILE_GAP,
     paddingVertical: 4,
     borderTopWidth: 1,
     borderColor: colors.line,
   },
-  hint: { flex: 1 },
+  hint: { flexGrow: 1, flexBasis: 160 },
 }));

@@ -5,7 +5,7 @@ import { Text } from "../ui/Text";
 import { useColors } from "../ui/theme";
 import { TILE_GAP, useStyle } from "./HomeScreen.style";
 
-const NARROWEST = 88;
+const NARROWEST = 80;
 
 /** The size of a tile: three fill a row, or six on a phone on its side. Larger text makes them larger. */
 export const useTileSize = () => {
@@ -17,7 +17,7 @@ export const useTileSize = () => {
   const columns = Math.max(Math.min(fitting, isLow ? 6 : 3), 1);
   return {
     width: Math.floor((width - (columns - 1) * TILE_GAP) / columns),
-    height: 50 + 52 * scale,
+    height: 42 + 52 * scale,
   };
 };
 

@@ -1,18 +1,16 @@
 import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo } from "react-native";
 import { IconButton } from "../ui/Button";
-import { useColumn } from "../ui/frame/useColumn";
 import { ChevronLeft, ChevronRight } from "../ui/icons";
 import { interceptBack } from "../ui/platform/host";
 import { Note } from "../ui/Text";
 import { useStyle } from "./HomeScreen.style";
 import { moveTool } from "./toolOrder";
 
-/** The bar of reorder mode, whose arrows move the chosen tile. It stands under the grid, so that no tile shifts as it appears. */
+/** The arrows of reorder mode, which move the chosen tile. */
 export const TileMover = ({ tools, chosenId, onMoved, onLeave }) => {
   const style = useStyle();
-  const { padding } = useColumn();
   const index = tools.findIndex(({ id }) => id === chosenId);
 
   useFocusEffect(useCallback(() => interceptBack(onLeave), [onLeave]));
@@ -34,12 +32,12 @@ export const TileMover = ({ tools, chosenId, onMoved, onLeave }) => {
   );
 
   return (
-    <View style={[style.mover, padding]}>
+    <>
       <Note style={style.hint}>
         Hold and drag a tile, or tap it and use the arrows.
       </Note>
       {arrow(ChevronLeft, "earlier", -1)}
       {arrow(ChevronRight, "later", 1)}
-    </View>
+    </>
   );
 };
