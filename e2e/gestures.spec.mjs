@@ -1,6 +1,7 @@
 import { expect, test } from "./app.mjs";
 import { centreOf } from "./fingers.mjs";
-import { zonesOf } from "./stores.mjs";
+import { countRenders } from "./renders.mjs";
+import { EVERYDAY, zonesOf } from "./stores.mjs";
 
 const ZONES = zonesOf(5);
 const FIVE = { "world-zones": ZONES };
@@ -104,4 +105,85 @@ test("a row that is held when another tab deletes it is let go", async ({
   }, ZONES);
   await expect(id("zone-label")).toHaveText(LABELS);
   await expectAllDrawn(id);
+});
+
+test("a row follows a swipe or a drag with no render", async ({
+  page,
+  open,
+  id,
+  fingers,
+}) => {
+  await countRenders(page);
+  await open("world-time", FIVE);
+  await page.clock.runFor(2000);
+  for (const [part, item, follower, way] of [
+    ["zone-label", "zone-label", id("zone-label").first(), [-20, 0]],
+    ["zone-handle", "zone-row", id("held-item"), [0, 14]],
+  ]) {
+    const start = await centreOf(id(item).first());
+    await fingers.down(await centreOf(id(part).first()));
+    const step = async (count) => {
+      await fingers.move(...way);
+      await expect
+        .poll(() => centreOf(follower))
+        .toEqual({
+          x: expect.closeTo(start.x + count * way[0], 0),
+          y: expect.closeTo(start.y + count * way[1], 0),
+        });
+      return page.evaluate("window.renders");
+    };
+    const renders = await step(1);
+    expect(renders).toBeGreaterThan(0);
+    expect(await step(2)).toBe(renders);
+    await fingers.up();
+  }
+});
+
+test("with reduced motion, a row that is let go jumps back", async ({
+  page,
+  open,
+  id,
+  fingers,
+}) => {
+  await open("world-time", FIVE);
+  await page.evaluate(() => {
+    window.glides = 0;
+    addEventListener("transitionrun", () => window.glides++);
+  });
+  const place = await centreOf(id("zone-label").first());
+  for (const reducedMotion of ["no-preference", "reduce"]) {
+    await page.emulateMedia({ reducedMotion });
+    await fingers.drag(id("zone-label").first(), -40, 0);
+    await expect.poll(() => centreOf(id("zone-label").first())).toEqual(place);
+    expect(await page.evaluate("window.glides")).toBe(1);
+  }
+});
+
+test("a row that is held and then slid opens its menu and stays, and can be swiped afterwards", async ({
+  page,
+  open,
+  id,
+  fingers,
+}) => {
+  await open("history", EVERYDAY);
+  const rows = await id("history-row").count();
+  await fingers.down(await centreOf(id("history-row").first()));
+  await page.getByRole("button", { name: "Copy sum" }).waitFor();
+  await fingers.move(-130, 0);
+  await fingers.up();
+  await page.keyboard.press("Escape");
+  await page.clock.runFor(1000);
+  await expect(id("history-row")).toHaveCount(rows);
+
+  await fingers.drag(id("history-row").first(), -130, 0);
+  await expect(id("history-row")).toHaveCount(rows - 1);
+});
+
+test("two fingers on one key press it twice", async ({ open, id, fingers }) => {
+  await open("calculator");
+  await id("key-1").tap();
+  const { x, y } = await centreOf(id("key-0"));
+  await fingers.down({ x: x - 15, y }, { x: x + 15, y });
+  await fingers.up();
+  await expect(id("expression")).toHaveText("100");
 });

@@ -8,7 +8,7 @@ const closest = (element, test) =>
   !element || test(element) ? element : closest(element.parent, test);
 
 const isCell = ({ type, props }) =>
-  type !== "View" && props.sorter && props.item;
+  type !== "View" && props.controller && props.item;
 
 /** A point on the item that holds an element, where a list has been laid out. */
 const pointOn = (element) => {
@@ -22,8 +22,12 @@ export const startPan = async (element) => {
   const detector = closest(element, ({ type }) => type === GestureDetector);
   const { handlerTag } = detector.props.gesture;
   const point = pointOn(element);
+  let way = { translationX: 0, translationY: 0 };
   const emit = (name, event) =>
-    act(async () => DeviceEventEmitter.emit(name, { handlerTag, ...event }));
+    act(async () => {
+      DeviceEventEmitter.emit(name, { handlerTag, ...way, ...event });
+      await jest.advanceTimersByTimeAsync(0);
+    });
   const change = (oldState, state) =>
     emit("onGestureHandlerStateChange", { oldState, state, ...point });
   const endAs = async (state) => {
@@ -34,8 +38,10 @@ export const startPan = async (element) => {
   await change(State.UNDETERMINED, State.BEGAN);
   await change(State.BEGAN, State.ACTIVE);
   return {
-    move: (translationX, translationY) =>
-      emit("onGestureHandlerEvent", { translationX, translationY }),
+    move: (translationX, translationY) => {
+      way = { translationX, translationY };
+      return emit("onGestureHandlerEvent");
+    },
     lift: () => endAs(State.END),
     cancel: () => endAs(State.CANCELLED),
   };
@@ -67,7 +73,9 @@ export const scrub = async (element, ...shares) => {
 export const layOutList = (frameAt, height) => {
   const cells = () => {
     const all = screen.UNSAFE_root.findAll(isCell, { deep: false });
-    return all.filter(({ props }) => props.sorter === all.at(-1).props.sorter);
+    return all.filter(
+      ({ props }) => props.controller === all.at(-1).props.controller,
+    );
   };
   const scroller = closest(cells()[0], ({ type }) => type === ScrollView);
 

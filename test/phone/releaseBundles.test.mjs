@@ -17,8 +17,36 @@ const tap = async (view) => {
 const open = (tool) => tap(phone.byId(`tile-${tool}`));
 const back = () => tap(phone.byLabel("Back"));
 
+const key = (id) => phone.byId(`key-${id}`);
+
 const press = async (keys) => {
-  for (const key of keys.split(" ")) await tap(phone.byId(`key-${key}`));
+  for (const id of keys.split(" ")) await tap(key(id));
+};
+
+/** Ways to press the keys with these ids, one after another. */
+const TYPISTS = {
+  "a mouse": async (ids) => {
+    for (const id of ids) await phone.tap(key(id), { isMouse: true });
+  },
+  "touches that the system cancels": async (ids) => {
+    for (const id of ids) await (await phone.press(key(id))).cancel();
+  },
+  "two thumbs that overlap": async (ids) => {
+    let thumb;
+    for (const id of ids) {
+      const other = await phone.press(key(id));
+      await thumb?.lift();
+      thumb = other;
+    }
+    await thumb.lift();
+  },
+};
+
+const pan = async (view, x, y, options) => {
+  const finger = await phone.startPan(view, options);
+  await finger.move(x, y);
+  await finger.lift();
+  await phone.wait(SETTLED);
 };
 
 const textOf = (id) => phone.textOf(phone.byId(id));
@@ -38,7 +66,7 @@ for (const platform of PLATFORMS) {
     const launch = launcherOf(bundleOf(platform));
 
     const start = async (disk = {}, route) => {
-      phone = await launch({ disk, route, now: NOW });
+      phone = await launch({ platform, disk, route, now: NOW });
       await phone.wait(SETTLED);
     };
 
@@ -80,6 +108,60 @@ for (const platform of PLATFORMS) {
       assert.equal(textOf("result"), "24");
     });
 
+    for (const [way, typist] of Object.entries(TYPISTS)) {
+      test(`takes each key once from ${way}, and no repeat goes on`, async () => {
+        const enter = async (keys) => {
+          await typist(keys.split(" "));
+          await phone.wait(SETTLED);
+        };
+        await start({}, "calculator");
+        await enter(TWENTY_FOUR);
+        assert.equal(textOf("result"), "24");
+        await enter("1 0 0 5 backspace");
+        assert.equal(expression(), "100");
+      });
+    }
+
+    // No worklet runs on a UI thread here. The callbacks run as plain functions,
+    // which shows what a gesture does to the data, and not that a view follows it.
+    for (const isMouse of [false, true]) {
+      test(`swipes rows away and drags one, with a ${isMouse ? "mouse" : "finger"}`, async () => {
+        const disk = diskWith(EVERYDAY);
+        await start(disk, "history");
+        const [, ...others] = textsOf("history-row");
+        await pan(phone.byId("history-row"), -40, 0, { isMouse });
+        await pan(phone.byId("history-row"), -130, 0, { isMouse });
+        assert.deepEqual(textsOf("history-row"), others);
+
+        await start(disk, "world-time");
+        const [, a, b, c, ...rest] = textsOf("zone-label");
+        await pan(phone.byId("zone-label"), -130, 0, { isMouse });
+        await pan(phone.byId("zone-handle"), 0, 2 * phone.ROW, { isMouse });
+        await start(disk, "world-time");
+        assert.deepEqual(textsOf("zone-label"), [b, c, a, ...rest]);
+      });
+    }
+
+    test("renders nothing for a move short of a change of place, and a cancelled pan changes nothing", async () => {
+      await start(diskWith(EVERYDAY), "world-time");
+      const labels = textsOf("zone-label");
+      for (const [id, x, y] of [
+        ["zone-label", -130, 0],
+        ["zone-handle", 0, 20],
+      ]) {
+        const finger = await phone.startPan(phone.byId(id));
+        const { renders } = phone.counts;
+        assert.ok(renders > 0);
+        for (const share of [0.25, 0.5, 1])
+          await finger.move(share * x, share * y);
+        assert.equal(phone.counts.renders, renders);
+        await finger.move(x, 10 * y);
+        await finger.cancel();
+        await phone.wait(SETTLED);
+        assert.deepEqual(textsOf("zone-label"), labels);
+      }
+    });
+
     test("refuses to divide by zero, and leaves History as it was", async () => {
       await start();
       await open("calculator");
@@ -93,7 +175,7 @@ for (const platform of PLATFORMS) {
     test("refuses a zone that is already in the list", async () => {
       const addTokyo = async () => {
         await tap(phone.byId("zone-add"));
-        await phone.type(phone.byId("zone-search"), "tokyo");
+        phone.type(phone.byId("zone-search"), "tokyo");
         await phone.wait(SETTLED);
         await phone.tap(phone.byId("zone-option"));
         await phone.wait(500);

@@ -1,12 +1,11 @@
 // What moves in a drag is a copy, drawn over an item that keeps its place unseen.
 // So the items are plain views, and none is mounted anew under a finger.
-import { memo } from "react";
+import { memo, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { RADIUS, themed } from "../theme";
-import { Glider } from "./Glider";
-import { GLIDE_TIME } from "./sorter";
-import { placesAfter } from "./sorting";
+import { GLIDE_TIME, placesAfter } from "./geometry";
+import { glide, Shifted, useShift } from "./shift";
 
 const useStyle = themed((colors) => ({
   copy: { position: "absolute", pointerEvents: "none" },
@@ -28,25 +27,25 @@ const Item = memo(function Item({ item, renderItem }) {
   return renderItem({ item });
 });
 
-const Copy = memo(function Copy({
-  item,
-  renderItem,
-  frame,
-  isOutlined,
-  ...glide
-}) {
+const Copy = ({ item, renderItem, frame, isOutlined, ...props }) => {
   const style = useStyle();
   const { x: left, y: top, width, height } = frame;
   return (
-    <Glider
-      {...glide}
-      aria-hidden
+    <Shifted
+      {...props}
+      isCopy
       style={[style.copy, { left, top, width, height }]}
     >
       <Item item={item} renderItem={renderItem} />
       {isOutlined && <View style={style.outline} />}
-    </Glider>
+    </Shifted>
   );
+};
+
+const GlidingCopy = memo(function GlidingCopy({ x, y, ...props }) {
+  const shift = useShift();
+  useEffect(() => void glide(shift, { x, y }, GLIDE_TIME), [shift, x, y]);
+  return <Copy {...props} shift={shift} />;
 });
 
 /** The items that have made way. They scroll with the content. */
@@ -59,14 +58,13 @@ export const PassedCopies = ({ store, renderItem }) => {
     const frame = drag.frames[index];
     return (
       index !== drag.from && (
-        <Copy
+        <GlidingCopy
           key={`${drag.number} ${item.id}`}
           item={item}
           renderItem={renderItem}
           frame={frame}
           x={places[index].x - frame.x}
           y={places[index].y - frame.y}
-          duration={GLIDE_TIME}
         />
       )
     );
@@ -85,8 +83,8 @@ export const HeldCopy = ({ store, renderItem, isOutlined }) => {
         renderItem={renderItem}
         frame={drag.origin}
         isOutlined={isOutlined && !drag.isLanding}
-        {...drag.shift}
-        duration={drag.isLanding ? GLIDE_TIME : 0}
+        shift={drag.shift}
+        limits={drag.limits}
       />
     )
   );

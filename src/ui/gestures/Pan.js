@@ -1,11 +1,19 @@
 import { createContext, use } from "react";
-import { View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Platform, View } from "react-native";
+import {
+  Gesture,
+  GestureDetector,
+  PointerType,
+  State,
+} from "react-native-gesture-handler";
+import { scheduleOnRN } from "react-native-worklets";
 
 /** Every Pan must be inside one, and so must the view that scrolls it. */
 export { GestureHandlerRootView as GestureArea } from "react-native-gesture-handler";
 
 const SLOP = [-12, 12];
+const { MOUSE } = PointerType;
+const { ACTIVE } = State;
 
 const OuterPans = createContext([]);
 
@@ -15,29 +23,50 @@ const recogniser = (sideways, holdTime) => {
   return Gesture.Pan().minDistance(0);
 };
 
+// Android's handler passes over the release of a mouse's button, and would never end.
+const endWithMouse = ({ pointerType, state }, manager) => {
+  "worklet";
+  if (pointerType !== MOUSE) return;
+  if (state === ACTIVE) manager.end();
+  else manager.fail();
+};
+
 /**
- * A view that follows a finger: at once, or when it moves `sideways`, or when
- * it has rested for `holdTime`. From then on nothing scrolls or is tapped.
- * `onStart` gets the point in the view, `onMove` the way gone from there, and
- * `onEnd` whether the finger was
- * lifted, and not taken away by the system.
+ * A view that follows a finger: at once, or when it moves `sideways`, or when it
+ * has rested for `holdTime`. From then on nothing scrolls, is tapped or pans
+ * around it. The way gone is put into `shift` on the UI thread. Then `onStart`
+ * gets the point in the view, `onMove` the way gone from there, and `onEnd` that
+ * way, unless the system took the finger away.
  */
 export const Pan = ({
   sideways,
   holdTime,
+  disabled,
+  shift,
   onStart,
   onMove,
   onEnd,
   ...props
 }) => {
   const gesture = recogniser(sideways, holdTime)
+    .enabled(!disabled)
     .blocksExternalGesture(...use(OuterPans))
-    .runOnJS(true)
-    .onStart(({ x, y }) => onStart({ x, y }))
-    .onUpdate((event) =>
-      onMove({ x: event.translationX, y: event.translationY }),
-    )
-    .onEnd((event, isLifted) => onEnd?.(isLifted));
+    .onStart(({ x, y }) => {
+      "worklet";
+      shift?.set({ x: 0, y: 0 });
+      scheduleOnRN(onStart, { x, y });
+    })
+    .onUpdate(({ translationX: x, translationY: y }) => {
+      "worklet";
+      shift?.set({ x, y });
+      if (onMove) scheduleOnRN(onMove, { x, y });
+    })
+    .onEnd(({ translationX: x, translationY: y }, isLifted) => {
+      "worklet";
+      if (onEnd) scheduleOnRN(onEnd, isLifted ? { x, y } : null);
+    });
+  // Not on iOS, where a touch callback keeps a cancelled pan from ending.
+  if (Platform.OS === "android") gesture.onTouchesUp(endWithMouse);
 
   return (
     <OuterPans value={[gesture]}>

@@ -11,6 +11,9 @@ const style = StyleSheet.create({
   later: { userSelect: "none", touchAction: "pan-y pinch-zoom" },
 });
 
+// A finger that lands on several pans goes to the innermost.
+const taken = new WeakSet();
+
 export const GestureArea = (props) => <View style={style.area} {...props} />;
 
 /** The browser ends a pan with a click, which is no tap. */
@@ -28,14 +31,16 @@ const swallowClick = () => {
 
 /** Follows the pointer that went `down`, until it ends or turns out to be no pan. */
 const follow = (down, props) => {
-  const { sideways, holdTime } = props.current;
+  const { sideways, holdTime, shift } = props.current;
   const corner = down.currentTarget.getBoundingClientRect();
   let isPanning = false;
+  let way = { x: 0, y: 0 };
 
   const start = () => {
     isPanning = true;
     clearTimeout(timer);
     swallowClick();
+    shift?.set(way);
     props.current.onStart({
       x: down.clientX - corner.x,
       y: down.clientY - corner.y,
@@ -44,7 +49,7 @@ const follow = (down, props) => {
   const end = (isLifted) => {
     clearTimeout(timer);
     stopListening();
-    if (isPanning) props.current.onEnd?.(isLifted);
+    if (isPanning) props.current.onEnd?.(isLifted ? way : null);
     isPanning = false;
   };
   const move = ({ clientX, clientY }) => {
@@ -57,7 +62,10 @@ const follow = (down, props) => {
       if (isMeant) start();
       else end(false);
     }
-    if (isPanning) props.current.onMove({ x, y });
+    if (!isPanning) return;
+    way = { x, y };
+    shift?.set(way);
+    props.current.onMove?.(way);
   };
   const ifSame = (handle) => (event) =>
     event.pointerId === down.pointerId && handle(event);
@@ -81,6 +89,8 @@ const follow = (down, props) => {
 export const Pan = ({
   sideways,
   holdTime,
+  disabled,
+  shift,
   onStart,
   onMove,
   onEnd,
@@ -92,15 +102,16 @@ export const Pan = ({
   const isHeld = Boolean(holdTime);
 
   useLayoutEffect(() => {
-    latest.current = { sideways, holdTime, onStart, onMove, onEnd };
+    latest.current = { sideways, holdTime, shift, onStart, onMove, onEnd };
   });
 
   useLayoutEffect(() => {
+    if (disabled) return undefined;
     let pointer;
     const stopListening = listen(view.current, {
       pointerdown: (event) => {
-        // The innermost pan has the finger.
-        event.stopPropagation();
+        if (taken.has(event)) return;
+        taken.add(event);
         if (event.button !== 0 || pointer?.isPanning()) return;
         pointer?.cancel();
         pointer = follow(event, latest);
@@ -115,7 +126,7 @@ export const Pan = ({
       stopListening();
       pointer?.cancel();
     };
-  }, [isHeld]);
+  }, [isHeld, disabled]);
 
   return (
     <View

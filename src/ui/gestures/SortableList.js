@@ -6,7 +6,6 @@ import {
   use,
   useEffect,
   useLayoutEffect,
-  useMemo,
   useState,
 } from "react";
 import { Platform, ScrollView, StyleSheet, View } from "react-native";
@@ -14,8 +13,9 @@ import { useStore } from "zustand";
 import { useColumn } from "../frame/useColumn";
 import { GAP } from "../theme";
 import { hasCopy, HeldCopy, PassedCopies } from "./Copies";
+import { createDragController } from "./dragController";
 import { GestureArea, Pan } from "./Pan";
-import { createSorter } from "./sorter";
+import { useShift } from "./shift";
 
 // A phone slides a new screen in, and mounting rows meanwhile would make it stutter.
 const OPENING_TIME = Platform.OS === "web" ? 0 : 350;
@@ -28,25 +28,37 @@ const style = StyleSheet.create({
   copied: { opacity: 0 },
 });
 
+/** A Pan with a shift of its own, which a second finger on another one cannot move. */
+const DragPan = ({ panWith, ...props }) => {
+  const shift = useShift();
+  const [pan] = useState(() => panWith(shift));
+  return <Pan {...props} {...pan} />;
+};
+
 const PanContext = createContext(null);
 
 /** The view that an item is dragged by, at once. In a copy it is only a view. */
 export const DragHandle = (props) => {
-  const pan = use(PanContext);
-  return pan ? <Pan {...props} {...pan} /> : <View {...props} />;
+  const panWith = use(PanContext);
+  return panWith ? (
+    <DragPan {...props} panWith={panWith} />
+  ) : (
+    <View {...props} />
+  );
 };
 
-const Cell = memo(function Cell({ item, renderItem, sorter }) {
+const Cell = memo(function Cell({ item, renderItem, controller }) {
   const { id } = item;
-  const isCopied = useStore(sorter.store, (drag) => hasCopy(drag, id));
-  const [{ ref, pan }] = useState(() => ({
-    ref: sorter.cellRef(id),
-    pan: sorter.handlePan(id),
-  }));
-  const drawn = useMemo(() => renderItem({ item }), [renderItem, item]);
+  const isCopied = useStore(controller.store, (drag) => hasCopy(drag, id));
   return (
-    <View ref={ref} collapsable={false} style={isCopied && style.copied}>
-      <PanContext value={pan}>{drawn}</PanContext>
+    <View
+      ref={controller.cellRef(id)}
+      collapsable={false}
+      style={isCopied && style.copied}
+    >
+      <PanContext value={(shift) => controller.handlePan(shift, id)}>
+        {renderItem({ item })}
+      </PanContext>
     </View>
   );
 });
@@ -90,45 +102,56 @@ export const SortableList = ({
 }) => {
   const { padding } = useColumn();
   const isFocused = useIsFocused();
-  const [sorter] = useState(createSorter);
+  const [controller] = useState(createDragController);
   const items = data.slice(0, useDrawnCount(firstCount, Boolean(revealId)));
   const order = data.map(({ id }) => id).join();
 
-  useLayoutEffect(() => sorter.describe({ items, revealId, onLift, onMove }));
+  useLayoutEffect(() =>
+    controller.describe({ items, revealId, onLift, onMove }),
+  );
   // A drag does not outlive the order that it began in, nor its screen.
-  useLayoutEffect(() => sorter.cancel, [sorter, order, isFocused]);
+  useLayoutEffect(() => controller.cancel, [controller, order, isFocused]);
   useEffect(
-    () => sorter.reveal(revealId),
-    [sorter, revealId, order, isFocused],
+    () => controller.reveal(revealId),
+    [controller, revealId, order, isFocused],
   );
 
   const cells = items.map((item) => (
-    <Cell key={item.id} item={item} renderItem={renderItem} sorter={sorter} />
+    <Cell
+      key={item.id}
+      item={item}
+      renderItem={renderItem}
+      controller={controller}
+    />
   ));
 
   return (
     <GestureArea style={style.area}>
-      <ScrollView {...sorter.scrollerProps} scrollEventThrottle={16}>
+      <ScrollView {...controller.scrollerProps} scrollEventThrottle={16}>
         <View
-          {...sorter.contentProps}
+          {...controller.contentProps}
           collapsable={false}
           style={[style.content, contentStyle ?? padding]}
         >
           {header}
           {holdTime ? (
-            <Pan {...sorter.holdPan} holdTime={holdTime} style={itemsStyle}>
+            <DragPan
+              panWith={controller.holdPan}
+              holdTime={holdTime}
+              style={itemsStyle}
+            >
               {cells}
-            </Pan>
+            </DragPan>
           ) : (
             <View style={itemsStyle}>{cells}</View>
           )}
           {footer}
-          <PassedCopies store={sorter.store} renderItem={renderItem} />
+          <PassedCopies store={controller.store} renderItem={renderItem} />
         </View>
       </ScrollView>
       <HeldCopy
         isOutlined={!holdTime}
-        store={sorter.store}
+        store={controller.store}
         renderItem={renderItem}
       />
     </GestureArea>

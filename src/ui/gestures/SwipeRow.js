@@ -1,12 +1,15 @@
-import { useEffect, useImperativeHandle, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useState } from "react";
+import { View } from "react-native";
 import { Touchable } from "../Button";
 import { Trash } from "../icons";
 import { themed, useColors } from "../theme";
+import { GLIDE_TIME } from "./geometry";
 import { Pan } from "./Pan";
+import { glide, Shifted, useShift } from "./shift";
 
 const DELETE_DISTANCE = 72;
 const DELETE = { name: "delete", label: "Delete" };
+const TO_THE_LEFT = { x: [-Infinity, 0], y: [0, 0] };
 
 const useStyle = themed((colors) => ({
   row: { flexGrow: 1, flexShrink: 1, overflow: "hidden" },
@@ -16,56 +19,21 @@ const useStyle = themed((colors) => ({
     backgroundColor: colors.page,
   },
   main: { flex: 1 },
-  behind: {
-    ...StyleSheet.absoluteFill,
-    alignItems: "flex-end",
+  trail: {
+    position: "absolute",
+    left: "100%",
+    width: "100%",
+    height: "100%",
     justifyContent: "center",
-    paddingRight: 24,
+    paddingLeft: 24,
     backgroundColor: colors.danger,
   },
 }));
 
-/** The part that slides. It is a plain view: an animated one in every row slows a list's opening. */
-const Face = ({ ref, children }) => {
-  const style = useStyle();
-  const colors = useColors();
-  const [shift, setShift] = useState(0);
-  const [isHeld, setIsHeld] = useState(false);
-
-  useImperativeHandle(ref, () => ({ setShift, setIsHeld }), []);
-
-  useEffect(() => {
-    if (isHeld || shift === 0) return undefined;
-    const frame = requestAnimationFrame(() =>
-      setShift(Math.trunc(shift * 0.6)),
-    );
-    return () => cancelAnimationFrame(frame);
-  }, [isHeld, shift]);
-
-  return (
-    <>
-      {shift < 0 && (
-        <View aria-hidden style={style.behind}>
-          <Trash color={colors.page} />
-        </View>
-      )}
-      <View
-        // Else a phone would move the children into this view as it starts to slide.
-        collapsable={false}
-        style={[
-          style.face,
-          shift < 0 && { transform: [{ translateX: shift }] },
-        ]}
-      >
-        {children}
-      </View>
-    </>
-  );
-};
-
 /** A row that opens with a tap and is deleted with a swipe to the left. `after` holds its buttons. */
 export const SwipeRow = ({
   onDelete,
+  onLongPress,
   after,
   accessibilityActions = [],
   onAccessibilityAction,
@@ -73,30 +41,35 @@ export const SwipeRow = ({
   ...props
 }) => {
   const style = useStyle();
-  const face = useRef(null);
-  const distance = useRef(0);
+  const colors = useColors();
+  const shift = useShift();
+  const [wasSwiped, setWasSwiped] = useState(false);
+  // The finger that has opened a menu swipes nothing.
+  const [isHeld, setIsHeld] = useState(false);
+
+  const hold = (event) => {
+    setIsHeld(true);
+    onLongPress(event);
+  };
 
   return (
     <Pan
       sideways
+      disabled={isHeld}
+      shift={shift}
       style={style.row}
-      onStart={() => {
-        distance.current = 0;
-        face.current.setIsHeld(true);
-      }}
-      onMove={({ x }) => {
-        distance.current = Math.max(-x, 0);
-        face.current.setShift(-distance.current);
-      }}
-      onEnd={(isLifted) => {
-        face.current?.setIsHeld(false);
-        if (isLifted && distance.current > DELETE_DISTANCE) onDelete();
+      onStart={() => setWasSwiped(true)}
+      onEnd={(way) => {
+        glide(shift, { x: 0, y: 0 }, GLIDE_TIME);
+        if (way && way.x < -DELETE_DISTANCE) onDelete();
       }}
     >
-      <Face ref={face}>
+      <Shifted shift={shift} limits={TO_THE_LEFT} style={style.face}>
         <Touchable
           {...props}
           style={[style.main, own]}
+          onLongPress={onLongPress && hold}
+          onPressOut={() => setIsHeld(false)}
           accessibilityActions={[...accessibilityActions, DELETE]}
           onAccessibilityAction={(event) =>
             event.nativeEvent.actionName === DELETE.name
@@ -105,7 +78,12 @@ export const SwipeRow = ({
           }
         />
         {after}
-      </Face>
+        {wasSwiped && (
+          <View aria-hidden style={style.trail}>
+            <Trash color={colors.page} />
+          </View>
+        )}
+      </Shifted>
     </Pan>
   );
 };

@@ -1,5 +1,5 @@
 /** Work that costs a phone more than its JavaScript time shows. */
-export const counts = { views: 0, intl: 0 };
+export const counts = { views: 0, intl: 0, renders: 0 };
 
 const counted =
   (call) =>
@@ -18,5 +18,14 @@ export const installIntlCounter = () => {
       format: counted((date) => formatter.format(date)),
       resolvedOptions: counted(() => formatter.resolvedOptions()),
     };
+  };
+};
+
+/** Counts React's commits, as its developer tools do. */
+export const installRenderCounter = () => {
+  globalThis.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+    supportsFiber: true,
+    inject: () => 1,
+    onCommitFiberRoot: () => counts.renders++,
   };
 };

@@ -10,6 +10,15 @@ let handleEvent;
 
 export const rootViews = () => committed;
 
+/** The views from the root down to the one with this tag. */
+export const pathTo = (tag, views = committed) => {
+  for (const view of views) {
+    const rest = view.tag === tag ? [] : pathTo(tag, view.children);
+    if (rest) return [view, ...rest];
+  }
+  return undefined;
+};
+
 /** The views that were made since this was last called. */
 export const takeNewViews = () => {
   const views = created;

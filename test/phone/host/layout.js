@@ -2,9 +2,9 @@
 // up, so that a list has ten rows in sight and many more below them.
 import { later } from "./clock";
 import { SAFE_AREA, SCREEN } from "./device";
-import { dispatch, rootViews, takeNewViews } from "./fabric";
+import { dispatch, pathTo, rootViews, takeNewViews } from "./fabric";
 
-const ROW = 70;
+export const ROW = 70;
 const WIDTH = Math.floor(SCREEN.width * 0.9);
 const TRANSITION_TIME = 350;
 
@@ -26,6 +26,15 @@ const layOut = (tags, views, parent) =>
     }
     layOut(tags, view.children, view);
   });
+
+/** `[x, y, width, height]` in the window: each view is a row below the one before it. */
+export const frameOf = ({ tag }) => {
+  const path = pathTo(tag) ?? [];
+  const rows = path
+    .slice(1)
+    .reduce((sum, view, depth) => sum + path[depth].children.indexOf(view), 0);
+  return [0, rows * ROW, WIDTH, ROW];
+};
 
 /** Returns whether there were any. */
 export const mountNewViews = () => {

@@ -3,6 +3,7 @@ import { cancel, later } from "./clock";
 import { SAFE_AREA, SCREEN } from "./device";
 import { report } from "./errors";
 import { gestureHandler } from "./gestures";
+import { frameOf } from "./layout";
 import { registryOf, standIn, withConstants } from "./standIns";
 import { asyncStorageOn } from "./storage";
 
@@ -48,9 +49,7 @@ export const installNativeModules = ({ disk, link }) => {
     }),
     IntentAndroid: linking,
     LinkingManager: linking,
-    NativeDOMCxx: standIn({
-      getBoundingClientRect: () => [0, 0, SCREEN.width, SCREEN.height],
-    }),
+    NativeDOMCxx: standIn({ getBoundingClientRect: frameOf }),
     NativeIdleCallbacksCxx: {
       requestIdleCallback: (call) => later(() => call(IDLE), 1),
       cancelIdleCallback: cancel,

@@ -2,13 +2,14 @@ import * as fc from "fast-check";
 import { holds } from "../../../test/property";
 import { moved } from "../../state/records";
 import {
-  aimed,
   indexAt,
   lifted,
+  placeAimedAt,
   placesAfter,
   scrollSpeed,
   topToShow,
-} from "./sorting";
+  wayTo,
+} from "./geometry";
 
 const stacked = (heights) => {
   let y = 0;
@@ -40,8 +41,9 @@ test("a row held where it would stand is aimed at that position", () =>
     const [from, to] = [a % heights.length, b % heights.length];
     const frames = stacked(heights);
     const y = stacked(moved(heights, from, to))[to].y - frames[from].y;
-    const drag = { ...lifted(frames, from, TALL_VIEW), way: { x: 40, y } };
-    expect(aimed(drag, TALL_VIEW)).toMatchObject({ to, shift: { x: 0, y } });
+    const drag = lifted(frames, from, TALL_VIEW);
+    expect(placeAimedAt(drag, { x: 40, y }, TALL_VIEW)).toBe(to);
+    expect(wayTo(drag, to, TALL_VIEW)).toEqual({ x: 0, y });
   }));
 
 test("a revealed row is whole in sight, wherever the list stood", () =>
@@ -63,8 +65,7 @@ test("a hold lifts the item under it, or the nearest one", () => {
 test("a row at the edge scrolls the list only once it is pushed that way", () => {
   const view = { top: 0, height: 300, contentHeight: 900 };
   const drag = lifted(stacked([250, 80, 570]), 1, view);
-  const speedAfter = (y) =>
-    scrollSpeed(aimed({ ...drag, way: { x: 0, y } }, view), view);
+  const speedAfter = (y) => scrollSpeed(drag, { x: 0, y }, view);
   expect([0, -20].map(speedAfter)).toEqual([0, 0]);
   expect(speedAfter(20)).toBeGreaterThan(0);
   expect(speedAfter(-260)).toBeLessThan(0);

@@ -1,25 +1,26 @@
 import { createStore } from "zustand";
 import {
-  aimed,
+  GLIDE_TIME,
   indexAt,
-  landed,
   lifted,
+  placeAimedAt,
   reachable,
   scrollSpeed,
   topToShow,
-} from "./sorting";
-
-export const GLIDE_TIME = 150;
+  wayTo,
+} from "./geometry";
+import { glide } from "./shift";
 
 /**
- * What a SortableList does between renders: it measures the items, scrolls,
- * and keeps the drag in `store`, which holds null while there is none.
+ * What a SortableList does between renders: it measures the items, scrolls, and
+ * keeps the drag in `store`. That holds null while there is none, and changes
+ * only when the item is aimed at another place.
  */
-export const createSorter = () => {
+export const createDragController = () => {
   const store = createStore(() => null);
   const view = { top: 0, height: 0, contentHeight: 0 };
   const cells = new Map();
-  let scroller, content, list, frameRequest, landing, owedId;
+  let scroller, content, list, frameRequest, landing, owedId, way;
   let dragCount = 0;
 
   const publish = (drag) => store.setState(drag, true);
@@ -36,13 +37,18 @@ export const createSorter = () => {
     frames: list.items.map(({ id }) => frameOf(id)),
   });
 
-  const aim = (change) =>
-    heldDrag() && publish(aimed({ ...heldDrag(), ...change }, view));
+  const aim = () => {
+    const drag = heldDrag();
+    if (!drag) return;
+    const to = placeAimedAt(drag, way, view);
+    const passed = [Math.min(drag.passed[0], to), Math.max(drag.passed[1], to)];
+    if (to !== drag.to) publish({ ...drag, to, passed });
+  };
 
   // A phone reports a scroll a few frames late, so this counts its own way.
   const scrollAtEdges = (top, lastTime) => {
     frameRequest = requestAnimationFrame((time) => {
-      const speed = scrollSpeed(heldDrag(), view);
+      const speed = scrollSpeed(heldDrag(), way, view);
       if (speed === 0) return scrollAtEdges(undefined, time);
       const seconds = Math.min(time - (lastTime ?? time), 50) / 1000;
       const y = reachable((top ?? view.top) + speed * seconds, view);
@@ -56,7 +62,8 @@ export const createSorter = () => {
     if (!drag) return;
     const to = isDropped ? drag.to : drag.from;
     cancelAnimationFrame(frameRequest);
-    publish(landed(drag, to, view));
+    publish({ ...drag, to, isLanding: true });
+    glide(drag.shift, wayTo(drag, to, view), GLIDE_TIME);
     landing = setTimeout(() => publish(null), GLIDE_TIME);
     if (to !== drag.from) list.onMove(drag.items[drag.from].id, to);
   };
@@ -72,28 +79,35 @@ export const createSorter = () => {
 
   const resize = (change) => {
     Object.assign(view, change);
-    if (heldDrag()) aim(measure());
-    else reveal(list.revealId);
+    if (!heldDrag()) return reveal(list.revealId);
+    publish({ ...heldDrag(), ...measure() });
+    return aim();
   };
 
-  /** The handlers of a Pan that lifts the item which `pick` finds. While one item is held, other pans are deaf. */
-  const panOf = (pick) => {
+  /** The props of a Pan that lifts the item which `pick` finds. While one item is held, other pans are deaf. */
+  const panOf = (shift, pick) => {
     let number;
     const isOwn = () => heldDrag() && heldDrag().number === number;
     return {
+      shift,
       onStart: (point) => {
         if (heldDrag()) return;
         const { items, frames } = measure();
         const from = pick({ items, frames }, point);
         number = ++dragCount;
+        way = { x: 0, y: 0 };
         owedId = undefined;
         clearTimeout(landing);
-        publish({ number, items, ...lifted(frames, from, view) });
+        publish({ number, items, shift, ...lifted(frames, from, view) });
         scrollAtEdges();
         list.onLift?.(items[from].id);
       },
-      onMove: (way) => isOwn() && aim({ way }),
-      onEnd: (isLifted) => isOwn() && release(isLifted),
+      onMove: (gone) => {
+        if (!isOwn()) return;
+        way = gone;
+        aim();
+      },
+      onEnd: (gone) => isOwn() && release(Boolean(gone)),
     };
   };
 
@@ -118,8 +132,9 @@ export const createSorter = () => {
     cellRef: (id) => (node) =>
       void (node ? cells.set(id, node) : cells.delete(id)),
 
-    handlePan: (id) =>
-      panOf(({ items }) => items.findIndex((item) => item.id === id)),
-    holdPan: panOf(({ frames }, point) => indexAt(frames, point)),
+    handlePan: (shift, id) =>
+      panOf(shift, ({ items }) => items.findIndex((item) => item.id === id)),
+    holdPan: (shift) =>
+      panOf(shift, ({ frames }, point) => indexAt(frames, point)),
   };
 };

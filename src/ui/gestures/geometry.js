@@ -3,12 +3,15 @@
 // is the part in sight: `{ top, height, contentHeight }`.
 import { moved } from "../../state/records";
 
+export const GLIDE_TIME = 150;
+
 const EDGE = 16;
 const INTENT = 8;
 // Points a second, for each point that the held item is past the edge.
 const SCROLL_RATE = 12;
 
-const clamp = (value, least, most) => Math.max(Math.min(value, most), least);
+export const clamp = (value, least, most) =>
+  Math.max(Math.min(value, most), least);
 
 /** The nearest offset that the view can scroll to. */
 export const reachable = (top, view) =>
@@ -46,58 +49,46 @@ export const placesAfter = (frames, from, to) => {
   return places;
 };
 
-/** The drag of the item at `from`. Its `origin` and `shift` are within the view. */
-export const lifted = (frames, from, view) => ({
-  frames,
-  from,
-  to: from,
-  passed: [from, from],
-  origin: { ...frames[from], y: frames[from].y - view.top },
-  way: { x: 0, y: 0 },
-  shift: { x: 0, y: 0 },
-});
-
-/** The drag once the finger has gone its `way`, or the view or the frames have changed. */
-export const aimed = (drag, view) => {
-  const { frames, from, origin, passed, way } = drag;
-  const columns = frames.map((frame) => frame.x);
-  const half = origin.height / 2;
-  const x = clamp(origin.x + way.x, Math.min(...columns), Math.max(...columns));
+/** The drag of the item at `from`. Its `origin` is within the view, and `limits` keep it there. */
+export const lifted = (frames, from, view) => {
+  const origin = { ...frames[from], y: frames[from].y - view.top };
+  const columns = frames.map(({ x }) => x - origin.x);
+  const middle = origin.y + origin.height / 2;
   // A drag can begin before the view has told its height.
   const bottom = view.height || Infinity;
-  const y = clamp(
-    origin.y + way.y,
-    Math.min(-half, origin.y),
-    Math.max(bottom - half, origin.y),
-  );
-  const distances = frames.map((frame, slot) => {
-    const drop = slot > from ? frame.height - origin.height : 0;
-    return Math.hypot(frame.x - x, frame.y + drop - view.top - y);
-  });
-  const to = indexOfLeast(distances);
-  return {
-    ...drag,
-    to,
-    passed: [Math.min(passed[0], to), Math.max(passed[1], to)],
-    shift: { x: x - origin.x, y: y - origin.y },
+  const limits = {
+    x: [Math.min(...columns), Math.max(...columns)],
+    y: [Math.min(-middle, 0), Math.max(bottom - middle, 0)],
   };
+  return { frames, from, to: from, passed: [from, from], origin, limits };
 };
 
-/** The drag as the item settles at `to`. */
-export const landed = (drag, to, view) => {
-  const { x, y } = placesAfter(drag.frames, drag.from, to)[drag.from];
-  return {
-    ...drag,
-    to,
-    isLanding: true,
-    shift: { x: x - drag.origin.x, y: y - view.top - drag.origin.y },
-  };
+const heldAt = ({ origin, limits }, way) => ({
+  x: origin.x + clamp(way.x, ...limits.x),
+  y: origin.y + clamp(way.y, ...limits.y),
+});
+
+/** The place that the item would take, once the finger has gone its `way`. */
+export const placeAimedAt = (drag, way, view) => {
+  const { x, y } = heldAt(drag, way);
+  return indexOfLeast(
+    drag.frames.map((frame, slot) => {
+      const drop = slot > drag.from ? frame.height - drag.origin.height : 0;
+      return Math.hypot(frame.x - x, frame.y + drop - view.top - y);
+    }),
+  );
+};
+
+/** The way from the drag's origin to where the item settles at `to`. */
+export const wayTo = ({ frames, from, origin }, to, view) => {
+  const { x, y } = placesAfter(frames, from, to)[from];
+  return { x: x - origin.x, y: y - view.top - origin.y };
 };
 
 /** How fast to scroll, in points a second. An item that was only lifted at an edge does not ask for it. */
-export const scrollSpeed = ({ origin, shift, way }, view) => {
-  const top = origin.y + shift.y;
-  const bottom = top + origin.height;
+export const scrollSpeed = (drag, way, view) => {
+  const top = heldAt(drag, way).y;
+  const bottom = top + drag.origin.height;
   if (way.y < -INTENT) return Math.min(top - EDGE, 0) * SCROLL_RATE;
   if (way.y > INTENT)
     return Math.max(bottom - view.height + EDGE, 0) * SCROLL_RATE;
