@@ -1,35 +1,50 @@
 // What the user can do to the list, with the replies that they get.
 import { router } from "expo-router";
 import { patched } from "../../state/records";
-import { showToast } from "../../ui/feedback/toast";
+import { hideToast, showToast } from "../../ui/feedback/toast";
 import { offerUndo } from "../../ui/feedback/undo";
 import { savedZones } from "./savedZones";
 import { spotlight } from "./spotlight";
 import { refusalOf, withoutZone, withZone, withZoneMoved } from "./zoneList";
 
+// A refusal stands only until the list gains or loses a row.
+let refusalToast;
+
 export const toZoneList = () => router.dismissTo("/world-time");
+
+/** Lists a zone and lights its row; or returns the refusal, and lights the row that holds the zone. */
+const insertZone = (zone) => {
+  const refusal = refusalOf(savedZones.get(), zone.ianaZone);
+  if (!refusal) {
+    savedZones.update((zones) => withZone(zones, zone));
+    hideToast(refusalToast);
+  }
+  spotlight(refusal ? refusal.holder : zone);
+  return refusal;
+};
+
+const pointerTo = (holder) => ({
+  detail: `That zone is your “${holder.label}” row.`,
+  action: {
+    label: "Show",
+    onPress: () => {
+      spotlight(holder);
+      toZoneList();
+    },
+  },
+});
 
 /** Adds a zone and returns true, or tells the user why not. */
 export const addZone = (zone) => {
-  const { message, holder } = refusalOf(savedZones.get(), zone.ianaZone) ?? {};
-  if (holder) {
-    showToast(message, {
-      detail: `That zone is your “${holder.label}” row.`,
-      action: { label: "Show", onPress: toZoneList },
-    });
-    spotlight(holder);
-  } else if (message) {
-    showToast(message);
-  } else {
-    savedZones.update((zones) => withZone(zones, zone));
-    spotlight(zone);
-  }
+  const { message, holder } = insertZone(zone) ?? {};
+  if (message) refusalToast = showToast(message, holder && pointerTo(holder));
   return !message;
 };
 
 export const deleteZone = (zone) => {
   savedZones.update((zones) => withoutZone(zones, zone.id));
-  offerUndo(`Deleted ${zone.label}`, () => addZone(zone));
+  hideToast(refusalToast);
+  offerUndo(`Deleted ${zone.label}`, () => insertZone(zone)?.message);
 };
 
 export const moveZone = (id, index) =>
