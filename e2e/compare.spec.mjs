@@ -1,8 +1,8 @@
 // World time's panel.
 import { expect, SIDEWAYS, test } from "./app.mjs";
 import { centreOf } from "./fingers.mjs";
-import { zonesOf } from "./stores.mjs";
-import { only, search } from "./zones.mjs";
+import { EVERYDAY, zonesOf } from "./stores.mjs";
+import { only } from "./zones.mjs";
 
 const NEW_YORK = "America/New_York";
 
@@ -27,7 +27,7 @@ test.describe("in Sydney", () => {
     await id("zone-copy").tap();
     await expect(page.getByText("Copied")).toBeVisible();
     expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
-      "Here (Sydney): Fri 15 Jan 2027, 05:00 (UTC+11)\nAmerica/Los_Angeles: Thu 14 Jan 2027, 10:00 (UTC−8)",
+      "Sydney: Fri 15 Jan 2027, 05:00 (UTC+11)\nAmerica/Los_Angeles: Thu 14 Jan 2027, 10:00 (UTC−8)",
     );
 
     await id("device-time").tap();
@@ -86,7 +86,7 @@ test("the slider covers a day of 25 hours, by touch and keyboard", async ({
 }) => {
   await open("world-time", only("UTC"));
   await fill({ date: "2027-10-31" });
-  await expect(page.getByText("Not now")).toBeVisible();
+  await expect(page.getByText("Not the current time")).toBeVisible();
   const slider = page.getByRole("slider");
   await expect(slider).toHaveAttribute("aria-valuemax", "99");
   await fingers.drag(slider, -185, 0);
@@ -104,19 +104,21 @@ test("a strip's mark lies on a city's working hours while it works", async ({
   id,
   fill,
 }) => {
-  await open("world-time", only(NEW_YORK));
-  await fill({ zone: NEW_YORK, date: "2027-03-14" });
+  await open("world-time", only("Asia/Jerusalem"));
+  // A Sunday of 25 hours, which is a working day there.
+  await fill({ zone: "Asia/Jerusalem", date: "2027-10-31" });
   const row = id("zone-row");
   const marksAt = [];
   for (const time of ["09:00", "17:00"]) {
     await fill({ time });
+    await expect(id("zone-time")).toHaveText(time);
     marksAt.push((await centreOf(row.getByTestId("day-mark"))).x);
   }
   const work = await row.getByTestId("band-working").boundingBox();
   const strip = await row.getByTestId("day-strip").boundingBox();
   expect(marksAt[0]).toBeCloseTo(work.x, 0);
   expect(marksAt[1]).toBeCloseTo(work.x + work.width, 0);
-  expect(work.width / strip.width).toBeCloseTo(8 / 23, 2);
+  expect(work.width / strip.width).toBeCloseTo(8 / 25, 2);
   expect(work.height).toBeGreaterThan(
     (await row.getByTestId("band-awake").boundingBox()).height,
   );
@@ -147,18 +149,168 @@ test("after a cancelled touch on the slider, all 30 rows show, and the panel wor
   await expect(id("day-strip")).toHaveCount(0);
 });
 
-test("a compared moment goes with the last row", async ({
+test("a compared moment outlasts the last row and a trip to Home, but not a restart", async ({
+  page,
+  open,
+  id,
+  fill,
+  button,
+  fingers,
+}) => {
+  await open("world-time", only("UTC"));
+  await fill({ date: "2027-06-01" });
+  await expect(id("day-strip")).toHaveCount(2);
+  await fingers.drag(id("zone-row"), -130, 0);
+  await button("Undo").tap();
+  await expect(id("zone-date")).toHaveText("Tue 1 Jun");
+  await button("Back").tap();
+  await id("tile-world-time").tap();
+  await expect(id("zone-date")).toHaveText("Tue 1 Jun");
+  await page.reload();
+  await expect(id("zone-date")).toHaveText("Wed 10 Mar");
+});
+
+test("each tap or key on a step counts, and keeps the time in the panel's zone", async ({
   open,
   id,
   fill,
   fingers,
 }) => {
-  await open("world-time", only("UTC"));
-  await fill({ date: "2027-06-01" });
-  await fingers.drag(id("zone-row"), -130, 0);
-  await (await search(id, "oslo")).tap();
-  await expect(id("zone-date")).toHaveText("Wed 10 Mar");
+  await open("world-time", only(NEW_YORK));
+  await fill({ zone: NEW_YORK, time: "10:00" });
+  await fingers.doubleTap(id("step-week"));
+  await expect(id("device-time")).toContainText("14:00UTCWed 24 Mar");
+  await id("step-week").press("Enter");
+  await expect(id("device-time")).toContainText("15:00UTC+1 · DSTWed 31 Mar");
+  for (const name of ["week-back", "day-back", "day", "day", "day", "day"])
+    await id(`step-${name}`).tap();
+  await expect(id("zone-date")).toHaveText("Sat 27 Mar");
+  await expect(id("zone-time")).toHaveText("10:00");
+  await expect(id("band-working")).toHaveCount(0);
 });
+
+test("Copy times is off while the date is no good", async ({
+  open,
+  id,
+  fill,
+}) => {
+  await open("world-time", only("UTC"));
+  for (const date of ["", "1900-01-01"]) {
+    await fill({ date });
+    await expect(id("zone-copy")).toBeDisabled();
+    await id("step-day").tap();
+    await expect(id("zone-copy")).toBeEnabled();
+  }
+});
+
+test("a copy has the last step, though 30 rows have yet to follow", async ({
+  page,
+  open,
+  id,
+}) => {
+  await open("world-time", { "world-zones": zonesOf(30) });
+  await expect(id("zone-row")).toHaveCount(30);
+  const drawn = await page.evaluate(async () => {
+    const find = (testID) => document.querySelector(`[data-testid=${testID}]`);
+    for (const testID of ["step-week", "step-day", "zone-copy"]) {
+      find(testID).click();
+      await Promise.resolve();
+    }
+    return [find("field-date").value, find("zone-date").textContent];
+  });
+  expect(drawn).toEqual(["2027-03-18", "Tomorrow, Thu 11 Mar"]);
+  await expect(id("zone-date").last()).toHaveText("Thu 18 Mar");
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
+    "London: Thu 18 Mar 2027, 17:30 (UTC)",
+  );
+});
+
+test("a drag within a thumb of a strip moves the time, and one on a name deletes", async ({
+  open,
+  id,
+  fill,
+  fingers,
+}) => {
+  await open("world-time", only("UTC", "Asia/Tokyo", NEW_YORK));
+  await fill({ time: "18:00" });
+  await expect(id("day-strip")).toHaveCount(4);
+  for (const [strip, below] of [
+    [0, 0],
+    [0, 20],
+    [1, -22],
+    [1, 0],
+    [1, 20],
+    [2, 20],
+    [3, -22],
+  ]) {
+    await fill({ time: "18:00" });
+    const box = await id("day-strip").nth(strip).boundingBox();
+    await fingers.down({
+      x: box.x + box.width * 0.75,
+      y: box.y + box.height / 2 + below,
+    });
+    await fingers.move(-box.width / 2, 0);
+    await fingers.up();
+    await expect(id("field-time")).toHaveValue("06:00");
+    await expect(id("zone-time")).toHaveText(["06:00", "15:00", "01:00"]);
+  }
+  await fingers.drag(id("zone-row").nth(1), -130, 0);
+  await expect(id("zone-label")).toHaveText(["UTC", NEW_YORK]);
+  await fingers.drag(id("zone-label").nth(1), -130, 0);
+  await expect(id("zone-label")).toHaveText(["UTC"]);
+});
+
+test("a drag up from a strip scrolls the list", async ({
+  open,
+  id,
+  fill,
+  fingers,
+}) => {
+  await open("world-time", { "world-zones": zonesOf(30) });
+  await fill({ time: "18:00" });
+  await expect(id("day-strip")).toHaveCount(31);
+  await fingers.drag(id("day-strip").nth(4), -8, -200);
+  await expect(id("zone-row").first()).not.toBeInViewport();
+  await expect(id("field-time")).toHaveValue("18:00");
+});
+
+test("a thumb on the words over the list does nothing", async ({
+  page,
+  open,
+  id,
+  fill,
+  fingers,
+}) => {
+  await open("world-time", only(NEW_YORK));
+  await fill({ zone: NEW_YORK, time: "10:00" });
+  for (const words of ["Not the current time", "Work 9–17"]) {
+    const point = await centreOf(page.getByText(words));
+    await fingers.down({ ...point, radiusX: 20, radiusY: 20 });
+    await fingers.up();
+  }
+  await id("step-day").tap();
+  await expect(id("field-date")).toHaveValue("2027-03-11");
+  await expect(id("field-zone")).toHaveValue(NEW_YORK);
+});
+
+for (const locale of ["en-GB", "en-US"]) {
+  test.describe(`at 390×844 in ${locale}`, () => {
+    test.use({ viewport: { width: 390, height: 844 }, locale });
+
+    test("Here and five cities fit, through March's clock changes", async ({
+      open,
+      id,
+      fill,
+    }) => {
+      await open("world-time", { "world-zones": EVERYDAY["world-zones"] });
+      for (const day of ["10", "17", "24", "31"]) {
+        await fill({ date: `2027-03-${day}`, time: "12:00" });
+        await expect(id("device-time")).toContainText(`Wed ${day} Mar`);
+        await expect(id("day-strip").nth(5)).toBeInViewport({ ratio: 0.99 });
+      }
+    });
+  });
+}
 
 test("a rotation keeps the moment, the slider in its panel, and room for the list", async ({
   page,
@@ -203,9 +355,13 @@ for (const width of [320, 360, 393]) {
           rows.map((row) => row.offsetHeight),
         );
       await expect(id("zone-row")).toHaveCount(30);
+      await expect(id("device-time")).toContainText("12:00 AM");
       const atMidnight = await heights();
       for (let hour = 1; hour <= 24; hour++) {
         await page.getByRole("slider").press("PageUp");
+        await expect(id("device-time")).toContainText(
+          await page.getByRole("slider").getAttribute("aria-valuetext"),
+        );
         expect(await heights()).toEqual(atMidnight);
       }
     });

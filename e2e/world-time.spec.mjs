@@ -1,5 +1,5 @@
 import { require } from "../scripts/files.mjs";
-import { expect, test } from "./app.mjs";
+import { expect, SIDEWAYS, test } from "./app.mjs";
 import { centreOf, dragByMouse } from "./fingers.mjs";
 import { EVERYDAY, zonesOf } from "./stores.mjs";
 import { only, search } from "./zones.mjs";
@@ -29,6 +29,30 @@ test("a zone is refused the second time, and its row is shown", async ({
     await expect(id("zone-label")).toHaveText(["Mumbai"]);
     await expect(page.getByRole("alert")).toHaveCount(0);
   }
+});
+
+test("Show lights the holding row from the list, and a later add ends a refusal", async ({
+  page,
+  open,
+  id,
+  button,
+}) => {
+  const ground = "rgb(255, 255, 255)";
+  await open("world-time", FIVE);
+  await (await search(id, "delhi")).tap();
+  await button("Back").tap();
+  await expect(id("zone-row").nth(1)).toHaveCSS("background-color", ground);
+  await button("Show").tap();
+  await expect(id("zone-row").nth(1)).not.toHaveCSS("background-color", ground);
+
+  await (await search(id, "delhi")).tap();
+  await id("zone-search").fill("tokyo");
+  await id("zone-option")
+    .filter({ hasText: /^Tokyo/ })
+    .first()
+    .tap();
+  await expect(id("zone-label")).toHaveCount(6);
+  expect(await page.getByText("Already in list.").count()).toBe(0);
 });
 
 test("a double tap adds one row and opens nothing", async ({
@@ -193,10 +217,11 @@ test.describe("on an American device", () => {
     timezoneId: ({}, provide) => provide(undefined),
   });
 
-  test("rows use 12 hours, and follow a change of zone", async ({
+  test("rows use 12 hours and follow a change of zone, and the zone that was left is offered once", async ({
     page,
     open,
     id,
+    button,
   }) => {
     const session = await page.context().newCDPSession(page);
     const flyTo = (timezoneId) =>
@@ -208,6 +233,16 @@ test.describe("on an American device", () => {
     );
     await flyTo("Asia/Seoul");
     await expect(id("zone-offset")).toHaveText("Same time");
+    await button("Add Los Angeles").tap();
+    await expect(id("zone-label")).toHaveText(["Asia/Tokyo", "Los Angeles"]);
+
+    await page.goto("/");
+    await flyTo("Europe/Oslo");
+    await id("tile-world-time").tap();
+    await expect(button("Add Seoul")).toBeVisible();
+    await page.reload();
+    await expect(id("zone-row")).toHaveCount(2);
+    await expect(id("trip-offer")).toHaveCount(0);
   });
 });
 
@@ -284,6 +319,40 @@ test("several deleted rows are undone into their places, by a toast clear of the
   }
   await expect(id("zone-label")).toHaveText(LABELS);
 });
+
+for (const [way, phone] of Object.entries({
+  upright: {},
+  sideways: SIDEWAYS,
+})) {
+  test.describe(way, () => {
+    test.use(phone);
+
+    test("three taps on one spot undo three deletes that emptied the list", async ({
+      page,
+      open,
+      id,
+      button,
+      fingers,
+    }) => {
+      await open("world-time", { "world-zones": zonesOf(3) });
+      for (let count = 2; count >= 0; count--) {
+        await fingers.drag(id("zone-row").first(), -130, 0);
+        await expect(id("zone-row")).toHaveCount(count);
+      }
+      await expect(page.getByText("Deleted Sao Paulo")).toBeVisible();
+      await page.waitForTimeout(500);
+      const spots = [];
+      for (let count = 1; count <= 3; count++) {
+        await button("Undo").tap({ trial: true });
+        spots.push(await centreOf(button("Undo")));
+        await fingers.down(spots[0]);
+        await fingers.up();
+        await expect(id("zone-row")).toHaveCount(count);
+      }
+      expect(spots).toEqual([spots[0], spots[0], spots[0]]);
+    });
+  });
+}
 
 test("a name backspaced to nothing is kept, and Move down counts each tap", async ({
   page,

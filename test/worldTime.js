@@ -3,8 +3,9 @@ import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import moment from "moment-timezone";
 import { Platform } from "react-native";
-import { openApp, tap, textOf } from "./app";
+import { openApp, tap, textOf, textsOf } from "./app";
 import { device } from "./device";
+import { pan } from "./gestures";
 
 export const openWith = (...names) =>
   openApp("/world-time", {
@@ -21,6 +22,13 @@ export const add = async (query) => {
   fireEvent.changeText(screen.getByTestId("zone-search"), query);
   await tap(screen.getAllByTestId("zone-option")[0]);
 };
+
+export const swipeAway = (row) =>
+  pan(screen.getAllByTestId("zone-label")[row], -130, 0);
+
+/** The panel's date and time. */
+export const fields = () =>
+  ["date", "time"].map((name) => textsOf(`field-${name}`)[0]).join(" ");
 
 export const deviceRow = () => textOf(screen.getByTestId("device-time"));
 

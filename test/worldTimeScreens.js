@@ -55,7 +55,7 @@ export const testWorldTime = () => {
 
     await tap(screen.getByTestId("zone-copy"));
     expect(device.clipboard.split("\n")).toEqual([
-      "Here (Sydney): Fri 15 Jan 2027, 05:00 (UTC+11)",
+      "Sydney: Fri 15 Jan 2027, 05:00 (UTC+11)",
       "Los Angeles: Thu 14 Jan 2027, 10:00 (UTC−8)",
       "Kolkata: Thu 14 Jan 2027, 23:30 (UTC+5:30)",
     ]);

@@ -45,8 +45,11 @@ export const formatTime = (wall, uses24Hours) => {
 /** The time of day, as HH:mm. */
 export const timeOf = (wall) => formatTime(wall, true);
 
+/** From 0 for Sunday to 6 for Saturday. Day 0 was a Thursday. */
+export const weekdayOf = (wall) => (((dayNumber(wall) + 4) % 7) + 7) % 7;
+
 /** "Wednesday". */
-export const formatWeekday = (wall) => WEEKDAYS[new Date(wall).getUTCDay()];
+export const formatWeekday = (wall) => WEEKDAYS[weekdayOf(wall)];
 
 /** "Wed 10 Mar". */
 export const formatShortDate = (wall) => {

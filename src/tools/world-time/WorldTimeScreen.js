@@ -1,12 +1,14 @@
 import { router } from "expo-router";
+import { useDeferredValue, useState } from "react";
 import { ScrollView, View } from "react-native";
+import { drafts } from "../../state/drafts";
 import { useIsLoading, useStored } from "../../state/storage";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/feedback/EmptyState";
 import { ToastArea } from "../../ui/feedback/ToastArea";
 import { Screen } from "../../ui/frame/Screen";
 import { useColumn } from "../../ui/frame/useColumn";
-import { SortableList } from "../../ui/gestures";
+import { GestureArea, SortableList } from "../../ui/gestures";
 import { Globe } from "../../ui/icons";
 import { ComparePanel } from "./compare/ComparePanel";
 import { useComparison } from "./compare/useComparison";
@@ -16,6 +18,7 @@ import { MomentContext } from "./rows/MomentContext";
 import { ZoneRow } from "./rows/ZoneRow";
 import { savedZones } from "./savedZones";
 import { useLitId } from "./spotlight";
+import { TripOffer } from "./trip/TripOffer";
 import { useLayout } from "./useLayout";
 import { moveZone } from "./zoneActions";
 
@@ -29,23 +32,28 @@ const NoZones = () => (
   </EmptyState>
 );
 
-const ZoneList = ({ zones, device, isComparing, onChoose, layout }) => {
+const ZoneList = ({ zones, device, isComparing, hasPanel, layout }) => {
   const isLoading = useIsLoading(savedZones);
   const litId = useLitId();
   const renderZone = ({ item }) => (
-    <ZoneRow zone={item} isLit={item.id === litId} onChoose={onChoose} />
+    <ZoneRow zone={item} isLit={item.id === litId} isComparing={isComparing} />
   );
-  const isEmpty = zones.length === 0;
   const head = (
     <>
       {isComparing && <StripKey uses24Hours={device.uses24Hours} />}
-      <DeviceRow device={device} onChoose={isEmpty ? undefined : onChoose} />
+      <DeviceRow
+        device={device}
+        isComparing={isComparing}
+        hasPanel={hasPanel}
+      />
     </>
   );
 
   return (
     <>
-      {layout.pinsDevice && <View style={layout.list}>{head}</View>}
+      {layout.pinsDevice && (
+        <GestureArea style={layout.list}>{head}</GestureArea>
+      )}
       <SortableList
         data={zones}
         renderItem={renderZone}
@@ -53,7 +61,7 @@ const ZoneList = ({ zones, device, isComparing, onChoose, layout }) => {
         revealId={litId}
         onMove={moveZone}
         header={!layout.pinsDevice && head}
-        footer={isEmpty && !isLoading && <NoZones />}
+        footer={zones.length === 0 && !isLoading && <NoZones />}
         contentStyle={layout.list}
       />
     </>
@@ -63,8 +71,12 @@ const ZoneList = ({ zones, device, isComparing, onChoose, layout }) => {
 const Clocks = ({ maxWidth }) => {
   const zones = useStored(savedZones);
   const comparison = useComparison(zones);
-  const { moment, chooseZone } = comparison;
-  const hasPanel = zones.length > 0;
+  // The panel answers a finger at once, and the rows follow as they have time.
+  const moment = useDeferredValue(comparison.moment);
+  const isLoading = [useIsLoading(savedZones), useIsLoading(drafts)];
+  // The panel stays when the last row goes, so that Undo does not move.
+  const [hasPanel, setHasPanel] = useState(false);
+  if (!hasPanel && (zones.length > 0 || moment.isComparing)) setHasPanel(true);
   const layout = useLayout({ maxWidth, hasPanel });
 
   return (
@@ -75,11 +87,19 @@ const Clocks = ({ maxWidth }) => {
             zones={zones}
             device={moment.device}
             isComparing={moment.isComparing}
-            onChoose={chooseZone}
+            hasPanel={hasPanel}
             layout={layout}
           />
         </MomentContext>
-        <ToastArea style={layout.toasts} />
+        {!isLoading.includes(true) && (
+          <TripOffer
+            zones={zones}
+            here={moment.device.zone}
+            instant={moment.instant}
+            style={layout.messages}
+          />
+        )}
+        <ToastArea style={layout.messages} />
       </View>
       {hasPanel && (
         <ScrollView

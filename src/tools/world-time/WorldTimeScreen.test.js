@@ -9,8 +9,9 @@ import {
   wait,
 } from "../../../test/app";
 import { layOutList, pan } from "../../../test/gestures";
-import { add, openWith } from "../../../test/worldTime";
+import { add, openWith, swipeAway } from "../../../test/worldTime";
 import { testWorldTime } from "../../../test/worldTimeScreens";
+import { PALETTES } from "../../ui/theme";
 import { ZONES } from "./places/placeIndex";
 
 const THREE = ["Asia/Seoul", "America/New_York", "Europe/Oslo"];
@@ -47,8 +48,7 @@ test("a name that is backspaced to nothing stays as it was", async () => {
 
 test("several deleted rows are all undone into their places", async () => {
   await openWith(...THREE);
-  for (const row of [1, 0, 0])
-    await pan(screen.getAllByTestId("zone-label")[row], -130, 0);
+  for (const row of [1, 0, 0]) await swipeAway(row);
   expect(textsOf("zone-label")).toEqual([]);
   for (const labels of [
     ["Oslo"],
@@ -58,6 +58,43 @@ test("several deleted rows are all undone into their places", async () => {
     await tapButton("Undo");
     expect(textsOf("zone-label")).toEqual(labels);
   }
+});
+
+test("Undo names the city, and waits while another row holds its zone", async () => {
+  await openWith("Asia/Kolkata");
+  await swipeAway(0);
+  await add("Delhi");
+  expect(screen.getByText("Deleted Kolkata")).toBeOnTheScreen();
+  await tapButton("Undo");
+  expect(textsOf("zone-label")).toEqual(["Delhi"]);
+  expect(screen.getByText("Already in list.")).toBeOnTheScreen();
+  await swipeAway(0);
+  await tapButton("Undo");
+  expect(textsOf("zone-label")).toEqual(["Kolkata"]);
+});
+
+test("a refusal ends when the list gains or loses a row", async () => {
+  await openWith("Asia/Kolkata");
+  await add("Delhi");
+  await tapButton("Back");
+  await add("Tokyo");
+  expect(screen.queryByText("Already in list.")).toBeNull();
+  await add("Delhi");
+  await tapButton("Back");
+  expect(screen.getByText("Already in list.")).toBeOnTheScreen();
+  await swipeAway(0);
+  expect(screen.queryByText("Already in list.")).toBeNull();
+});
+
+test("Show lights the holding row from the list itself", async () => {
+  const lit = { backgroundColor: PALETTES.light.tint };
+  await openWith("Asia/Kolkata");
+  await add("Delhi");
+  await tapButton("Back");
+  await wait(3000);
+  expect(screen.getByTestId("zone-row")).not.toHaveStyle(lit);
+  await tapButton("Show");
+  expect(screen.getByTestId("zone-row")).toHaveStyle(lit);
 });
 
 test("a row is dragged as soon as the list appears", async () => {

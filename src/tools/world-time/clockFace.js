@@ -27,7 +27,7 @@ const FROM_TODAY = {
 };
 const FROM_ANOTHER_DAY = { ...FROM_TODAY, "-1": "Previous day", 1: "Next day" };
 
-const formatDay = remembered((day) => formatShortDate(day * DAY));
+const formatDayNumber = remembered((day) => formatShortDate(day * DAY));
 
 const formatChange = ({ before, after, wallTo }) =>
   `Clocks go ${after > before ? "forward" : "back"} ${formatLength(after - before)} on ${formatLongDate(wallTo(DAY))}`;
@@ -35,6 +35,9 @@ const formatChange = ({ before, after, wallTo }) =>
 const formatNotice = remembered(
   (change) => change && formatChange(change).replace(/ \d+$/, ""),
 );
+
+export const isDaytime = (wall) =>
+  minuteOfDay(wall) >= DAWN && minuteOfDay(wall) < DUSK;
 
 /** The next clock change within a year, in full. */
 export const formatNextChange = ({ timeline, instant, device }) => {
@@ -52,11 +55,12 @@ export const clockFace = ({ timeline, instant, device, isComparing }) => {
   const day = dayNumber(wall);
   const daysAhead = day - dayNumber(instant + deviceOffset * MINUTE);
   const relation = (isComparing ? FROM_ANOTHER_DAY : FROM_TODAY)[daysAhead];
-  const minute = minuteOfDay(wall);
   return {
     time: formatTime(wall, device.uses24Hours),
-    date: relation ? `${relation}, ${formatDay(day)}` : formatDay(day),
-    isDaytime: minute >= DAWN && minute < DUSK,
+    date: relation
+      ? `${relation}, ${formatDayNumber(day)}`
+      : formatDayNumber(day),
+    isDaytime: isDaytime(wall),
     utcOffset: formatUtcOffset(offset),
     difference: formatDifference(offset - deviceOffset),
     isDaylightTime: timeline.isDaylightAt(instant),

@@ -8,7 +8,7 @@ import { BLEED } from "./rows/ZoneRow.style";
 const LOWEST_FOR_PIN = 640;
 const [NARROWEST_PANEL, NARROW_PANEL, WIDEST_PANEL] = [288, 320, 340];
 // The least heights of a row, of the panel, and of the title with the device's row.
-const [ROW, PANEL, HEAD] = [70, 160, 125];
+const [ROW, PANEL, HEAD] = [70, 196, 125];
 
 /** Where the list and the panel stand: one over the other, or side by side in a low window. */
 export const useLayout = ({ maxWidth, hasPanel }) => {
@@ -33,7 +33,7 @@ export const useLayout = ({ maxWidth, hasPanel }) => {
       paddingLeft: side - BLEED.left,
       paddingRight: (isBeside ? GAP : side) - BLEED.right,
     },
-    toasts: { paddingLeft: side, paddingRight: isBeside ? GAP : side },
+    messages: { paddingLeft: side, paddingRight: isBeside ? GAP : side },
     panelScroller: {
       flexGrow: 0,
       ...(isBeside ? { width: panelWidth + side } : { maxHeight: "60%" }),
@@ -43,8 +43,8 @@ export const useLayout = ({ maxWidth, hasPanel }) => {
       justifyContent: "flex-end",
       paddingLeft: isBeside ? 0 : side,
       paddingRight: side,
-      paddingTop: 4,
-      paddingBottom: 8,
+      paddingTop: 2,
+      paddingBottom: 4,
     },
   };
 };

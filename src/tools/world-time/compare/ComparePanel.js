@@ -1,38 +1,26 @@
-import { useState } from "react";
+import { useEffect } from "react";
 import { View } from "react-native";
-import { isDay } from "../../../time/days";
-import {
-  dayOf,
-  formatTime,
-  isTime,
-  timeOf,
-  wallOf,
-} from "../../../time/wallTime";
+import { dayOf, formatTime, timeOf, wallOf } from "../../../time/wallTime";
 import { Button } from "../../../ui/Button";
 import { copy } from "../../../ui/feedback/copy";
 import { DateField } from "../../../ui/fields/DateField";
 import { Text } from "../../../ui/Text";
-import { remarkOn, timeEntered } from "./chosenTime";
+import { FAULTS, remarkOn, timeEntered } from "./chosenTime";
 import { useStyle } from "./ComparePanel.style";
+import { DateSteps } from "./DateSteps";
 import { DaySlider } from "./DaySlider";
 import { formatTimes } from "./timesText";
+import {
+  chooseInstant,
+  chooseTime,
+  chooseZone,
+  setDraft,
+} from "./useComparison";
 import { ZoneChoice } from "./ZoneChoice";
-
-const [FIRST_DAY, LAST_DAY] = ["1973-01-01", "2099-12-31"];
-
-const FAULTS = {
-  date: (day) => {
-    if (!day) return "Enter a date.";
-    return isDay(day) && day >= FIRST_DAY && day <= LAST_DAY
-      ? undefined
-      : "Years 1973 to 2099.";
-  },
-  time: (time) => (isTime(time) ? undefined : "Enter a time."),
-};
 
 const partsOf = (wall) => ({ date: dayOf(wall), time: timeOf(wall) });
 
-const Remark = ({ text, other, onChoose }) => {
+const Remark = ({ text, other }) => {
   const style = useStyle();
   return (
     <View style={style.line}>
@@ -42,7 +30,7 @@ const Remark = ({ text, other, onChoose }) => {
       {other && (
         <Button
           label={other.label}
-          onPress={() => onChoose({ instant: other.instant })}
+          onPress={() => chooseInstant(other.instant)}
         />
       )}
     </View>
@@ -52,33 +40,33 @@ const Remark = ({ text, other, onChoose }) => {
 /** Picks the moment that the list shows, by a zone and a date and time there. */
 export const ComparePanel = ({ zones, comparison, isNarrow }) => {
   const style = useStyle();
-  const { moment, zone, skipped, chooseZone, chooseTime } = comparison;
+  const { moment, zone, skipped, draft } = comparison;
   const { instant, device, isComparing, panelTimeline: timeline } = moment;
   const wall = timeline.wallAt(instant);
   const shownParts = partsOf(wall);
   const time = formatTime(wall, device.uses24Hours);
   const remark =
     isComparing && remarkOn({ timeline, instant, skipped, device });
-  // A field keeps its own text while that is being typed, or is no good.
-  const [draft, setDraft] = useState(null);
+  const hasFault = Boolean(draft && FAULTS[draft.name](draft.text));
 
-  const show = (next) => {
-    setDraft(null);
-    chooseTime(next);
-  };
+  useEffect(() => () => setDraft(null), []);
+
+  const enter = (entered) =>
+    chooseTime({
+      ...timeEntered({ timeline, instant, wall: entered }),
+      timeline,
+    });
 
   const fieldFor = (name) => {
     const faultIn = FAULTS[name];
-    const isDraft = draft?.name === name && draft.timeline === timeline;
+    const isDraft = draft?.name === name;
     const error = isDraft ? faultIn(draft.text) : undefined;
 
     const change = (text, isTyped) => {
       const isGood = !faultIn(text);
-      setDraft(isGood && !isTyped ? null : { name, text, timeline });
-      if (!isGood) return;
       const parts = { ...partsOf(skipped ?? wall), [name]: text };
-      const entered = wallOf(parts.date, parts.time);
-      chooseTime(timeEntered({ timeline, instant, wall: entered }));
+      if (isGood) enter(wallOf(parts.date, parts.time));
+      if (isTyped || !isGood) setDraft({ name, text, timeline });
     };
 
     return {
@@ -92,7 +80,7 @@ export const ComparePanel = ({ zones, comparison, isNarrow }) => {
 
   return (
     <View style={[style.panel, isComparing && style.comparing]}>
-      {remark && <Remark {...remark} onChoose={show} />}
+      {remark && <Remark {...remark} />}
       <View style={style.line}>
         <View style={style.zone}>
           <ZoneChoice zones={zones} zone={zone} onChange={chooseZone} />
@@ -102,12 +90,13 @@ export const ComparePanel = ({ zones, comparison, isNarrow }) => {
             testID="zone-copy"
             label={isNarrow ? "Copy" : "Copy times"}
             aria-label="Copy times"
+            disabled={hasFault}
             onPress={() => copy(formatTimes({ zones, instant, device }))}
           />
           <Button
             label="Now"
             disabled={!isComparing && !draft}
-            onPress={() => show(null)}
+            onPress={() => chooseTime(null)}
           />
         </View>
       </View>
@@ -128,11 +117,8 @@ export const ComparePanel = ({ zones, comparison, isNarrow }) => {
           />
         </View>
       </View>
-      <DaySlider
-        moment={moment}
-        spoken={time}
-        onChange={(next) => show({ instant: next })}
-      />
+      <DateSteps wall={skipped ?? wall} onChange={enter} />
+      <DaySlider moment={moment} spoken={time} onChange={chooseInstant} />
     </View>
   );
 };

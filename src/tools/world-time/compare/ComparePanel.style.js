@@ -1,11 +1,11 @@
-import { PixelRatio } from "react-native";
 import { RADIUS, themed, TOUCH } from "../../../ui/theme";
+import { scaled } from "../scaled";
 
 const SPACE = 6;
 
 export const useStyle = themed((colors) => ({
   panel: {
-    paddingTop: SPACE,
+    paddingTop: 4,
     paddingHorizontal: SPACE,
     borderRadius: RADIUS,
     borderWidth: 1,
@@ -17,18 +17,18 @@ export const useStyle = themed((colors) => ({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    marginBottom: SPACE,
   },
-  remark: { flexGrow: 1, flexBasis: 140, paddingHorizontal: 4 },
+  remark: { flexGrow: 1, flexBasis: 140, padding: 4 },
   zone: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 120 * PixelRatio.getFontScale(),
+    flexBasis: scaled(120),
     overflow: "hidden",
   },
   buttons: { flexDirection: "row", marginLeft: "auto" },
-  fields: { flexDirection: "row", flexWrap: "wrap", gap: SPACE },
+  fields: { flexDirection: "row", flexWrap: "wrap", gap: SPACE, marginTop: 4 },
   field: { flexGrow: 1, flexShrink: 1 },
+  step: { flexGrow: 1, paddingHorizontal: 0 },
   // The library keeps its last width until it is measured again.
   slider: { height: TOUCH, overflow: "hidden", touchAction: "none" },
 }));

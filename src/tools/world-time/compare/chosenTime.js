@@ -1,7 +1,21 @@
 // A chosen time is `{ instant, skipped }`. `skipped` is the wall time that was
 // entered, if the zone's clocks jump over it.
+import { isDay } from "../../../time/days";
 import { formatUtcOffset } from "../../../time/offsets";
-import { formatShortDate, formatTime } from "../../../time/wallTime";
+import { formatShortDate, formatTime, isTime } from "../../../time/wallTime";
+
+const [FIRST_DAY, LAST_DAY] = ["1973-01-01", "2099-12-31"];
+
+/** What is wrong with the text of each of the panel's fields, if anything. */
+export const FAULTS = {
+  date: (day) => {
+    if (!day) return "Enter a date.";
+    return isDay(day) && day >= FIRST_DAY && day <= LAST_DAY
+      ? undefined
+      : "Years 1973 to 2099.";
+  },
+  time: (time) => (isTime(time) ? undefined : "Enter a time."),
+};
 
 /** The time at which a zone's clocks read `wall`, entered while the list shows `instant`. */
 export const timeEntered = ({ timeline, instant, wall }) => {

@@ -5,9 +5,10 @@ import { changesOf, offsetIn } from "../../../../test/zoneTruth";
 import { DAY, HOUR, MINUTE, timeOf, wallOf } from "../../../time/wallTime";
 import { ZONES } from "../places/placeIndex";
 import { dayBands, phaseAt } from "../rows/dayBands";
+import { weekendOf } from "../rules/weekends";
 import { loadTimeline, timelineOf } from "../rules/zoneRules";
 import { remarkOn, timeEntered } from "./chosenTime";
-import { dayAround, daySteps, STEP } from "./daySteps";
+import { dayAround, daySteps, instantAlong, STEP } from "./daySteps";
 
 const device = { uses24Hours: true };
 const NOW = Date.parse("2027-01-06T12:00Z");
@@ -106,7 +107,7 @@ test.each([
   expect([last + 1, timeAt(0), timeAt(last)]).toEqual([count, ...ends]);
 });
 
-test("a strip marks each step of a day by the city's own clock, whichever of the two changes", () => {
+test("a strip marks each step of a day by the city's own clock and weekend, whichever of the two changes", () => {
   holds(
     [anyChange, fc.constantFrom(...ZONES), fc.boolean()],
     (change, other, isPanelChanging) => {
@@ -118,7 +119,8 @@ test("a strip marks each step of a day by the city's own clock, whichever of the
         instant: change.at,
       });
       const timeline = timelineOf(zone);
-      const bands = dayBands({ timeline, ...day });
+      const weekend = weekendOf(zone);
+      const bands = dayBands({ timeline, weekend, ...day });
       const steps = Array.from(
         { length: (day.end - day.start) / STEP },
         (_, step) => day.start + step * STEP,
@@ -127,15 +129,29 @@ test("a strip marks each step of a day by the city's own clock, whichever of the
         const hour =
           ((instant + offsetIn(zone, instant) * MINUTE) % DAY) / HOUR;
         if (hour < 7 || hour >= 22) return "night";
-        return hour >= 9 && hour < 17 ? "working" : "awake";
+        const isOff = weekend.includes(moment.tz(instant, zone).day());
+        return hour >= 9 && hour < 17 && !isOff ? "working" : "awake";
       });
       const drawnAt = (instant) =>
         bands.findLast(({ from, to }) => from <= instant && instant < to)
           ?.phase ?? "night";
       expect(steps.map(drawnAt)).toEqual(truth);
-      expect(steps.map((instant) => phaseAt(timeline.wallAt(instant)))).toEqual(
-        truth,
-      );
+      expect(
+        steps.map((instant) => phaseAt(timeline.wallAt(instant), weekend)),
+      ).toEqual(truth);
     },
   );
+});
+
+test("a finger on a strip picks the nearest step, and never leaves the day", () => {
+  holds([anyChange, fc.integer({ min: 0, max: 300 })], ({ zone, at }, x) => {
+    const day = dayAround({ timeline: timelineOf(zone), instant: at });
+    const finger = day.start + (x / 300) * (day.end - day.start);
+    const instant = instantAlong(day, x / 300);
+    expect((instant - day.start) % STEP).toBe(0);
+    expect(instant).toBeLessThan(day.end);
+    expect(
+      Math.abs(instant - Math.min(finger, day.end - STEP)),
+    ).toBeLessThanOrEqual(STEP / 2);
+  });
 });

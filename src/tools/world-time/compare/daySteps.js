@@ -16,3 +16,9 @@ export const daySteps = ({ start, end, instant }) => {
   const last = Math.ceil((end - start) / STEP) - 1;
   return { last, step: Math.min(Math.floor((instant - start) / STEP), last) };
 };
+
+/** The step of a day that is nearest to a `share` of it, from 0 to 1. */
+export const instantAlong = ({ start, end }, share) => {
+  const instant = start + share * (end - start) + STEP / 2;
+  return start + daySteps({ start, end, instant }).step * STEP;
+};

@@ -1,14 +1,24 @@
 import { formatUtcOffset } from "../../../time/offsets";
 import { dayOf, formatShortDate, formatTime } from "../../../time/wallTime";
-import { placeOfHere } from "../rules/zoneNames";
 import { timelineOf } from "../rules/zoneRules";
+import { labelOfZone } from "../zoneLabel";
+import { holderOf } from "../zoneList";
 
-/** A line for the device and for each zone that it knows: "Tokyo: Fri 15 Jan 2027, 03:00 (UTC+9)". */
-export const formatTimes = ({ zones, instant, device }) =>
-  [
-    [`Here${placeOfHere(device.zone)}`, device.timeline],
-    ...zones.map(({ label, ianaZone }) => [label, timelineOf(ianaZone)]),
-  ]
+/**
+ * Lines for other people to read: "Tokyo: Fri 15 Jan 2027, 03:00 (UTC+9)". The
+ * device's zone comes first, unless a row holds it. Like a row, it takes the
+ * corrected rules.
+ */
+export const formatTimes = ({ zones, instant, device }) => {
+  const own = timelineOf(device.zone) ?? device.timeline;
+  const clocks = zones.map(({ label, ianaZone }) => [
+    label,
+    timelineOf(ianaZone),
+  ]);
+  if (!holderOf(zones, device.zone))
+    clocks.unshift([labelOfZone(device.zone, own.offsetAt(instant)), own]);
+
+  return clocks
     .filter(([, timeline]) => timeline)
     .map(([label, timeline]) => {
       const wall = timeline.wallAt(instant);
@@ -16,3 +26,4 @@ export const formatTimes = ({ zones, instant, device }) =>
       return `${label}: ${date}, ${formatTime(wall, device.uses24Hours)} (${formatUtcOffset(timeline.offsetAt(instant))})`;
     })
     .join("\n");
+};

@@ -4,49 +4,53 @@ import { formatTime } from "../../../time/wallTime";
 import { Moon, Sun } from "../../../ui/icons";
 import { Note, Text } from "../../../ui/Text";
 import { useColors } from "../../../ui/theme";
-import { clockFace } from "../clockFace";
+import { clockFace, isDaytime } from "../clockFace";
+import { weekendOf } from "../rules/weekends";
 import { phaseAt } from "./dayBands";
-import { DayStrip } from "./DayStrip";
+import { DayScrub, DayStrip } from "./DayStrip";
 import { MomentContext } from "./MomentContext";
 import { useStyle } from "./ZoneRow.style";
+
+const Sky = memo(function Sky({ isDay }) {
+  const Icon = isDay ? Sun : Moon;
+  return (
+    <View role="img" aria-label={isDay ? "Day" : "Night"}>
+      <Icon size={14} color={useColors().quiet} />
+    </View>
+  );
+});
 
 export const ClockTime = ({ timeline, testID }) => {
   const style = useStyle();
   const { instant, device, isComparing, panelTimeline } = use(MomentContext);
-  const time = formatTime(timeline.wallAt(instant), device.uses24Hours);
-  const [figures, period] = time.split(" ");
+  const wall = timeline.wallAt(instant);
+  const [figures, period] = formatTime(wall, device.uses24Hours).split(" ");
   const tone = isComparing ? "accent" : undefined;
   // The device's zone is the panel's until another is chosen, which needs no mark.
   const isMarked =
     timeline === panelTimeline && (isComparing || timeline !== device.timeline);
   return (
-    <Text
-      testID={testID}
-      bold
-      figures
-      tone={tone}
-      style={[
-        style.time,
-        isMarked && style.marked,
-        isComparing && period && style.roomForTime,
-      ]}
-    >
-      {figures}
-      {period && (
-        <Text bold tone={tone} style={style.period}>{` ${period}`}</Text>
-      )}
-    </Text>
-  );
-};
-
-const Sky = memo(function Sky({ isDaytime }) {
-  const Icon = isDaytime ? Sun : Moon;
-  return (
-    <View role="img" aria-label={isDaytime ? "Day" : "Night"}>
-      <Icon size={14} color={useColors().quiet} />
+    <View style={[style.clock, isComparing && period && style.roomForTime]}>
+      <Sky isDay={isDaytime(wall)} />
+      <Text
+        testID={testID}
+        bold
+        figures
+        tone={tone}
+        style={[
+          style.time,
+          isComparing && style.comparedTime,
+          isMarked && style.marked,
+        ]}
+      >
+        {figures}
+        {period && (
+          <Text bold tone={tone} style={style.period}>{` ${period}`}</Text>
+        )}
+      </Text>
     </View>
   );
-});
+};
 
 const Facts = memo(function Facts({
   isDevice,
@@ -54,50 +58,71 @@ const Facts = memo(function Facts({
   difference,
   utcOffset,
   isDaylightTime,
-  isDaytime,
   date,
   notice,
   ...day
 }) {
   const style = useStyle();
+  const size = isComparing && style.comparedFact;
   const roomForDate = { "−": style.roomBehind, "+": style.roomAhead };
+  const facts = (
+    <View style={style.line}>
+      <Note style={size}>
+        {!isDevice && (
+          <Note testID="zone-offset" style={size}>
+            {difference}
+          </Note>
+        )}
+        {isDevice ? utcOffset : ` · ${utcOffset}`}
+        {isDaylightTime && (
+          <Note bold tone="accent" style={size}>
+            {" · DST"}
+          </Note>
+        )}
+      </Note>
+      <Note
+        testID={isDevice ? undefined : "zone-date"}
+        style={[style.date, size, isComparing && roomForDate[difference[0]]]}
+      >
+        {date}
+      </Note>
+    </View>
+  );
+  const lastLine = notice ? (
+    <Note tone="accent" style={size}>
+      {notice}
+    </Note>
+  ) : (
+    facts
+  );
+
+  // A strip is too thin for a thumb. So it takes drags from the line above it,
+  // and from the top edge of the next row, which lies just under it.
   return (
     <>
-      <View style={style.line}>
-        <Note>
-          {!isDevice && <Note testID="zone-offset">{difference}</Note>}
-          {isDevice ? utcOffset : ` · ${utcOffset}`}
-          {isDaylightTime && (
-            <Note bold tone="accent">
-              {" · DST"}
-            </Note>
+      {notice && facts}
+      {isComparing ? (
+        <>
+          <DayScrub start={day.start} end={day.end} style={style.stripArea}>
+            {lastLine}
+            <DayStrip {...day} />
+          </DayScrub>
+          {!isDevice && (
+            <DayScrub start={day.start} end={day.end} style={style.topEdge} />
           )}
-        </Note>
-        <View style={[style.date, isComparing && roomForDate[difference[0]]]}>
-          {!isComparing && <Sky isDaytime={isDaytime} />}
-          <Note
-            testID={isDevice ? undefined : "zone-date"}
-            style={style.dateText}
-          >
-            {date}
-          </Note>
-        </View>
-      </View>
-      {notice && <Note tone="accent">{notice}</Note>}
-      {isComparing && (
-        <View style={style.stripLine}>
-          <DayStrip {...day} />
-          <Sky isDaytime={isDaytime} />
-        </View>
+        </>
+      ) : (
+        lastLine
       )}
     </>
   );
 });
 
 /** All that stands under a row's name and time. */
-export const ClockDetails = ({ timeline }) => {
+export const ClockDetails = ({ ianaZone, timeline }) => {
   const { instant, device, isComparing, start, end } = use(MomentContext);
   const face = clockFace({ timeline, instant, device, isComparing });
+  const weekend = weekendOf(ianaZone);
   return (
     <Facts
       isDevice={timeline === device.timeline}
@@ -105,13 +130,13 @@ export const ClockDetails = ({ timeline }) => {
       difference={face.difference}
       utcOffset={face.utcOffset}
       isDaylightTime={face.isDaylightTime}
-      isDaytime={face.isDaytime}
       date={face.date}
       notice={face.notice}
       timeline={timeline}
+      weekend={weekend}
       start={start}
       end={end}
-      phase={phaseAt(timeline.wallAt(instant))}
+      phase={phaseAt(timeline.wallAt(instant), weekend)}
     />
   );
 };

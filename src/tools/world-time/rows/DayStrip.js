@@ -1,6 +1,9 @@
 import { memo, use } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
+import { Scrub } from "../../../ui/gestures";
 import { Note, Text } from "../../../ui/Text";
+import { instantAlong } from "../compare/daySteps";
+import { chooseInstant } from "../compare/useComparison";
 import { dayBands, HOURS } from "./dayBands";
 import { useStyle } from "./DayStrip.style";
 import { MomentContext } from "./MomentContext";
@@ -40,16 +43,24 @@ const Mark = () => {
 };
 
 /** A zone's night, waking and working hours from `start` to `end`, with the chosen moment, which is in `phase`. */
-export const DayStrip = ({ phase, timeline, start, end }) => (
+export const DayStrip = ({ phase, ...day }) => (
   <View
     testID="day-strip"
     role="img"
     aria-label={PHASE_NAMES[phase]}
     style={useStyle().strip}
   >
-    <Bands timeline={timeline} start={start} end={end} />
+    <Bands {...day} />
     <Mark />
   </View>
+);
+
+/** A view as wide as a strip, on which a sideways drag moves the time. */
+export const DayScrub = ({ start, end, ...props }) => (
+  <Scrub
+    {...props}
+    onScrub={(share) => chooseInstant(instantAlong({ start, end }, share))}
+  />
 );
 
 /** Says that the list is not at now, and what the strips' three heights mean. */
@@ -57,18 +68,21 @@ export const StripKey = ({ uses24Hours }) => {
   const style = useStyle();
   const hours = HOURS.working.map((hour) => (uses24Hours ? hour : hour % 12));
   return (
-    <View style={style.key}>
-      <Text bold small style={style.badge}>
-        Not now
+    // It takes taps and does nothing, or a browser would pass them to the row below.
+    <Pressable accessible={false} tabIndex={-1} style={style.key}>
+      <Text bold tone="accent" style={style.status}>
+        Not the current time
       </Text>
-      {Object.entries(PHASE_NAMES).map(([phase, name]) => (
-        <View key={phase} style={style.keyEntry}>
-          <View style={[style[phase], style.sample]} />
-          <Note style={style.keyName}>
-            {phase === "working" ? `Work ${hours.join("–")}` : name}
-          </Note>
-        </View>
-      ))}
-    </View>
+      <View style={style.entries}>
+        {Object.entries(PHASE_NAMES).map(([phase, name]) => (
+          <View key={phase} style={style.keyEntry}>
+            <View style={[style[phase], style.sample]} />
+            <Note style={style.keyName}>
+              {phase === "working" ? `Work ${hours.join("–")}` : name}
+            </Note>
+          </View>
+        ))}
+      </View>
+    </Pressable>
   );
 };

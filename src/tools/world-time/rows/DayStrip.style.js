@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { RADIUS, themed } from "../../../ui/theme";
+import { themed } from "../../../ui/theme";
 import { BLEED } from "./ZoneRow.style";
 
 // Halfway from the page to the accent.
@@ -7,12 +7,12 @@ const WAKING = { light: "#bba3f4", dark: "#65578c" };
 
 // The phases differ in height as well as in shade.
 export const useStyle = themed((colors) => ({
-  strip: { flex: 1, height: 18 },
+  strip: { height: 14 },
   bands: { ...StyleSheet.absoluteFill, justifyContent: "center" },
   band: { position: "absolute" },
   night: { height: 1, backgroundColor: colors.quiet, opacity: 0.6 },
   awake: { height: 5, borderRadius: 2, backgroundColor: WAKING[colors.scheme] },
-  working: { height: 10, borderRadius: 3, backgroundColor: colors.accent },
+  working: { height: 9, borderRadius: 3, backgroundColor: colors.accent },
   mark: {
     position: "absolute",
     width: 3,
@@ -25,17 +25,18 @@ export const useStyle = themed((colors) => ({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    columnGap: 10,
+    columnGap: 8,
+    paddingBottom: 2,
+    cursor: "auto",
     marginLeft: BLEED.left,
     marginRight: BLEED.right,
   },
-  badge: {
-    marginRight: "auto",
-    paddingHorizontal: 6,
-    borderRadius: RADIUS,
-    overflow: "hidden",
-    color: colors.onAccent,
-    backgroundColor: colors.accent,
+  status: { marginRight: "auto", fontSize: 13 },
+  entries: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    flexShrink: 1,
+    columnGap: 8,
   },
   keyEntry: { flexDirection: "row", alignItems: "center", gap: 4 },
   keyName: { fontSize: 12 },

@@ -3,34 +3,45 @@ import { Touchable } from "../../../ui/Button";
 import { MapPin } from "../../../ui/icons";
 import { Text } from "../../../ui/Text";
 import { useColors } from "../../../ui/theme";
+import { chooseZone } from "../compare/useComparison";
 import { placeOfHere } from "../rules/zoneNames";
 import { ClockDetails, ClockTime } from "./ClockLines";
 import { useStyle } from "./ZoneRow.style";
 
-/** The device's own clock. It can be tapped while there is a panel to `onChoose` it for. */
-export const DeviceRow = ({ device: { zone, timeline }, onChoose }) => {
+/** The device's own clock. Where the screen `hasPanel`, a tap makes it the panel's zone. */
+export const DeviceRow = ({
+  device: { zone, timeline },
+  isComparing,
+  hasPanel,
+}) => {
   const style = useStyle();
   const colors = useColors();
-  const Frame = onChoose ? Touchable : View;
+  const Frame = hasPanel ? Touchable : View;
   return (
     <Frame
       testID="device-time"
       style={style.row}
-      onPress={onChoose && (() => onChoose())}
+      onPress={hasPanel ? () => chooseZone() : undefined}
     >
       <View style={style.margin}>
         <MapPin size={18} color={colors.accent} />
       </View>
-      <View style={[style.face, style.deviceFace]}>
+      <View
+        style={[
+          style.face,
+          style.deviceFace,
+          isComparing && style.comparedFace,
+        ]}
+      >
         <View style={style.line}>
-          <Text bold style={style.label}>
+          <Text bold style={[style.label, isComparing && style.comparedLabel]}>
             Here<Text tone="quiet">{placeOfHere(zone)}</Text>
           </Text>
-          <View style={style.timeBox}>
+          <View style={[style.timeBox, isComparing && style.comparedTimeBox]}>
             <ClockTime timeline={timeline} />
           </View>
         </View>
-        <ClockDetails timeline={timeline} />
+        <ClockDetails ianaZone={zone} timeline={timeline} />
       </View>
       <View style={style.rule} />
     </Frame>

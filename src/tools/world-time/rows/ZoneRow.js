@@ -5,6 +5,7 @@ import { Touchable } from "../../../ui/Button";
 import { DragHandle, SwipeRow } from "../../../ui/gestures";
 import { Note, Text } from "../../../ui/Text";
 import { UNKNOWN_ZONE } from "../clockFace";
+import { chooseZone } from "../compare/useComparison";
 import { timelineOf } from "../rules/zoneRules";
 import { deleteZone } from "../zoneActions";
 import { ClockDetails, ClockTime } from "./ClockLines";
@@ -13,11 +14,11 @@ import { useStyle } from "./ZoneRow.style";
 // A screen reader takes a row as one button, so the tap on its time is an action of it.
 const ACTIONS = [{ name: "choose", label: "Enter a time in this zone" }];
 
-/** A tap on its time calls `onChoose(zone)`, and one elsewhere opens its details. */
-export const ZoneRow = memo(function ZoneRow({ zone, isLit, onChoose }) {
+/** A tap on its time makes it the panel's zone, and one elsewhere opens its details. */
+export const ZoneRow = memo(function ZoneRow({ zone, isLit, isComparing }) {
   const style = useStyle();
   const timeline = timelineOf(zone.ianaZone);
-  const choose = () => onChoose(zone);
+  const choose = () => chooseZone(zone);
   const open = () =>
     router.navigate({ pathname: "/world-time/zone", params: { id: zone.id } });
 
@@ -33,7 +34,11 @@ export const ZoneRow = memo(function ZoneRow({ zone, isLit, onChoose }) {
         <View style={style.grip} />
       </DragHandle>
       <SwipeRow
-        style={[style.face, isLit && style.lit]}
+        style={[
+          style.face,
+          isComparing && timeline && style.comparedFace,
+          isLit && style.lit,
+        ]}
         onPress={open}
         onDelete={() => deleteZone(zone)}
         accessibilityActions={ACTIONS}
@@ -42,7 +47,11 @@ export const ZoneRow = memo(function ZoneRow({ zone, isLit, onChoose }) {
         }
       >
         <View style={style.line}>
-          <Text testID="zone-label" bold style={style.label}>
+          <Text
+            testID="zone-label"
+            bold
+            style={[style.label, isComparing && style.comparedLabel]}
+          >
             {zone.label}
           </Text>
           {timeline && (
@@ -50,7 +59,7 @@ export const ZoneRow = memo(function ZoneRow({ zone, isLit, onChoose }) {
               role={undefined}
               accessible={false}
               tabIndex={-1}
-              style={style.timeBox}
+              style={[style.timeBox, isComparing && style.comparedTimeBox]}
               onPress={choose}
             >
               <ClockTime testID="zone-time" timeline={timeline} />
@@ -58,7 +67,7 @@ export const ZoneRow = memo(function ZoneRow({ zone, isLit, onChoose }) {
           )}
         </View>
         {timeline ? (
-          <ClockDetails timeline={timeline} />
+          <ClockDetails ianaZone={zone.ianaZone} timeline={timeline} />
         ) : (
           <Note tone="danger">{UNKNOWN_ZONE}</Note>
         )}

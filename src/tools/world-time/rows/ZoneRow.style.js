@@ -1,10 +1,8 @@
-import { PixelRatio } from "react-native";
 import { RADIUS, themed, TOUCH } from "../../../ui/theme";
+import { scaled } from "../scaled";
 
 /** How far a row reaches past the column, so that what it draws lines up with it. */
 export const BLEED = { left: 12, right: 8 };
-
-const scaled = (width) => width * PixelRatio.getFontScale();
 
 export const useStyle = themed((colors) => ({
   row: {
@@ -18,6 +16,7 @@ export const useStyle = themed((colors) => ({
     bottom: 0,
     height: 1,
     backgroundColor: colors.line,
+    pointerEvents: "none",
   },
   margin: { width: TOUCH, alignItems: "center", justifyContent: "center" },
   grip: {
@@ -28,6 +27,8 @@ export const useStyle = themed((colors) => ({
     borderColor: colors.quiet,
   },
   face: { paddingTop: 8, paddingBottom: 10, paddingRight: BLEED.right, gap: 2 },
+  // While comparing, a row has a strip too, and is no taller for it.
+  comparedFace: { paddingTop: 0, paddingBottom: 0, gap: 0 },
   deviceFace: { flex: 1 },
   line: {
     flexDirection: "row",
@@ -44,6 +45,7 @@ export const useStyle = themed((colors) => ({
     minWidth: 0,
     fontSize: 20,
   },
+  comparedLabel: { paddingTop: 5, fontSize: 18 },
   timeBox: {
     minHeight: TOUCH,
     marginVertical: -5,
@@ -52,32 +54,40 @@ export const useStyle = themed((colors) => ({
     justifyContent: "center",
     borderRadius: RADIUS,
   },
+  comparedTimeBox: { marginTop: -2, marginBottom: -6 },
+  clock: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: 2,
+  },
   time: {
     paddingHorizontal: 6,
     fontSize: 28,
     letterSpacing: -0.5,
     textAlign: "right",
   },
+  comparedTime: { fontSize: 24 },
+  comparedFact: { fontSize: 13 },
   marked: {
     borderRadius: RADIUS,
     overflow: "hidden",
     backgroundColor: colors.tint,
   },
   period: { fontSize: 14, letterSpacing: 0 },
-  date: {
-    flexDirection: "row",
-    flexGrow: 1,
-    flexShrink: 1,
-    alignItems: "center",
-    justifyContent: "flex-end",
-    gap: 4,
+  date: { flexGrow: 1, flexShrink: 1, textAlign: "right" },
+  stripArea: { paddingBottom: 4 },
+  topEdge: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: BLEED.right,
+    height: 10,
   },
-  dateText: { flexShrink: 1, textAlign: "right" },
-  stripLine: { flexDirection: "row", alignItems: "center", gap: 8 },
 
   // Room for "10:00 AM", "Previous day, Wed 28 May" and "Next day, Wed 28 May",
   // so that no row changes its height as the slider moves.
-  roomForTime: { minWidth: Math.min(scaled(122), 244) },
-  roomBehind: { flexBasis: scaled(180) },
-  roomAhead: { flexBasis: scaled(154) },
+  roomForTime: { minWidth: scaled(128, 244) },
+  roomBehind: { flexBasis: scaled(167) },
+  roomAhead: { flexBasis: scaled(143) },
 }));

@@ -4,16 +4,19 @@ import {
   MINUTE,
   minuteOfDay,
   startOfDay,
+  weekdayOf,
 } from "../../../time/wallTime";
 
 /** The hours of the clock that are not night. Working hours lie within waking ones. */
 export const HOURS = { awake: [7, 22], working: [9, 17] };
 
+const isDayOff = (wall, weekend) => weekend.includes(weekdayOf(wall));
+
 /** "working", "awake" or "night". */
-export const phaseAt = (wall) => {
+export const phaseAt = (wall, weekend) => {
   const hour = minuteOfDay(wall) / 60;
   const holds = ([from, to]) => hour >= from && hour < to;
-  if (holds(HOURS.working)) return "working";
+  if (holds(HOURS.working) && !isDayOff(wall, weekend)) return "working";
   return holds(HOURS.awake) ? "awake" : "night";
 };
 
@@ -36,6 +39,8 @@ export const dayBands = (day) => {
     const firstMidnight = startOfDay(start + shift) - shift;
     for (let midnight = firstMidnight; midnight < end; midnight += DAY) {
       for (const [phase, hours] of Object.entries(HOURS)) {
+        if (phase === "working" && isDayOff(midnight + shift, day.weekend))
+          continue;
         const from = Math.max(midnight + hours[0] * HOUR, start);
         const to = Math.min(midnight + hours[1] * HOUR, end);
         if (from < to) bands.push({ phase, from, to });
