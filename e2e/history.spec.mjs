@@ -112,6 +112,7 @@ test("the oldest of 200 results is in a sum after three taps and a few character
   await button("History").tap();
   await id("history-search").tap();
   await page.keyboard.type("1199");
+  await expect(id("history-row")).toHaveCount(1);
   await page.getByRole("button", { name: /^Insert/ }).tap();
   await expect(id("result")).toHaveText("2,055.4285714286");
   await button("History").tap();

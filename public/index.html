@@ -59,8 +59,9 @@
         if (theme !== "system")
           document.documentElement.style.colorScheme = theme;
         // Home stays behind the calculator, and going back to it is no launch.
-        const [{ type }] = performance.getEntriesByType("navigation");
-        const isLaunch = location.pathname === "/" && type !== "back_forward";
+        const [load] = performance.getEntriesByType("navigation");
+        const isLaunch =
+          location.pathname === "/" && load?.type !== "back_forward";
         if (opensOnCalculator && isLaunch)
           history.pushState(null, "", "/calculator");
       } catch {}

@@ -1,40 +1,35 @@
 import { useIsFocused } from "expo-router";
-import { useSyncExternalStore } from "react";
-import { Keyboard, Platform, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Platform, View } from "react-native";
 // The library's toast without its containers, which lie over the whole app and
 // take touches even while they are empty.
 import Toast from "react-native-toast-notifications/lib/commonjs/toast";
 import { useStorageHealth } from "../../state/storageHealth";
 import { Touchable } from "../Button";
+import { useKeyboardCover } from "../frame/useKeyboardCover";
 import { Text } from "../Text";
 import { hideToast, useToasts } from "./toast";
 import { useStyle } from "./ToastArea.style";
 
 const MAX_TEXT_SCALE = 1.4;
 
-const onKeyboardChange = (notify) => {
-  const subscriptions = ["keyboardDidShow", "keyboardDidHide"].map((type) =>
-    Keyboard.addListener(type, notify),
-  );
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-};
-
-// Elsewhere the screen shrinks for the keyboard.
-const coveredByKeyboard = () =>
-  Platform.OS === "ios" ? (Keyboard.metrics()?.height ?? 0) : 0;
-
 const Words = (props) => (
   <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />
 );
 
-const ToastView = ({ id, message, detail, action, atTop }) => {
+const ToastView = ({ id, message, detail, action, atTop, isBrief }) => {
   const style = useStyle();
+  const isCut = isBrief && action;
   return (
     <View role="alert" style={[style.toast, action && style.withAction]}>
       <View style={style.words}>
-        <Words style={style.message}>{message}</Words>
-        {detail && (
+        <Words
+          small={isBrief}
+          numberOfLines={isCut ? 2 : undefined}
+          style={style.message}
+        >
+          {message}
+        </Words>
+        {detail && !isCut && (
           <Words small style={style.message}>
             {detail}
           </Words>
@@ -59,11 +54,12 @@ const ToastView = ({ id, message, detail, action, atTop }) => {
   );
 };
 
-const Messages = ({ toasts, warning, atTop, style: own }) => {
+const Messages = ({ toasts, warning, atTop, isBrief, style: own }) => {
   const style = useStyle();
   const isFocused = useIsFocused();
-  const covered = useSyncExternalStore(onKeyboardChange, coveredByKeyboard);
-  const lift = Math.max(covered - useSafeAreaInsets().bottom, 0);
+  const covered = useKeyboardCover();
+  // Elsewhere the screen shrinks for the keyboard.
+  const lift = Platform.OS === "ios" ? covered : 0;
   if (!isFocused) return null;
 
   return (
@@ -76,7 +72,9 @@ const Messages = ({ toasts, warning, atTop, style: own }) => {
           placement={atTop ? "top" : "bottom"}
           duration={0}
           animationDuration={120}
-          renderToast={() => <ToastView {...toast} atTop={atTop} />}
+          renderToast={() => (
+            <ToastView {...toast} atTop={atTop} isBrief={isBrief} />
+          )}
         />
       ))}
       {warning && (
@@ -91,7 +89,8 @@ const Messages = ({ toasts, warning, atTop, style: own }) => {
 /**
  * Where a screen shows its toasts and, for as long as changes are not being
  * saved, says so. It takes its room in the layout, so that it covers no
- * control. It stands under what gives up that room, or `atTop` of it.
+ * control. It stands under what gives up that room, or `atTop` of it. Where
+ * it `isBrief`, the words are small, and an offer has two lines of them at most.
  */
 export const ToastArea = (props) => {
   const toasts = useToasts();

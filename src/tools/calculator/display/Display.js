@@ -11,6 +11,8 @@ import { SourceName } from "./SourceName";
 import { SumLines } from "./SumLines";
 import { Tape } from "./Tape";
 
+const ROOM_FOR_A_TOAST = 240;
+
 /**
  * All that is not keys. It needs room for a toast, the offers, one line of the
  * sum and the result; more goes to the sum's other lines, then to the latest
@@ -24,7 +26,7 @@ export const Display = ({ width, scale, isLow }) => {
 
   return (
     <>
-      <ToastArea atTop />
+      <ToastArea atTop isBrief={width < ROOM_FOR_A_TOAST} />
       <View
         style={[style.overResult, { height: offersHeight + oneLineAt(scale) }]}
       >

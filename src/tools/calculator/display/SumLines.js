@@ -129,12 +129,12 @@ export const SumLines = ({ width, scale, onHold }) => {
   const down = useRef(null);
   const across = useRef(null);
 
-  const tap = ({ nativeEvent }) => {
+  const tap = ({ nativeEvent = {} }) => {
     const x = nativeEvent.locationX ?? nativeEvent.offsetX;
     const y = nativeEvent.locationY ?? nativeEvent.offsetY;
     const { cells } = getSum();
     // A keyboard and TalkBack point at nothing.
-    if (nativeEvent.key || x === undefined) return onHold();
+    if (x === undefined) return onHold();
     const { lines, widest, fontSize, overflows } = layOut(cells, space);
     const row = Math.floor(y / lineHeightAt(fontSize));
     const line = lines[Math.min(Math.max(row, 0), lines.length - 1)];

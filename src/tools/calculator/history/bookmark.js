@@ -4,10 +4,7 @@ import { onDataCleared } from "../../../state/storage";
 
 export const useQuery = create(() => "");
 
-/**
- * The row at the top of the list, `{ id, index, into }`, with how far `into` it
- * the list is scrolled.
- */
+/** The `entries` that the list showed, and how far down, `y`, it was scrolled. */
 let place;
 
 export const getPlace = () => place;

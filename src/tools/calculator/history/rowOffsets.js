@@ -5,7 +5,8 @@ const heights = new Map();
 let measures = 0;
 
 export const measureRow = (id, height) => {
-  heights.set(id, height);
+  // A browser reports 0 for a row that has gone.
+  if (height > 0) heights.set(id, height);
   measures++;
 };
 
@@ -40,8 +41,11 @@ export const rowOffsetsOf = (entries) => {
 /** The `index` and `y` at which a list opens at a kept place. */
 export const resumeAt = (place, entries) => {
   if (!place) return { index: 0, y: 0 };
+  const before = rowOffsetsOf(place.entries);
+  const top = before.indexAt(place.y);
   // If the entry at the top was deleted, the next has taken its place.
-  const found = entries.findIndex(({ id }) => id === place.id);
-  const index = found < 0 ? place.index : found;
-  return { index, y: rowOffsetsOf(entries).offsetOf(index) + place.into };
+  const found = entries.findIndex(({ id }) => id === place.entries[top]?.id);
+  const index = found < 0 ? top : found;
+  const into = place.y - before.offsetOf(top);
+  return { index, y: rowOffsetsOf(entries).offsetOf(index) + into };
 };

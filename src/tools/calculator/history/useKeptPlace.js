@@ -25,10 +25,9 @@ export const useKeptPlace = (entries, query) => {
   const onScroll = ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
     // A browser may report once more when the list has gone.
     if (layoutMeasurement.height === 0) return;
-    const top = rows.indexAt(contentOffset.y);
-    const into = contentOffset.y - rows.offsetOf(top);
-    const place = { id: entries[top]?.id, index: top, into };
-    keepPlace(contentOffset.y > 0 ? place : undefined);
+    keepPlace(
+      contentOffset.y > 0 ? { entries, y: contentOffset.y } : undefined,
+    );
     setIsResuming(false);
   };
 

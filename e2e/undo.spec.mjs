@@ -1,0 +1,93 @@
+import { expect, tapKeys, test } from "./app.mjs";
+import { centreOf } from "./fingers.mjs";
+import { EVERYDAY } from "./stores.mjs";
+
+const tapQuickly = async (page, fingers, point, times) => {
+  for (let count = 0; count < times; count++) {
+    await fingers.down(point);
+    await fingers.up();
+    await page.waitForTimeout(100);
+  }
+};
+
+test("three quick taps on Undo go back through three cleared sums", async ({
+  page,
+  open,
+  id,
+  button,
+  fingers,
+}) => {
+  await open("calculator");
+  for (const digit of "123")
+    await tapKeys(
+      id,
+      `${`${digit} `.repeat(5)}plus ${`${digit} `.repeat(3)}clear`,
+    );
+  await button("Undo").tap({ trial: true });
+  await tapQuickly(page, fingers, await centreOf(button("Undo")), 3);
+  await expect(id("expression")).toHaveText("11,111 + 111");
+  await expect(button("Undo")).toHaveCount(0);
+});
+
+test("three quick taps on Undo fill an emptied History again", async ({
+  page,
+  open,
+  id,
+  button,
+  fingers,
+}) => {
+  await open("history", { history: EVERYDAY.history.slice(0, 3) });
+  for (const left of [2, 1, 0]) {
+    await id("history-menu").first().tap();
+    await button("Delete").tap();
+    await expect(id("history-row")).toHaveCount(left);
+  }
+  await button("Undo").tap({ trial: true });
+  await tapQuickly(page, fingers, await centreOf(button("Undo")), 3);
+  await expect(id("history-row")).toHaveCount(3);
+});
+
+test("holding backspace through a long sum is undone in one tap", async ({
+  open,
+  id,
+  button,
+  fingers,
+}) => {
+  await open("calculator");
+  await tapKeys(id, "1 2 plus 3 4 plus 5 6 plus 7 8 plus 9");
+  await fingers.down(await centreOf(id("key-backspace")));
+  await expect(id("expression")).toHaveText("");
+  await fingers.up();
+  await button("Undo").tap();
+  await expect(id("expression")).toHaveText("12 + 34 + 56 + 78 + 9");
+});
+
+test("a sum that was left for three days gives way to a new one, with Undo", async ({
+  page,
+  open,
+  id,
+  button,
+}) => {
+  await open("calculator");
+  await tapKeys(id, "1 9 point 9 9 times 3");
+  await page.clock.fastForward(3 * 24 * 60 * 60_000);
+  await expect(id("result")).toHaveText("59.97");
+  await tapKeys(id, "4 point 5 times 2");
+  await expect(id("result")).toHaveText("9");
+  await button("Undo").tap();
+  await expect(id("expression")).toHaveText("19.99 × 3");
+});
+
+test("an offer names what it restores, and does not follow the user to another tool", async ({
+  page,
+  open,
+  id,
+  button,
+}) => {
+  await open("d-day", EVERYDAY);
+  await button("Delete New job").tap();
+  await expect(page.getByRole("alert")).toContainText("Deleted New job");
+  await button("Back").tap();
+  await expect(id("tile-calculator")).toBeVisible();
+  await expect(button("Undo")).toHaveCount(0, { timeout: 2000 });
+});
