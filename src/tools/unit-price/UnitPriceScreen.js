@@ -3,7 +3,6 @@ import { KINDS, tellingApart } from "../../numbers/formatNumber";
 import { useDraft } from "../../state/drafts";
 import { useNumberFormat } from "../../state/settings";
 import { Button } from "../../ui/Button";
-import { showToast } from "../../ui/feedback/toast";
 import { offerUndo } from "../../ui/feedback/undo";
 import { Row } from "../../ui/fields/Field";
 import { useForm } from "../../ui/fields/form";
@@ -26,13 +25,22 @@ const style = StyleSheet.create({
   unit: { flexGrow: 1, flexBasis: "46%" },
 });
 
-const deleteWithUndo = (slot) => {
+// Items are numbered anew after a delete, so the offer also gives the figures.
+const deleteWithUndo = ({ slot, price, quantity, label }, title) => {
+  const size = `${quantity.text} ${label.text}`.trim();
+  const figures = [price.text.trim(), size].filter(Boolean).join(" for ");
   const putBack = deleteItem(slot);
-  offerUndo("Deleted", () => putBack() || showToast(FULL));
+  offerUndo(`Deleted ${title}${figures && `: ${figures}`}`, () =>
+    putBack() ? undefined : FULL,
+  );
 };
 
-const Item = ({ row, price, kind, ...box }) => (
-  <ItemBox {...box}>
+const Item = ({ row, price, kind, title, mark, canDelete }) => (
+  <ItemBox
+    title={title}
+    mark={mark}
+    onDelete={canDelete ? () => deleteWithUndo(row, title) : undefined}
+  >
     <Row>
       <NumberField label="Price" field={row.price} />
       <NumberField label="Quantity" field={row.quantity} />
@@ -58,12 +66,15 @@ const Item = ({ row, price, kind, ...box }) => (
     {price.isConverted && (
       <Result
         name="per-standard"
-        label={`Per ${price.rankedUnit}`}
-        value={price.perRankedUnit}
+        label={`Per ${price.standard}`}
+        value={price.perStandard}
         kind={kind}
         inset={BOX_INSET}
         look="bare"
       />
+    )}
+    {price.leftOut && (
+      <Note tone="danger">{`Not compared: ${price.leftOut}.`}</Note>
     )}
   </ItemBox>
 );
@@ -84,12 +95,12 @@ export const UnitPriceScreen = () => {
     })),
   });
   const kind = tellingApart(
-    prices.flatMap(({ perPiece, perRankedUnit }) => [perPiece, perRankedUnit]),
+    prices.flatMap(({ perPiece, perStandard }) => [perPiece, perStandard]),
     KINDS.piece,
     useNumberFormat().decimals,
   );
-  const markOf = ({ rankedUnit }) =>
-    hasMixedUnits ? `Cheapest per ${rankedUnit}` : "Cheapest";
+  const markOf = ({ standard }) =>
+    hasMixedUnits ? `Cheapest per ${standard}` : "Cheapest";
 
   return (
     <Screen title="Unit price">
@@ -101,14 +112,9 @@ export const UnitPriceScreen = () => {
           kind={kind}
           title={`Item ${index + 1}`}
           mark={prices[index].isCheapest ? markOf(prices[index]) : undefined}
-          onDelete={
-            rows.length > 1 ? () => deleteWithUndo(row.slot) : undefined
-          }
+          canDelete={rows.length > 1}
         />
       ))}
-      {hasMixedUnits && (
-        <Note>Items with different units are not compared.</Note>
-      )}
       {rows.length < MOST_ITEMS ? (
         <Button look="outlined" label="Add item" onPress={addItem} />
       ) : (

@@ -1,44 +1,41 @@
-// Units that are ranked together: how many of each make a kilogram or a litre.
-const MEASURES = new Map([
-  ["g", { standard: "kg", count: 1000 }],
-  ["kg", { standard: "kg", count: 1 }],
-  ["ml", { standard: "L", count: 1000 }],
-  ["cl", { standard: "L", count: 100 }],
-  ["l", { standard: "L", count: 1 }],
-]);
-
-const priceOf = ({ price, quantity, label }) => {
-  const unit = label.trim() || "piece";
-  const key = unit.replace(/\s/g, "").toLowerCase();
-  const { standard, count = 1 } = MEASURES.get(key) ?? {};
-  const perPiece = price && quantity?.gt(0) ? price.div(quantity) : undefined;
-  return {
-    unit,
-    perPiece,
-    group: standard ?? key,
-    rankedUnit: standard ?? unit,
-    perRankedUnit: perPiece?.mul(count),
-    isConverted: count > 1,
-  };
-};
+import { measuresOf } from "./measures";
 
 /**
- * Each item's price per piece and per `rankedUnit`, and whether it is the
- * cheapest by that unit. An item with nothing to be compared with is not marked.
+ * Each item's price per piece and per `standard` unit, and whether it is the
+ * cheapest by that unit. One that others are compared without says why it is `leftOut`.
  */
 export const comparePrices = ({ items }) => {
-  const priced = items.map(priceOf);
+  const measures = measuresOf(items.map(({ label }) => label));
+  const priced = items.map(({ price, quantity, label }, index) => {
+    const { standard, count } = measures[index];
+    const perPiece = price && quantity?.gt(0) ? price.div(quantity) : undefined;
+    return {
+      unit: label.trim() || "piece",
+      perPiece,
+      standard,
+      perStandard: perPiece?.mul(count),
+      isConverted: count > 1,
+      isBegun: Boolean(price ?? quantity),
+    };
+  });
   const complete = priced.filter(({ perPiece }) => perPiece);
-  const isCheapest = ({ group, perRankedUnit }) => {
-    const rivals = complete.filter((other) => other.group === group);
-    return (
-      perRankedUnit !== undefined &&
-      rivals.length > 1 &&
-      rivals.every((other) => perRankedUnit.lte(other.perRankedUnit))
-    );
+
+  const standingOf = ({ standard, perStandard, isBegun }) => {
+    if (complete.length < 2 || !isBegun) return {};
+    if (!perStandard)
+      return { leftOut: "it needs a price and a quantity above 0" };
+    const rivals = complete.filter((other) => other.standard === standard);
+    return rivals.length > 1
+      ? {
+          isCheapest: rivals.every((other) =>
+            perStandard.lte(other.perStandard),
+          ),
+        }
+      : { leftOut: `no other item has a price per ${standard}` };
   };
+
   return {
-    hasMixedUnits: new Set(complete.map(({ group }) => group)).size > 1,
-    prices: priced.map((item) => ({ ...item, isCheapest: isCheapest(item) })),
+    hasMixedUnits: new Set(complete.map(({ standard }) => standard)).size > 1,
+    prices: priced.map((item) => ({ ...item, ...standingOf(item) })),
   };
 };
