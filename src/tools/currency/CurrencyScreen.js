@@ -2,10 +2,11 @@ import { router } from "expo-router";
 import { useEffect } from "react";
 import { ActivityIndicator, AppState } from "react-native";
 import { KINDS, formatNumber } from "../../numbers/formatNumber";
+import { useDeviceMarks } from "../../numbers/marks";
 import { useNumberFormat } from "../../state/settings";
 import { useStored } from "../../state/storage";
 import { daysBetween } from "../../time/days";
-import { IconButton } from "../../ui/Button";
+import { Button, IconButton } from "../../ui/Button";
 import { showToast } from "../../ui/feedback/toast";
 import { Field, Opener, Row } from "../../ui/fields/Field";
 import { useForm } from "../../ui/fields/form";
@@ -16,10 +17,11 @@ import { RefreshCw } from "../../ui/icons";
 import { Banner, Note } from "../../ui/Text";
 import { useClock } from "../../ui/useClock";
 import { useIsOffline } from "./connection";
-import { currencyOf } from "./currencies";
+import { currencyOf, useDefaultCurrency } from "./currencies";
 import { exchange } from "./exchange";
-import { setPair, usePair } from "./pair";
+import { setPair, usePair, withCurrency } from "./pair";
 import { rateCache, refreshRates, useIsRefreshing } from "./rateCache";
+import { currencyConflict } from "./writtenCurrency";
 
 const WEEK = 7;
 
@@ -59,8 +61,18 @@ const RateDate = ({ date }) => {
 
 export const CurrencyScreen = () => {
   const format = useNumberFormat();
-  const amount = useForm("currency").number("amount");
+  const typed = useForm("currency").number("amount");
   const { from, to } = usePair();
+  const { error, meant } = currencyConflict({
+    text: typed.text,
+    marks: useDeviceMarks(),
+    from,
+    inUse: [to, useDefaultCurrency()],
+  });
+  // A question waits too, as its answer would take the currency out of the text.
+  const amount = error
+    ? { ...typed, error, value: undefined, question: undefined }
+    : typed;
   const cache = useStored(rateCache);
   const isOffline = useIsOffline();
   const isRefreshing = useIsRefreshing();
@@ -102,6 +114,13 @@ export const CurrencyScreen = () => {
         </Banner>
       )}
       <NumberField label="Amount" field={amount} />
+      {meant && (
+        <Button
+          look="outlined"
+          label={`Convert from ${meant}`}
+          onPress={() => setPair(withCurrency({ from, to }, "from", meant))}
+        />
+      )}
       <Row onSwap={() => setPair({ from: to, to: from })}>
         <CurrencyField
           side="from"

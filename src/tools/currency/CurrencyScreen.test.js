@@ -82,3 +82,31 @@ test("the cache fills soon after launch, and the region gives the first currency
   act(() => setLocale("en-IN"));
   expect(textsOf("field-from")).toEqual(["INRIndian Rupee"]);
 });
+
+test("an amount in another currency gives no result until From agrees", async () => {
+  const fields = { from: "KRW", to: "EUR" };
+  await openApp("/currency", {
+    "rate-cache": CACHE,
+    "tool-drafts": [{ toolId: "currency", fields }],
+  });
+  await fill("amount", "$250");
+  expect(textsOf("result-value")).toEqual(["—"]);
+  await tapButton("Convert from USD");
+  expect(textsOf("result-value")).toEqual(["230"]);
+  await fill("amount", "92 EUR");
+  expect(screen.getByText("This amount is in EUR, not USD.")).toBeOnTheScreen();
+  await tapButton("Convert from EUR");
+  expect(textsOf("result-value")).toEqual(["100"]);
+  await tapButton("Swap");
+  expect(textsOf("result-value")).toEqual(["—"]);
+});
+
+test("the currency is settled before a number that reads two ways", async () => {
+  setLocale("de-DE");
+  await openApp("/currency", { "rate-cache": CACHE });
+  await fill("amount", "$1,250");
+  expect(screen.queryByTestId("reading-thousands")).toBeNull();
+  await tapButton("Convert from USD");
+  await tap(screen.getByTestId("reading-thousands"));
+  expect(textsOf("result-value")).toEqual(["1.150"]);
+});

@@ -1,6 +1,6 @@
 import axios from "axios";
 
-export const TIMEOUT = 10_000;
+const TIMEOUT = 10_000;
 
 /** A RateSource that asks `url?base=USD`. */
 export const createServerSource = (url, timeout = TIMEOUT) => ({
