@@ -13,7 +13,7 @@ import { Note, Text } from "../../ui/Text";
 import { useClock } from "../../ui/useClock";
 import { dayCount, nearestFirst } from "./dayCount";
 import { useStyle } from "./DDayScreen.style";
-import { unsavedChanges } from "./eventFields";
+import { blankEvent, unsavedChanges } from "./eventFields";
 import { deleteEvent, draftIdOf, events } from "./events";
 
 const openForm = (params) =>
@@ -58,10 +58,33 @@ const EventRow = memo(function EventRow({ event, today }) {
   );
 });
 
+const UnsavedRow = ({ draft }) => {
+  const style = useStyle();
+  return (
+    <View style={style.row}>
+      <Touchable
+        testID="unsaved-event"
+        style={style.event}
+        onPress={() => openForm()}
+      >
+        <View style={style.words}>
+          <Text bold style={style.title}>
+            {draft.title?.trim() || "New event"}
+          </Text>
+          <Note tone="accent">Not saved yet. Tap to finish it.</Note>
+        </View>
+      </Touchable>
+    </View>
+  );
+};
+
 export const DDayScreen = () => {
   const { today } = useClock();
   const saved = useStored(events);
   const isLoading = useIsLoading(events);
+  const draft = useDraft(draftIdOf());
+  const hasUnsaved =
+    unsavedChanges({ event: blankEvent(today), draft }).length > 0;
 
   return (
     <Screen
@@ -72,8 +95,9 @@ export const DDayScreen = () => {
       <List
         data={nearestFirst({ events: saved, today })}
         renderItem={({ item }) => <EventRow event={item} today={today} />}
+        ListHeaderComponent={hasUnsaved ? <UnsavedRow draft={draft} /> : null}
         ListEmptyComponent={
-          isLoading ? null : (
+          isLoading || hasUnsaved ? null : (
             <EmptyState
               icon={CalendarDays}
               message="Count the days to a date, or since one."

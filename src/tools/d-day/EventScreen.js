@@ -1,13 +1,18 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
-import { discardDraft, useDraft } from "../../state/drafts";
+import {
+  discardDraft,
+  editDraft,
+  getDraft,
+  useDraft,
+} from "../../state/drafts";
 import { newId } from "../../state/records";
 import { useIsLoading, useStored } from "../../state/storage";
 import { Button } from "../../ui/Button";
 import { offerUndo } from "../../ui/feedback/undo";
 import { UnsavedChanges } from "../../ui/feedback/UnsavedChanges";
 import { DateField } from "../../ui/fields/DateField";
-import { resultsOf, useForm } from "../../ui/fields/form";
+import { resultsOf, useFormOver } from "../../ui/fields/form";
 import { Result } from "../../ui/fields/Result";
 import { SwitchField } from "../../ui/fields/SwitchField";
 import { TextField } from "../../ui/fields/TextField";
@@ -15,7 +20,7 @@ import { Screen } from "../../ui/frame/Screen";
 import { Text } from "../../ui/Text";
 import { useClock } from "../../ui/useClock";
 import { dayCount } from "./dayCount";
-import { fieldsOf, unsavedChanges } from "./eventFields";
+import { blankEvent, fieldsOf, unsavedChanges } from "./eventFields";
 import {
   deleteEvent,
   draftIdOf,
@@ -30,18 +35,26 @@ const toEventList = () => router.dismissTo("/d-day");
 const EventForm = ({ event }) => {
   const { today } = useClock();
   const draftId = draftIdOf(event);
-  const form = useForm(draftId);
+  const draft = useDraft(draftId);
+  const [blank] = useState(() => blankEvent(today));
   const [identity] = useState(
     () => event ?? { id: newId(), createdAt: new Date().toISOString() },
   );
   const [wasRefused, setWasRefused] = useState(false);
 
-  const saved = event ?? {
-    title: "",
-    targetDate: today,
-    countStartAsOne: false,
-  };
-  const changes = unsavedChanges({ event: saved, draft: useDraft(draftId) });
+  const saved = event ?? blank;
+  const changes = unsavedChanges({ event: saved, draft });
+  // A new event's draft holds the date that was shown, which would otherwise move with the days.
+  const form = useFormOver(draft, (patch) => {
+    const next = {
+      ...(!event && fieldsOf(blank)),
+      ...getDraft(draftId),
+      ...patch,
+    };
+    const isChanged = unsavedChanges({ event: saved, draft: next }).length > 0;
+    if (isChanged) editDraft(draftId, next);
+    else discardDraft(draftId);
+  });
   const initial = fieldsOf(saved);
   const title = form.text("title", initial.title);
   const date = form.date("date", initial.date);

@@ -6,6 +6,13 @@ const NAMES = {
   "count-start": "way of counting",
 };
 
+/** What the form for a new event starts from. */
+export const blankEvent = (today) => ({
+  title: "",
+  targetDate: today,
+  countStartAsOne: false,
+});
+
 export const fieldsOf = ({ title, targetDate, countStartAsOne }) => ({
   title,
   date: targetDate,
