@@ -34,11 +34,15 @@ export const Course = memo(function Course({ course, index }) {
           error: `The ${formatDigits(scale, marks)} scale has no ${course.grade}.`,
         };
 
+  const title = `Course ${index + 1}`;
+  const remove = () =>
+    offerUndo(
+      `Deleted ${course.name.trim() || title}`,
+      deleteCourse(course, index),
+    );
+
   return (
-    <ItemBox
-      title={`Course ${index + 1}`}
-      onDelete={() => offerUndo("Deleted", deleteCourse(course, index))}
-    >
+    <ItemBox title={title} onDelete={remove}>
       <TextField
         label="Name (optional)"
         field={form.text("name")}

@@ -1,5 +1,4 @@
 import { memo, useRef } from "react";
-import { remembered } from "../../memo/remembered";
 import { formatDigits, KINDS } from "../../numbers/formatNumber";
 import { useDeviceMarks } from "../../numbers/marks";
 import { readField } from "../../numbers/reading/readField";
@@ -18,11 +17,10 @@ import { addCourse, gradeSet, setScale, useScale } from "./gradeSet";
 const Average = () => {
   const { scale, rows } = useStored(gradeSet);
   const marks = useDeviceMarks();
-  const creditsOf = remembered((text) => readField(text, marks).value);
   const { average, reason } = gradeAverage({
     scale,
     courses: rows.map(({ credits, grade }) => ({
-      credits: creditsOf(credits),
+      credits: readField(credits, marks).value,
       grade,
     })),
   });

@@ -39,23 +39,17 @@ export const ALL_LETTERS = Object.keys(WITH_MINUSES);
 export const gradeAverage = ({ scale, courses }) => {
   if (courses.length === 0) return {};
   const tenths = SCALES[scale];
-  // Fractions are slow to add, so courses that share their credits are added up first.
-  const groups = new Map();
+  let totalCredits = new Fraction(0);
+  let totalTenths = new Fraction(0);
   for (const [index, { credits, grade }] of courses.entries()) {
     if (!credits) return { reason: `Course ${index + 1} needs its credits.` };
     if (!(grade in tenths)) {
       return { reason: `Course ${index + 1} needs another grade.` };
     }
-    const { count = 0, points = 0 } = groups.get(credits) ?? {};
-    groups.set(credits, { count: count + 1, points: points + tenths[grade] });
+    totalCredits = totalCredits.add(credits);
+    totalTenths = totalTenths.add(credits.mul(tenths[grade]));
   }
-  const weighted = (part) =>
-    [...groups].reduce(
-      (total, [credits, group]) => total.add(credits.mul(group[part])),
-      new Fraction(0),
-    );
-  const totalCredits = weighted("count");
   return totalCredits.equals(0)
     ? { reason: "The credits add up to 0." }
-    : { average: weighted("points").div(totalCredits).div(10) };
+    : { average: totalTenths.div(totalCredits).div(10) };
 };
