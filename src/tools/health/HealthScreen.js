@@ -1,4 +1,5 @@
-import { KINDS } from "../../numbers/formatNumber";
+import { formatNumber, KINDS } from "../../numbers/formatNumber";
+import { useDeviceMarks } from "../../numbers/marks";
 import { ChoiceField } from "../../ui/fields/ChoiceField";
 import { Row } from "../../ui/fields/Field";
 import { optionsOf, resultsOf, useStoredForm } from "../../ui/fields/form";
@@ -20,7 +21,14 @@ const ACTIVITIES = optionsOf({
   very_active: "Very active",
 });
 
+/** A BMI is always written with its one place: 25.0. */
+const formatBmi = (bmi, { point }) => {
+  const [whole, tenths = "0"] = formatNumber(bmi, KINDS.bmi).split(".");
+  return whole + point + tenths;
+};
+
 export const HealthScreen = () => {
+  const marks = useDeviceMarks();
   const form = useStoredForm(healthProfile);
   const fields = {
     heightCm: {
@@ -49,7 +57,12 @@ export const HealthScreen = () => {
       </Row>
       <ChoiceField label="Activity level" field={fields.activity} />
       <Results>
-        <Result name="bmi" label="BMI" value={bmi} kind={KINDS.bmi} main />
+        <Result
+          name="bmi"
+          label="BMI"
+          text={bmi && formatBmi(bmi, marks)}
+          main
+        />
         <Result name="category" label="Category" text={category} />
         <Result
           name="bmr"

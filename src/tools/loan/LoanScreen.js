@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { Button } from "../../ui/Button";
+import { showToast } from "../../ui/feedback/toast";
 import { ChoiceField } from "../../ui/fields/ChoiceField";
 import { Row } from "../../ui/fields/Field";
 import { NumberField } from "../../ui/fields/NumberField";
@@ -8,20 +9,22 @@ import { Screen } from "../../ui/frame/Screen";
 import { Note } from "../../ui/Text";
 import { useLoan } from "./useLoan";
 
+const NEEDS = { principal: "principal", rate: "annual rate", months: "term" };
+
 export const LoanScreen = () => {
   const { fields, loan } = useLoan();
   const isBullet = fields.method.value === "bullet";
 
+  const openSchedule = () => {
+    const missing = Object.keys(NEEDS).find((name) => !fields[name].value);
+    if (missing) showToast(`The schedule needs the ${NEEDS[missing]}.`);
+    else router.navigate("/loan/schedule");
+  };
+
   return (
     <Screen
       title="Loan"
-      actions={
-        <Button
-          label="Schedule"
-          disabled={!loan.months}
-          onPress={() => router.navigate("/loan/schedule")}
-        />
-      }
+      actions={<Button label="Schedule" onPress={openSchedule} />}
     >
       <NumberField label="Principal" field={fields.principal} />
       <Row>
@@ -54,6 +57,9 @@ export const LoanScreen = () => {
           value={loan.totalRepaid}
         />
       </Results>
+      {loan.addsUp === false && (
+        <Note>Totals use the payment before rounding.</Note>
+      )}
       <Note>
         {isBullet
           ? "Interest is paid every month, and the principal at the end."

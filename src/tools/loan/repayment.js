@@ -65,20 +65,26 @@ export const repayment = ({
     months,
   });
   const totalRepaid = round(plan.total);
+  // For a bullet loan this is the monthly interest, even if its only month is its last.
+  const payment = round(plan.paymentIn(0));
+  const finalPayment = round(plan.paymentIn(months));
 
   return {
     months,
-    // For a bullet loan this is the monthly interest, even if its only month is its last.
-    payment: round(plan.paymentIn(0)),
-    finalPayment: round(plan.paymentIn(months)),
+    payment,
+    finalPayment,
     totalInterest: totalRepaid.sub(round(principal)),
     totalRepaid,
+    addsUp: payment
+      .mul(months - 1)
+      .add(finalPayment)
+      .equals(totalRepaid),
     rowFor: (month) => {
-      const payment = round(plan.paymentIn(month));
+      const paid = round(plan.paymentIn(month));
       const interest = round(plan.debtAfter(month - 1, monthlyRate));
       return {
-        payment,
-        principal: payment.sub(interest),
+        payment: paid,
+        principal: paid.sub(interest),
         interest,
         balance: round(plan.debtAfter(month, 1)),
       };

@@ -1,3 +1,4 @@
+import { useDeviceMarks } from "../../numbers/marks";
 import { ChoiceField } from "../../ui/fields/ChoiceField";
 import { optionsOf, useForm } from "../../ui/fields/form";
 import { NumberField } from "../../ui/fields/NumberField";
@@ -22,6 +23,7 @@ export const NumberBaseScreen = () => {
   const { inBases, error } = convertBase({
     text: value.text,
     base: Number(base.value),
+    marks: useDeviceMarks(),
   });
 
   return (

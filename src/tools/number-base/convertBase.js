@@ -1,3 +1,4 @@
+import { readNumber } from "../../numbers/reading/readNumber";
 import { toAscii } from "../../text/toAscii";
 
 const PREFIXES = { 2: "0b", 8: "0o", 10: "", 16: "0x" };
@@ -5,11 +6,19 @@ const DIGITS = "0123456789abcdef";
 
 export const BASES = [2, 8, 10, 16];
 
+/** Decimal digits without their thousands separators. A decimal mark stays, to be refused. */
+const ungrouped = (typed, marks) => {
+  if (!/^[\d.,']+$/.test(typed)) return typed;
+  const reading = readNumber(typed, marks);
+  return (reading.question?.thousands ?? reading).digits ?? typed;
+};
+
 /** `{ inBases }`, the number in each base; `{ error }`; or `{}` while there are no digits. */
-export const convertBase = ({ text, base }) => {
+export const convertBase = ({ text, base, marks }) => {
   const prefix = PREFIXES[base];
   const typed = toAscii(text).replace(/ /g, "").toLowerCase();
-  const digits = typed.startsWith(prefix) ? typed.slice(prefix.length) : typed;
+  const bare = typed.startsWith(prefix) ? typed.slice(prefix.length) : typed;
+  const digits = base === 10 ? ungrouped(bare, marks) : bare;
   if (digits === "") return {};
   if (![...digits].every((digit) => DIGITS.slice(0, base).includes(digit))) {
     return { error: `Invalid for base ${base}.` };

@@ -1,4 +1,5 @@
 import { KINDS, formatNumber } from "../../numbers/formatNumber";
+import { editDraft } from "../../state/drafts";
 import { useNumberFormat } from "../../state/settings";
 import { ChoiceField } from "../../ui/fields/ChoiceField";
 import { Row } from "../../ui/fields/Field";
@@ -27,6 +28,12 @@ export const TipScreen = () => {
   });
   const isPercent = mode.value === "percent";
   const tip = form.number("tip", { percent: isPercent, orZero: true });
+  // "tip" is the chosen mode's text, and the other mode's waits beside it.
+  const otherTip = form.text("other-tip");
+  const changeMode = (next) => {
+    if (next === mode.value) return;
+    editDraft("tip", { mode: next, tip: otherTip.text, "other-tip": tip.text });
+  };
   const { gratuity, total, share, surplus } = resultsOf(splitBill, {
     mode,
     amount,
@@ -41,7 +48,7 @@ export const TipScreen = () => {
         <NumberField label="People" field={people} />
       </Row>
       <Row>
-        <ChoiceField label="Tip as" field={mode} />
+        <ChoiceField label="Tip as" field={{ ...mode, onChange: changeMode }} />
         <NumberField label={isPercent ? "Tip (%)" : "Tip amount"} field={tip} />
       </Row>
       <Results>
