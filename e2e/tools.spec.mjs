@@ -320,3 +320,36 @@ test.describe("on a narrow phone", () => {
     });
   }
 });
+
+test("a pasted amount in another currency waits for From, which one tap sets", async ({
+  page,
+  open,
+  id,
+  button,
+}) => {
+  await open("currency", EVERYDAY);
+  await page.evaluate(() => navigator.clipboard.writeText("287.50 EUR"));
+  await id("field-amount").tap();
+  await page.keyboard.press("ControlOrMeta+V");
+  await expect(id("result-value")).toHaveText("—");
+  await button("Convert from EUR").tap();
+  await expect(id("field-to")).toContainText("GBP");
+  await expect(id("result-value")).toHaveText("250");
+});
+
+test("a new event keeps its date past midnight, and waits in the list", async ({
+  page,
+  open,
+  id,
+  button,
+  fill,
+}) => {
+  await open("d-day");
+  await button("Add").tap();
+  await fill({ title: "Quit" });
+  await page.clock.fastForward("12:00:00");
+  await expect(id("result-preview")).toHaveText("D+1");
+  await button("Back").tap();
+  await id("unsaved-event").tap();
+  await expect(id("field-date")).toHaveValue("2027-03-10");
+});
