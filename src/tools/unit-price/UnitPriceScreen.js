@@ -73,9 +73,7 @@ const Item = ({ row, price, kind, title, mark, canDelete }) => (
         look="bare"
       />
     )}
-    {price.leftOut && (
-      <Note tone="danger">{`Not compared: ${price.leftOut}.`}</Note>
-    )}
+    {price.leftOut && <Note>{`Not compared: ${price.leftOut}.`}</Note>}
   </ItemBox>
 );
 
