@@ -268,6 +268,19 @@ test("deleted items come back in their places, also after one was added", async 
   expect(valuesOf("price")).toEqual(prices);
 });
 
+test("an item that finds no room stays on offer", async () => {
+  await openApp("/unit-price");
+  await fillItems(["1", "2", "3", "4", "5"].map((price) => [price, "1", ""]));
+  await tapButton("Delete Item 1");
+  await tapButton("Add item");
+  await fill("price", "6", 4);
+  await tapButton("Undo");
+  expect(screen.getAllByText(/At most 5 items/)).toHaveLength(2);
+  await fill("price", "", 4);
+  await tapButton("Undo");
+  expect(valuesOf("price")).toEqual(["1", "2", "3", "4", "5"]);
+});
+
 test("deleted courses come back in their places", async () => {
   const names = ["Art", "Biology", "Chemistry", "Drama"];
   const rows = names.map((name) => ({
