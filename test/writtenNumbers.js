@@ -80,9 +80,15 @@ export const surveyReader = (read) => {
   return survey;
 };
 
-/** The outcomes that a reader offers: both of a question's, or its one. */
+/** The outcomes that a reader offers: each that its questions lead to, or its one. */
 export const readingsOf = (outcome) => {
   const { question, refusal } = outcome;
   if (refusal) return [];
-  return question ? [question.thousands, question.decimal] : [outcome];
+  if (!question) return [outcome];
+  const { choices, thousands, decimal } = question;
+  return (
+    choices
+      ? Object.values(choices).map((read) => read())
+      : [thousands, decimal]
+  ).flatMap(readingsOf);
 };

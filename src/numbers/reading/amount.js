@@ -12,7 +12,7 @@ export const MISPLACED_SIGN = "Use one sign, before the number.";
 
 const LONGEST_QUOTE = 16;
 
-const quoted = (text) => {
+export const quoted = (text) => {
   const characters = [...text];
   const more = characters.length > LONGEST_QUOTE ? "…" : "";
   return `“${characters.slice(0, LONGEST_QUOTE).join("")}${more}”`;
@@ -22,11 +22,25 @@ const notDigits = (word) => ({
   refusal: `Write it in digits, without ${quoted(word)}.`,
 });
 
-/** Text in ASCII with single spaces, and without the dash that marks a round price: 12,- or 500/-. */
+// 5! may be a factorial, and the comma in "100, 200" keeps two numbers apart.
+const CLOSING_MARK = /(?<=[^ .,])[.,、।]$| ?[;?؟]$|(?<!(?:^|[^\d.,])\d\d?) ?!$/;
+const IDLE_MARK = /(?<=\d)[.,](?!-| ?[\d.,])/g;
+
+// Before another number, these dashes stay, as they may be a minus.
+const PRICE_DASH = /(?:(?<=\d[.,])--?|(?<=\d)\/(?:--?|=))(?! ?[\d(.,])/g;
+const YEN_DASH = /(?<=[¥￥] ?[\d,]+|\d円)[-―ー](?= ?(?:$|[-+*×/÷)=]))/g;
+
+/**
+ * Text in ASCII with single spaces, and without what only closes a sentence or
+ * a price: the comma in "300,", or the dash in 12,- and 500/- and ¥500-.
+ */
 export const tidy = (text) =>
   toAscii(text)
     .replace(/ {2,}/g, " ")
-    .replace(/(\d)(?:([.,])|\/)--?(?! ?[\d(.,])/g, "$1$2");
+    .replace(CLOSING_MARK, "")
+    .replace(IDLE_MARK, "")
+    .replace(PRICE_DASH, "")
+    .replace(YEN_DASH, "");
 
 /** Parts text into what stands before its figures, the figures, and what stands after. */
 const split = (text) => {
@@ -65,6 +79,7 @@ const likelyPoint = ({ figures, before, after }, { point, pointGroups }) => {
   const mark = figures.includes(",") ? "," : ".";
   if (mark === "," && point === ".") return ".";
   if (mark === "." && pointGroups) return isPrice || isRound ? "," : undefined;
+  if (mark !== point && isRound) return undefined;
 
   // The device says decimals, but a price may come from abroad: $1,299, 1.299 €, Rp 5.000.
   const isForeign =
@@ -94,8 +109,9 @@ const looksLikeMoney = (figures, point) =>
  * Reads tidy text as `{ refusal }`, or as an amount. One that `isBlank` has no
  * figures. Any other has its digits in `ways`, by decimal mark, and the `point`
  * to read it with: for certain, most likely, or undefined if it is in doubt.
+ * Where the text `isCell`, brackets or a sign after it cannot be part of a sum.
  */
-export const readAmount = (text, marks) => {
+export const readAmount = (text, marks, { isCell } = {}) => {
   const [before, figures, after] = split(text);
   const currencies = [];
   for (const [index, word] of [before, after].map(wordIn).entries()) {
@@ -113,17 +129,17 @@ export const readAmount = (text, marks) => {
 
   const signs = `${signsIn(before)}#${signsIn(after)}`;
   const shape = signs.replace("%", "");
+  const isMoney =
+    currencies.length > 0 || looksLikeMoney(figures, reading.point);
   const isBankNegative =
-    (shape === "(#)" || shape === "#-") &&
-    (currencies.length > 0 || looksLikeMoney(figures, reading.point));
-  if (!isBankNegative && !/^[+-]?#$/.test(shape)) {
-    return { refusal: MISPLACED_SIGN };
-  }
+    (shape === "(#)" || shape === "#-") && (isCell || isMoney);
+  const isSigned = /^[+-]?#$/.test(shape) || (isCell && shape === "#+");
+  if (!isBankNegative && !isSigned) return { refusal: MISPLACED_SIGN };
   return {
     ...reading,
     figures,
     currencies,
-    sign: isBankNegative ? "-" : shape.slice(0, -1),
+    sign: isBankNegative ? "-" : shape.split("#")[0],
     isPercent: shape !== signs,
   };
 };

@@ -14,16 +14,7 @@ const describeRange = ({ min, max, whole }, marks) => {
     : `Enter ${kind} from ${format(min)} to ${format(max)}.`;
 };
 
-/**
- * Reads a number field as `{ value }`, `{ error }`, `{ question }`, or `{}` while
- * it is blank. The limits are exact, so one that is not whole is given as text.
- */
-export const readField = (text, marks, limits = {}) => {
-  const { min = 0, max, whole } = limits;
-  const { value, digits, question, refusal } = readNumber(text, marks, limits);
-  if (refusal) return { error: refusal };
-  if (question) return { question };
-  if (!value) return {};
+const withinLimits = ({ value, digits }, { min = 0, max, whole }, marks) => {
   // Only an exponent can make so many; ".5" gains its leading zero.
   if (digits.length > MAX_FIELD_LENGTH + 1) {
     return { error: `Use at most ${MAX_FIELD_LENGTH} digits.` };
@@ -35,4 +26,21 @@ export const readField = (text, marks, limits = {}) => {
   return fits
     ? { value }
     : { error: describeRange({ min, max, whole }, marks) };
+};
+
+/**
+ * Reads a number field as `{ value }`, `{ error }`, `{ question }`, or `{}` while
+ * it is blank. The limits are exact, so one that is not whole is given as text.
+ */
+export const readField = (text, marks, limits = {}) => {
+  const number = readNumber(text, marks, limits);
+  const { value, question, refusal } = number;
+  if (refusal) return { error: refusal };
+  if (!question) return value ? withinLimits(number, limits, marks) : {};
+
+  const [thousands, decimal] = [question.thousands, question.decimal].map(
+    (reading) => withinLimits(reading, limits, marks),
+  );
+  if (thousands.error) return decimal;
+  return decimal.error ? thousands : { question };
 };

@@ -2,6 +2,7 @@ import { Fraction } from "fraction.js";
 import { readAmount, tidy } from "./amount";
 import { readTogether } from "./convention";
 
+export const A_RANGE = "That is several lines or cells. Paste only one.";
 export const NOT_IN_PERCENT = "This is not in percent. Leave out the %.";
 export const NOT_MONEY = "This is in percent. Leave out the currency.";
 
@@ -12,8 +13,10 @@ export const NOT_MONEY = "This is in percent. Leave out the currency.";
  * `{ question }` if it reads two ways; `{ refusal }`; or `{}` while it has no digit.
  */
 export const readNumber = (text, marks, { percent } = {}) => {
-  const amount = readAmount(tidy(text), marks);
+  const tidied = tidy(text);
+  const amount = readAmount(tidied, marks);
   if (amount.refusal) return amount;
+  if (/[\t\n\r]/.test(tidied)) return { refusal: A_RANGE };
   if (amount.isBlank) return {};
   if (amount.isPercent && !percent) return { refusal: NOT_IN_PERCENT };
   if (amount.currencies.length > 0 && percent) return { refusal: NOT_MONEY };

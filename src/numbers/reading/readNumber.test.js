@@ -10,7 +10,7 @@ import {
   TWO_CURRENCIES,
 } from "./amount";
 import { TERM_IN_MONTHS, PERCENTAGE, readField } from "./readField";
-import { NOT_IN_PERCENT, NOT_MONEY, readNumber } from "./readNumber";
+import { A_RANGE, NOT_IN_PERCENT, NOT_MONEY, readNumber } from "./readNumber";
 
 const on = (tag) => marksOf(localeOf(tag));
 const US = on("en-US");
@@ -64,6 +64,8 @@ test.each([
   ["($1,234.50)", "-1234.5"],
   ["$ (5)", "-5"],
   ["12,50-", "-12.5"],
+  ["¥500-", "500"],
+  ["$12.50.", "12.5"],
 ])("reads %j as %s on any device", (text, value) => {
   for (const tag of ["en-US", "de-DE", "fr-FR", "en-IN"]) {
     expect(read(text, tag)).toBe(value);
@@ -72,7 +74,7 @@ test.each([
 
 test.each([
   ["12,500", "12500", "12.5", "12.5"],
-  ["12.000", "12", "12000", "12"],
+  ["12.000", "12", "12000", "12000 or 12"],
   ["12.500", "12.5", "12500 or 12.5", "12.5"],
   ["-1.299", "-1.299", "-1299 or -1.299", "-1.299"],
   ["1,859 €", "1859", "1.859", "1.859"],
@@ -81,6 +83,8 @@ test.each([
   ["Rp 5.000", "5000 or 5", "5000", "5000 or 5"],
   ["1,000円", "1000", "1000 or 1", "1000 or 1"],
   ["$3.499", "3.499", "3499", "3.499"],
+  ["1.299,", "1.299", "1299 or 1.299", "1.299"],
+  ["1,859.", "1859", "1.859", "1.859"],
   ["(1,299)", "-1299", "", ""],
 ])("%j is %s in the US, %s in Germany and %s in France", (text, ...values) => {
   expect(["en-US", "de-DE", "fr-FR"].map((tag) => read(text, tag))).toEqual(
@@ -117,6 +121,8 @@ test.each([
   ["12\n345", SEVERAL_NUMBERS],
   ["100\t200", SEVERAL_NUMBERS],
   ["1.5 000", SEVERAL_NUMBERS],
+  ["500/- 300/-", SEVERAL_NUMBERS],
+  ["-\t1,200.00", A_RANGE],
   ["1/2", SEVERAL_NUMBERS],
   ["2026-03-10", A_DATE],
   ["10.03.2026", A_DATE],
@@ -148,6 +154,19 @@ test.each([
 ])("a German field names what is wrong with %j", (text, limits, error) => {
   expect(readField(text, on("de-DE"), limits)).toEqual({ error });
 });
+
+test.each([
+  ["3.125", PERCENTAGE, "3.125"],
+  ["1.200", { whole: true }, "1200"],
+  ["1.200", { min: 2 }, "1200"],
+  ["1.200", TERM_IN_MONTHS, "Enter a whole number from 1 to 600."],
+])(
+  "a reading of %j that is outside %j is not offered",
+  (text, limits, read) => {
+    const { value, error } = readField(text, on("de-DE"), limits);
+    expect(error ?? value.toString()).toBe(read);
+  },
+);
 
 test("what a region writes is read rightly or asked about", () => {
   const { count, wrong, refused } = surveyReader((text, marks) =>

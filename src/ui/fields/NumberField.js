@@ -1,14 +1,27 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { MAX_FIELD_LENGTH } from "../../numbers/reading/readField";
 import { Button } from "../Button";
+import { useColumn } from "../frame/useColumn";
 import { Note } from "../Text";
-import { useStyle } from "./Field.style";
+import { fitSize, textWidth } from "../textWidth";
 import { memoField } from "./memoField";
-import { keepLinesApart, selectText } from "./numberInput";
+import {
+  boxProps,
+  keepLinesApart,
+  selectText,
+  SMALLEST_SIZE,
+} from "./numberInput";
 import { formatQuestion, Readings } from "./Readings";
 import { TextField } from "./TextField";
 
-const SHORT_ENTRY = 8;
+const LARGEST_SIZE = 24;
+const PADDING = 3;
+// On both sides: the padding, the border, and room for the caret.
+const EDGES = 2 * (PADDING + 2);
+
+// Pasted lines stay apart, for the reader to refuse, but on one line.
+const onOneLine = (text) =>
+  /[\r\n]/.test(text) ? text.trim().replace(/[\r\n]+/g, "\t") : text;
 
 const negated = (text) =>
   /^\s*[-−]/.test(text) ? text.replace(/[-−]/, "") : `-${text}`;
@@ -23,13 +36,9 @@ const Question = ({ field: { question, onChange } }) => (
   </>
 );
 
-/** Focus selects the number. `signed` adds a ± button, since the iPhone's number pad has no minus. */
-export const NumberField = memoField(function NumberField({
-  field,
-  signed,
-  ...props
-}) {
-  const style = useStyle();
+const NumberBox = ({ field, signed, ...props }) => {
+  const { fontScale } = useColumn();
+  const [width, setWidth] = useState(Infinity);
   const input = useRef();
   const justSigned = useRef();
 
@@ -53,16 +62,30 @@ export const NumberField = memoField(function NumberField({
     if (selection.end === 0) selectText(input.current, 1, 1);
   };
 
+  const fontSize =
+    fitSize(
+      textWidth(field.text),
+      width - EDGES,
+      LARGEST_SIZE * fontScale,
+      SMALLEST_SIZE,
+    ) / fontScale;
+  const { style: boxStyle, ...box } = boxProps(fontSize * fontScale);
+
   return (
     <TextField
       ref={input}
-      field={field}
+      field={{ ...field, onChange: (text) => field.onChange(onOneLine(text)) }}
       limit={MAX_FIELD_LENGTH}
       inputMode={field.whole ? "numeric" : "decimal"}
       autoCorrect={false}
       onFocus={selectNumber}
       onSelectionChange={field.text === "-" ? stayAfterSign : undefined}
-      style={field.text.length > SHORT_ENTRY ? style.longEntry : style.entry}
+      // A screen that another covers has no width.
+      onLayout={({ nativeEvent: { layout } }) =>
+        setWidth(layout.width || Infinity)
+      }
+      style={[{ fontSize, paddingHorizontal: PADDING }, boxStyle]}
+      {...box}
       after={
         signed && (
           <Button
@@ -78,4 +101,7 @@ export const NumberField = memoField(function NumberField({
       {...props}
     />
   );
-});
+};
+
+/** Focus selects the number. `signed` adds a ± button, since the iPhone's number pad has no minus. */
+export const NumberField = memoField(NumberBox);

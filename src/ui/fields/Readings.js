@@ -2,7 +2,6 @@
 // `{ written, thousands, decimal }`, each reading with the `text` that says only it.
 import { StyleSheet, View } from "react-native";
 import { Button } from "../Button";
-import { Dialog } from "../feedback/Dialog";
 
 const style = StyleSheet.create({
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
@@ -26,20 +25,4 @@ export const Readings = ({ question, onChoose }) => (
       />
     ))}
   </View>
-);
-
-export const ReadingsDialog = ({ question, onChoose, onClose }) => (
-  <Dialog
-    title={formatQuestion(question)}
-    onClose={onClose}
-    buttons={<Button testID="cancel" label="Cancel" onPress={onClose} />}
-  >
-    <Readings
-      question={question}
-      onChoose={(reading) => {
-        onClose();
-        onChoose(reading);
-      }}
-    />
-  </Dialog>
 );

@@ -1,5 +1,10 @@
 import { listen } from "../platform/listen";
 
+// Safari on an iPhone zooms the page in on any smaller text box.
+export const SMALLEST_SIZE = 16;
+
+export const boxProps = () => ({});
+
 export const selectText = (input, start, end) =>
   input.setSelectionRange(start, end);
 

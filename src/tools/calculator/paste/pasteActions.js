@@ -1,9 +1,10 @@
 // What a paste does to the sum, and what the user is asked about it.
 import { getStringAsync } from "expo-clipboard";
-import { Platform } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 import { create } from "zustand";
 import { deviceMarks } from "../../../numbers/marks";
 import { showToast } from "../../../ui/feedback/toast";
+import { formatQuestion } from "../../../ui/fields/Readings";
 import { insert } from "../sum/sumActions";
 import { readPaste } from "./readPaste";
 
@@ -12,11 +13,23 @@ export const usePasteQuestion = create(() => null);
 
 export const closePasteQuestion = () => usePasteQuestion.setState(null, true);
 
-/** Acts on what `readPaste` gave, or on the reading that the user chose. */
-export const takePaste = ({ cells, question, refusal }) => {
-  if (question) usePasteQuestion.setState(question, true);
+const insertRange = (cells, count) => {
+  if (insert(cells, { isOneAmount: true }))
+    showToast(`Added ${count} ${count === 1 ? "amount" : "amounts"}`);
+};
+
+/** Acts on what `readPaste` gave, or on what the user's answer led to. */
+export const takePaste = ({ cells, count, question, refusal }) => {
+  const isFollowUp = question && usePasteQuestion.getState();
+  usePasteQuestion.setState(question ?? null, true);
+  // The dialog stays open, so a screen reader would not notice its new question.
+  if (isFollowUp)
+    AccessibilityInfo.announceForAccessibility(
+      question.title ?? formatQuestion(question),
+    );
+  if (refusal) showToast(refusal);
+  else if (count) insertRange(cells, count);
   else if (cells) insert(cells);
-  else showToast(refusal);
 };
 
 export const paste = (text) => takePaste(readPaste(text, deviceMarks()));

@@ -46,11 +46,20 @@ test.each([
   ["$-5", "−5"],
   ["(5)", "(5)"],
   ["(5.00)", "−5.00"],
-  ["10.50-\n+2\t3", "−10.50+2+3"],
+  ["10.50-\n+2\n3", "−10.50+2+3"],
   ["2\n× 3", "2×3"],
   ["100/10/2", "100÷10÷2"],
   ["2026 - 3 - 10", "2026−3−10"],
   ["2026−3−10", "2026−3−10"],
+  ["1÷3≈0.33", "1÷3"],
+  ["1.299, + 300,", "1.299+300"],
+  ["(1,200 + 300).", "(1200+300)"],
+  ["1,200 + 300 = ?", "1200+300"],
+  ["$1,200!", "1200"],
+  ["Refund: (500)", "−500"],
+  ["¥10,000- + 500円-", "10000+500"],
+  ["¥10,000-¥500", "10000−500"],
+  ["500/-2", "500÷−2"],
   ["1,5 + 2.5 + 1,000", "1.5+2.5+1000"],
 ])("%j pastes as %s", (text, cells) => expect(pasted(text)).toBe(cells));
 
@@ -72,8 +81,11 @@ test.each([
   ["alert(1)", /without “alert”/],
   ["1 2", /more than one number/],
   ["1.2.3", /Check the marks/],
-  ["Total\n12", /Each line/],
-  ["1+2\n3+4", /Each line/],
+  ["100, 200", /more than one number/],
+  ["12,- 5,-", /more than one number/],
+  ["5!", /without “!”/],
+  ["5≈7", /answer does not match/],
+  ["Date: 10/3", /without “Date:”/],
   ["$1 + 2 €", /two different currencies/],
   ["$1\n€2", /two different currencies/],
   ["10/03/2026", /date/],
@@ -91,7 +103,12 @@ test("empty and overlong text say so", () => {
     [" ", "1".repeat(501), "1e999", "1".repeat(1e6)].map((text) =>
       pasted(text),
     ),
-  ).toEqual([NOTHING_TO_PASTE, TOO_LONG, TOO_LONG, TOO_LONG]);
+  ).toEqual([
+    NOTHING_TO_PASTE,
+    TOO_LONG,
+    TOO_LONG,
+    "Couldn't paste. That text is too long.",
+  ]);
 });
 
 test("what a region writes is pasted rightly or asked about", () => {
@@ -125,7 +142,7 @@ test("any text gives an expression, a question or a refusal", () => {
     [
       fc.oneof(
         fc.string({ unit: "binary" }),
-        fc.string({ unit: fc.constantFrom(..."0129.,e+-*/x%()= $≈\n") }),
+        fc.string({ unit: fc.constantFrom(..."0129.,e+-*/x%()= $≈\n\t") }),
       ),
       devices,
     ],
