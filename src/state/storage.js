@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createStore, useStore } from "zustand";
 import { decode, encode } from "./envelope";
 import { NOTICES, notify, setUnsaved, UNSAVED } from "./storageHealth";
+import { askToKeepStorage } from "./storageRequest";
 
 const PREFIX = "calculators/";
 const RETRY_DELAY = 3000;
@@ -9,12 +10,15 @@ const RETRY_DELAY = 3000;
 const opened = new Map();
 const clearListeners = new Set();
 
+askToKeepStorage();
+
 /**
  * One stored entity, in memory and under its own AsyncStorage key.
  *
  * `update` takes a pure function of the value. It shows at once, and is kept
  * until it is on disk: a read that lands meanwhile has it applied again, so
- * neither what was stored nor what the user did is lost.
+ * neither what was stored nor what the user did is lost. So a change names the
+ * records that it removes: `() => []` would remove another tab's too.
  *
  * Each of `migrations` takes the data of one format version to the next, from
  * version 1 on, so adding one is what raises this entity's version.
@@ -25,63 +29,67 @@ export const createStored = ({ name, initial, shape, migrations = [] }) => {
   const memory = createStore(() => ({ value: initial, isLoading: true }));
   let unsavedChanges = [];
   let isWritable = false;
+  let damagedText;
   let retryTimer;
 
   // Reads and writes of a key take turns. No job rejects.
   let queue = Promise.resolve();
   const inTurn = (job) => (queue = queue.then(job));
 
-  const retry = (job) => {
+  // A retry reads first, so that it changes what is stored by then, and no older copy.
+  const fail = (reason) => {
+    setUnsaved(key, reason);
     clearTimeout(retryTimer);
-    retryTimer = setTimeout(() => inTurn(job), RETRY_DELAY);
+    retryTimer = setTimeout(() => inTurn(read), RETRY_DELAY);
   };
 
-  const settle = (reasonUnsaved, state) => {
-    isWritable = !reasonUnsaved;
-    setUnsaved(key, reasonUnsaved);
-    memory.setState({ isLoading: false, ...state });
+  const setAside = async () => {
+    await AsyncStorage.setItem(`${key}/set-aside/${Date.now()}`, damagedText);
+    notify(NOTICES.setAside);
+    damagedText = undefined;
+    // Writing the good part back means that the user is told only once.
+    unsavedChanges.push((same) => same);
   };
 
   const write = async () => {
-    const count = unsavedChanges.length;
-    if (!isWritable || count === 0) return;
+    if (!isWritable) return;
     try {
+      if (damagedText !== undefined) await setAside();
+      const count = unsavedChanges.length;
       const { value } = memory.getState();
-      await AsyncStorage.setItem(key, encode(value, format));
+      if (count > 0) await AsyncStorage.setItem(key, encode(value, format));
       unsavedChanges = unsavedChanges.slice(count);
       setUnsaved(key, undefined);
     } catch {
-      setUnsaved(key, UNSAVED.writeFailed);
-      retry(write);
+      fail(UNSAVED.writeFailed);
     }
   };
 
   const read = async () => {
     clearTimeout(retryTimer);
+    let shown;
     try {
       const text = await AsyncStorage.getItem(key);
       const { value, isNewer, isDamaged } = decode(text, format);
-      if (isNewer) return settle(UNSAVED.newerFormat);
-      if (isDamaged) {
-        await AsyncStorage.setItem(`${key}/set-aside/${Date.now()}`, text);
-        notify(NOTICES.setAside);
-        // Writing the good part back means that the user is told only once.
-        unsavedChanges.push((same) => same);
-      }
-      settle(undefined, {
-        value: unsavedChanges.reduce((last, change) => change(last), value),
-      });
+      isWritable = !isNewer;
+      damagedText = isDamaged ? text : undefined;
+      if (isNewer) setUnsaved(key, UNSAVED.newerFormat);
+      else shown = unsavedChanges.reduce((last, change) => change(last), value);
     } catch {
-      settle(UNSAVED.readFailed);
-      retry(read);
+      isWritable = false;
+      fail(UNSAVED.readFailed);
     }
+    memory.setState({ isLoading: false, ...(isWritable && { value: shown }) });
     return write();
   };
 
   const forget = () => {
     clearTimeout(retryTimer);
     unsavedChanges = [];
-    settle(undefined, { value: initial });
+    damagedText = undefined;
+    isWritable = true;
+    setUnsaved(key, undefined);
+    memory.setState({ isLoading: false, value: initial });
   };
 
   opened.set(key, {

@@ -155,39 +155,88 @@ describe.each(Object.entries(ENTITIES))(
       expect(next.told()).toEqual([]);
     });
 
+    const fillUp = (storage) =>
+      jest.spyOn(storage, "setItem").mockRejectedValue(new Error("Full"));
+
     // The rates are one record: a part of them would be a wrong cache.
     if (name !== "rate-cache") {
-      test("one bad record or field leaves the good ones", async () => {
-        const spoil = (list) => list.toSpliced(1, 0, { id: 7 });
-        const last = Object.keys(data).at(-1);
-        const isList = Array.isArray(data);
-        const hasRows = Array.isArray(data[last]);
-        const spoiled = isList
+      const spoil = (list) => list.toSpliced(1, 0, { id: 7 });
+      const last = Object.keys(data).at(-1);
+      const isList = Array.isArray(data);
+      const hasRows = Array.isArray(data[last]);
+      const spoiled = JSON.stringify({
+        version,
+        data: isList
           ? spoil(data)
-          : { ...data, [last]: hasRows ? spoil(data[last]) : {} };
-        const text = JSON.stringify({ version, data: spoiled });
-        const app = launch(text);
+          : { ...data, [last]: hasRows ? spoil(data[last]) : {} },
+      });
+      const keptBy = (app) =>
+        isList || hasRows ? data : { ...data, [last]: app.initial[last] };
+
+      test("one bad record or field leaves the good ones", async () => {
+        const app = launch(spoiled);
         await app.store.settled();
-        const kept =
-          isList || hasRows ? data : { ...data, [last]: app.initial[last] };
         expect([app.stored(), app.setAside(), app.told()]).toEqual([
-          kept,
-          [text],
+          keptBy(app),
+          [spoiled],
+          [app.NOTICES.setAside],
+        ]);
+      });
+
+      test("the good ones show while storage is full, and are saved once it is not", async () => {
+        const app = launch(spoiled, fillUp);
+        app.store.update(change);
+        await jest.advanceTimersByTimeAsync(10_000);
+        expect([app.store.get(), app.told()]).toEqual([
+          change(keptBy(app)),
+          [app.UNSAVED.writeFailed],
+        ]);
+        app.storage.setItem.mockRestore();
+        await jest.advanceTimersByTimeAsync(3000);
+        expect([app.stored(), app.setAside(), app.told()]).toEqual([
+          change(keptBy(app)),
+          [spoiled],
           [app.NOTICES.setAside],
         ]);
       });
     }
 
-    test("damaged text stays if it cannot be set aside", async () => {
-      const app = launch("{", (storage) =>
-        jest.spyOn(storage, "setItem").mockRejectedValueOnce(new Error("Full")),
-      );
+    test("damaged text stays while there is no room to set it aside", async () => {
+      const app = launch("{", (storage) => {
+        const { setItem } = storage;
+        storage.setItem = (asked, text) =>
+          asked === key
+            ? setItem(asked, text)
+            : Promise.reject(new Error("Full"));
+      });
       app.store.update(change);
-      await app.store.settled();
+      await jest.advanceTimersByTimeAsync(10_000);
       expect([app.disk.get(key), app.told()]).toEqual([
         "{",
-        [app.UNSAVED.readFailed],
+        [app.UNSAVED.writeFailed],
       ]);
+    });
+
+    test("a retried write joins what another tab has saved, even unannounced", async () => {
+      const app = launch(null, fillUp);
+      app.store.update(change);
+      await app.store.settled();
+      app.disk.set(key, good);
+      app.storage.setItem.mockRestore();
+      await jest.advanceTimersByTimeAsync(3000);
+      expect([app.stored(), app.told()]).toEqual([change(data), []]);
+    });
+
+    test("a Clear all data that failed is reported, and not tried again", async () => {
+      const app = launch(good);
+      jest
+        .spyOn(app.storage, "multiRemove")
+        .mockRejectedValueOnce(new Error("Busy"));
+      await expect(app.clearAllData()).rejects.toThrow("Busy");
+      const other = JSON.stringify({ version, data: change(data) });
+      app.disk.set(key, other);
+      await jest.advanceTimersByTimeAsync(60_000);
+      expect([app.store.get(), app.disk.get(key)]).toEqual([data, other]);
     });
 
     test("a newer format is left untouched", async () => {
@@ -238,9 +287,7 @@ describe.each(Object.entries(ENTITIES))(
     test("a refused write is tried again, and reported until it works", async () => {
       const app = launch(good);
       await app.store.settled();
-      const refusal = jest
-        .spyOn(app.storage, "setItem")
-        .mockRejectedValue(new Error("Full"));
+      const refusal = fillUp(app.storage);
       app.store.update(change);
       await jest.advanceTimersByTimeAsync(60_000);
       expect([app.stored(), app.told()]).toEqual([
