@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../Button";
 import { Text } from "../Text";
 import { GAP, RADIUS, themed } from "../theme";
-import { TapShield } from "./TapShield";
+import { TapShield, useIsSecondTapDue } from "./TapShield";
 
 const MARGIN = 8;
 
@@ -32,6 +32,7 @@ const useStyle = themed((colors) => ({
     justifyContent: "flex-end",
     gap: 8,
   },
+  early: { opacity: 0.4, pointerEvents: "none" },
 }));
 
 /** A box over the screen, for as long as it is rendered. */
@@ -73,25 +74,33 @@ export const Dialog = ({ title, buttons, onClose, children }) => {
   );
 };
 
-export const ConfirmDialog = ({ title, message, verb, onConfirm, onClose }) => (
-  <Dialog
-    title={title}
-    onClose={onClose}
-    buttons={
-      <>
-        <Button testID="cancel" label="Cancel" onPress={onClose} />
-        <Button
-          testID="confirm"
-          label={verb}
-          tone="danger"
-          onPress={() => {
-            onClose();
-            onConfirm();
-          }}
-        />
-      </>
-    }
-  >
-    <Text>{message}</Text>
-  </Dialog>
-);
+/** Asks before what cannot be undone. Its verb is dimmed and takes no tap while one could be a double tap's second. */
+export const ConfirmDialog = ({ title, message, verb, onConfirm, onClose }) => {
+  const style = useStyle();
+  const isEarly = useIsSecondTapDue();
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      buttons={
+        <>
+          <Button testID="cancel" label="Cancel" onPress={onClose} />
+          {/* A disabled button would shut out the keyboard too. */}
+          <View aria-disabled={isEarly} style={isEarly && style.early}>
+            <Button
+              testID="confirm"
+              label={verb}
+              tone="danger"
+              onPress={() => {
+                onClose();
+                onConfirm();
+              }}
+            />
+          </View>
+        </>
+      }
+    >
+      <Text>{message}</Text>
+    </Dialog>
+  );
+};

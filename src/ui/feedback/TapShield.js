@@ -1,11 +1,13 @@
 // The second tap of a double tap must not work whatever the first has put under
 // the finger: a dialog's button, the next row, a key. So a tap leaves an unseen
 // shield on its spot for a moment. The rest of the screen stays live.
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { create } from "zustand";
 
 const DOUBLE_TAP_TIME = 350;
+// A slow double tap's gap of 700 ms, and the time that its second finger is down.
+const SLOW_DOUBLE_TAP_TIME = 900;
 const REACH = 24;
 
 const style = StyleSheet.create({
@@ -34,6 +36,16 @@ export const isSecondTap = (press) => {
     first.control === second.control &&
     Math.hypot(first.x - second.x, first.y - second.y) < REACH
   );
+};
+
+/** Whether a tap, and no key, has just put the caller on screen, so that its second may still come, anywhere. */
+export const useIsSecondTapDue = () => {
+  const [isDue, setIsDue] = useState(useSpot(Boolean));
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDue(false), SLOW_DOUBLE_TAP_TIME);
+    return () => clearTimeout(timer);
+  }, []);
+  return isDue;
 };
 
 const takeTouch = () => true;
