@@ -55,7 +55,7 @@ test("each possible total is asked about, also by keyboard, and a toast counts t
   await copy(page, "Tea\t2\nBun\t7\nSubtotal\t9\nTax\t1\nTotal\t10\n");
   await page.keyboard.press("ControlOrMeta+V");
   for (const label of ["Subtotal", "Total"]) {
-    await expect(page.getByText(`Is “${label}” a total?`)).toBeVisible();
+    await expect(page.getByText(`“${label}” may be the sum`)).toBeVisible();
     await button("Leave it out").press("Enter");
   }
   await expect(id("expression")).toHaveText("2 + 7 + 1");

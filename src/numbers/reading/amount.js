@@ -28,7 +28,7 @@ const IDLE_MARK = /(?<=\d)[.,](?!-| ?[\d.,])/g;
 
 // Before another number, these dashes stay, as they may be a minus.
 const PRICE_DASH = /(?:(?<=\d[.,])--?|(?<=\d)\/(?:--?|=))(?! ?[\d(.,])/g;
-const YEN_DASH = /(?<=[¥￥] ?[\d,]+|\d円)[-―ー](?= ?(?:$|[-+*×/÷)=]))/g;
+const YEN_DASH = /(?<=[¥￥] ?[\d,]{1,30}|\d円)[-―ー](?= ?(?:$|[-+*×/÷)=]))/g;
 
 /**
  * Text in ASCII with single spaces, and without what only closes a sentence or

@@ -16,7 +16,6 @@ export const boxProps = (size) =>
     ? {
         multiline: true,
         scrollEnabled: false,
-        submitBehavior: "blurAndSubmit",
         style: {
           paddingVertical: Math.max((INNER_HEIGHT - size * LINE_HEIGHT) / 2, 4),
         },

@@ -40,7 +40,7 @@ const SIDES = ["credit debit", "c d", "haben soll", "h s", "af bij"];
 const readCell = (text, row, column, marks) => {
   const amount = readAmount(text, marks, { isCell: true });
   const isNought = amount.isBlank && (text === "" || text.includes("-"));
-  const isLabel = !isNought && !/\d/.test(text);
+  const isLabel = !isNought && !/[\d¼-¾⅐-⅞]/.test(text);
   return { ...amount, text, row, column, isLabel };
 };
 
@@ -102,8 +102,8 @@ const settleTotals = (rows, start = 0) => {
   const { label, amount } = rows[index];
   const others = rows.filter((row) => row !== rows[index]);
   return ask(
-    `Is ${quoted(label)} a total?`,
-    `If ${amount.text} is a total of other amounts, adding it counts them twice.`,
+    `Is ${amount.text} a total?`,
+    `${quoted(label)} may be the sum of other amounts. If so, adding it counts them twice.`,
     {
       "Leave it out": () => settleTotals(others, index),
       "Add it": () => settleTotals(rows, index + 1),

@@ -56,6 +56,7 @@ test.each([
   ["5\n12.50 DR", "“12.50 DR” in line 2 mixes words and digits."],
   ["Top 10\n500\n300", "“Top 10” in line 1 mixes words and digits."],
   ["100\t-5%", "“-5%” in line 1 is a percentage, not an amount."],
+  ["5\n½", "“½” in line 2 is not one amount."],
   ["1+2\n3+4", "“1+2” in line 1 is not one amount."],
   ['"100\n200"\t5', "“100 | 200” in line 1 is not one amount."],
   ["5\n8%", "“8%” in line 2 is a percentage, not an amount."],
@@ -81,8 +82,8 @@ const [LEAVE, ADD] = ["Leave it out", "Add it"];
 const RECEIPT = "Tea\t2\nBun\t7\nGoods\t9\nTax\t1\nDue\t10";
 
 test.each([
-  [RECEIPT, [], "Is “Goods” a total?"],
-  [RECEIPT, [LEAVE], "Is “Due” a total?"],
+  [RECEIPT, [], "Is 9 a total?"],
+  [RECEIPT, [LEAVE], "Is 10 a total?"],
   [RECEIPT, [LEAVE, LEAVE], "2+7+1"],
   [RECEIPT, [ADD, ADD], "2+7+9+1+10"],
   ["A\t33.33\nB\t33.33\nC\t33.33\nAll\t100.00", [LEAVE], "33.33+33.33+33.33"],
@@ -107,9 +108,9 @@ test("a range too long for the sum pastes as its total", () => {
 const endsOf = (outcome, total) => {
   const { question, refusal } = outcome;
   if (!question) return [refusal ?? evaluate(outcome).value.toString()];
-  const { title, choices, thousands, decimal } = question;
+  const { message, choices, thousands, decimal } = question;
   if (!choices) return [thousands, decimal].flatMap((to) => endsOf(to, total));
-  const truth = title.includes(`“${total}”`) ? LEAVE : ADD;
+  const truth = message.includes(`“${total}”`) ? LEAVE : ADD;
   return endsOf((choices[truth] ?? choices["It is negative"])(), total);
 };
 
