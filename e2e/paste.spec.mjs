@@ -17,7 +17,6 @@ for (const { locale = "en-US", keys, paste, answer, ...outcome } of cases) {
       open,
       id,
       button,
-      fingers,
     }) => {
       await open("calculator");
       await copy(page, paste);
@@ -26,9 +25,8 @@ for (const { locale = "en-US", keys, paste, answer, ...outcome } of cases) {
           id,
           [...keys].map((key) => KEY_IDS[key] ?? key).join(" "),
         );
-        await fingers.drag(id("expression"), 0, 0, 800);
       }
-      await button("Paste").last().tap();
+      await button("Paste").tap();
       if (answer) await button(answer).tap();
 
       const { value, refused } = outcome;
@@ -58,7 +56,7 @@ test("each possible total is asked about, also by keyboard, and a toast counts t
     await expect(page.getByText(`“${label}” may be the sum`)).toBeVisible();
     await button("Leave it out").press("Enter");
   }
-  await expect(id("expression")).toHaveText("2 + 7 + 1");
+  await expect(id("expression")).toHaveText("(2 + 7 + 1)");
   await expect(page.getByText("Added 3 amounts")).toBeVisible();
 });
 

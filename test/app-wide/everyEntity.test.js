@@ -7,6 +7,9 @@ const FIXTURES = readdirSync("test/fixtures")
   .map((file) => [file, require(`../fixtures/${file}`)]);
 const [, fullStore] = FIXTURES.at(-1);
 
+/** Fields that joined a format after its fixture, with their defaults. */
+const ADDED = { settings: { opensOnCalculator: false } };
+
 const ENTITIES = {
   settings: [
     "../../src/state/settings",
@@ -85,7 +88,8 @@ describe.each(Object.entries(ENTITIES))(
   "%s",
   (name, [path, exported, change]) => {
     const key = `calculators/${name}`;
-    const { version, data } = fullStore[key];
+    const { version, data: released } = fullStore[key];
+    const data = name in ADDED ? { ...ADDED[name], ...released } : released;
     const good = JSON.stringify(fullStore[key]);
 
     /** Starts the app afresh on a stored text. `prepare` may make the storage fail first. */

@@ -56,7 +56,7 @@ test("a toast counts the amounts, and not the heading or a total", async () => {
   await openApp("/calculator");
   await pasteText("Item\tCost\nRent\t900\nPower\t60\nTotal\t960");
   await tapButton("Leave it out");
-  expect(expression()).toBe("900+60");
+  expect(expression()).toBe("(900+60)");
   expect(screen.getByText("Added 2 amounts")).toBeOnTheScreen();
 });
 
@@ -65,7 +65,7 @@ test("one question leads to the next, and Cancel pastes nothing", async () => {
   await openApp("/calculator");
   for (const [choice, sum] of [
     ["Cancel", ""],
-    ["Leave it out", "1.200+1.300"],
+    ["Leave it out", "(1.200+1.300)"],
   ]) {
     await pasteText("Miete\t1.200\nStrom\t1.300\nSumme\t2.500");
     await tap(screen.getByTestId("reading-thousands"));
