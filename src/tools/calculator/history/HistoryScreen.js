@@ -3,6 +3,7 @@ import { useIsLoading, useStored } from "../../../state/storage";
 import { Button } from "../../../ui/Button";
 import { ConfirmDialog } from "../../../ui/feedback/Dialog";
 import { EmptyState } from "../../../ui/feedback/EmptyState";
+import { StorageAdvice } from "../../../ui/feedback/StorageAdvice";
 import { Screen } from "../../../ui/frame/Screen";
 import { Copy, History, Trash } from "../../../ui/icons";
 import { Action } from "../Action";
@@ -41,6 +42,7 @@ export const HistoryScreen = () => {
       }
     >
       {hasEntries && <Entries entries={entries} onMenu={setMenuEntry} />}
+      {hasEntries && <StorageAdvice />}
       {!hasEntries && !isLoading && (
         <EmptyState icon={History} message="No calculations yet.">
           <Button
