@@ -295,7 +295,7 @@ describe.each(Object.entries(ENTITIES))(
       app.store.update(change);
       await jest.advanceTimersByTimeAsync(60_000);
       expect([app.stored(), app.told()]).toEqual([
-        data,
+        released,
         ["Couldn't save changes."],
       ]);
       refusal.mockRestore();
