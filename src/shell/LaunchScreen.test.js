@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { openApp, restartApp } from "../../test/app";
-import { changeSettings } from "../state/settings";
+import { changeSettings, settings } from "../state/settings";
 import { firstPath } from "./firstPath";
 
 test("with the switch on, a launch shows the keypad, and Home is behind it", async () => {
   await openApp("/settings");
   const toggle = screen.getByLabelText("Open on the calculator");
-  expect(toggle.props.value).toBe(false);
+  expect(settings.get().opensOnCalculator).toBe(false);
   fireEvent(toggle, "valueChange", true);
   await restartApp("/");
   expect(screen.getByTestId("key-7")).toBeOnTheScreen();

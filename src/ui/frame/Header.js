@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { IconButton } from "../Button";
 import { ArrowLeft } from "../icons";
 import { Text } from "../Text";
@@ -8,18 +8,21 @@ import { style } from "./Header.style";
 import { useColumn } from "./useColumn";
 
 const [LARGE_TITLE, SMALL_TITLE, SMALLEST_TITLE] = [32, 24, 14];
+// Only a zoomed page is narrow, and its text is larger than it measures.
+const SMALLEST_ZOOMED = 10;
+const SHORT_WINDOW = 600;
 const MAX_TEXT_SCALE = 1.2;
 const LETTER_EMS = 0.56;
 const NARROW_COLUMN = 240;
 
 /** The title shrinks to the room that Back and the actions leave it. Only past its smallest do they wrap. */
-const Title = ({ title, largest, fontScale }) => {
+const Title = ({ title, largest, smallest, fontScale }) => {
   const [room, setRoom] = useState(Infinity);
   const ems = title.length * LETTER_EMS * Math.min(fontScale, MAX_TEXT_SCALE);
-  const fontSize = fitSize(ems, room, largest, SMALLEST_TITLE);
+  const fontSize = fitSize(ems, room, largest, smallest);
   return (
     <View
-      style={[style.title, { flexBasis: ems * SMALLEST_TITLE }]}
+      style={[style.title, { flexBasis: ems * smallest }]}
       // A screen that lies under another has no width in a browser.
       onLayout={({ nativeEvent: { layout } }) =>
         setRoom(layout.width || Infinity)
@@ -39,7 +42,8 @@ const Title = ({ title, largest, fontScale }) => {
 
 export const Header = ({ title, onBack, actions, maxWidth }) => {
   const { width, padding, isLow, fontScale } = useColumn(maxWidth);
-  const isTight = isLow || width < NARROW_COLUMN;
+  const isNarrow = width < NARROW_COLUMN;
+  const isTight = useWindowDimensions().height < SHORT_WINDOW || isNarrow;
   const isTitleSmall = isLow || width < 320 || title.length > 14;
   return (
     <View style={[style.header, isTight && style.tight, padding]}>
@@ -54,6 +58,7 @@ export const Header = ({ title, onBack, actions, maxWidth }) => {
       <Title
         title={title}
         largest={isTitleSmall ? SMALL_TITLE : LARGE_TITLE}
+        smallest={isNarrow ? SMALLEST_ZOOMED : SMALLEST_TITLE}
         fontScale={fontScale}
       />
       {actions ? <View style={style.actions}>{actions}</View> : null}
