@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
+import { Modal, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "../Button";
+import { useKeyboardCover } from "../frame/useKeyboardCover";
 import { Text } from "../Text";
 import { GAP, RADIUS, themed } from "../theme";
 import { TapShield, useIsSecondTapDue } from "./TapShield";
@@ -39,6 +40,7 @@ const useStyle = themed((colors) => ({
 export const Dialog = ({ title, buttons, onClose, children }) => {
   const style = useStyle();
   const { top, bottom } = useSafeAreaInsets();
+  const paddingBottom = useKeyboardCover();
   return (
     <Modal
       transparent
@@ -48,9 +50,8 @@ export const Dialog = ({ title, buttons, onClose, children }) => {
       supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={style.scrim}
+      <View
+        style={[style.scrim, { paddingBottom }]}
         onAccessibilityEscape={onClose}
       >
         <ScrollView
@@ -67,7 +68,7 @@ export const Dialog = ({ title, buttons, onClose, children }) => {
           {children}
           <View style={style.buttons}>{buttons}</View>
         </ScrollView>
-      </KeyboardAvoidingView>
+      </View>
       {/* A modal lies over the app's own. */}
       <TapShield />
     </Modal>
