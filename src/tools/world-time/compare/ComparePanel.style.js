@@ -28,7 +28,7 @@ export const useStyle = themed((colors) => ({
   buttons: { flexDirection: "row", marginLeft: "auto" },
   fields: { flexDirection: "row", flexWrap: "wrap", gap: SPACE, marginTop: 4 },
   field: { flexGrow: 1, flexShrink: 1 },
-  step: { flexGrow: 1, paddingHorizontal: 0 },
+  step: { flexGrow: 1, paddingHorizontal: 3 },
   // The library keeps its last width until it is measured again.
   slider: { height: TOUCH, overflow: "hidden", touchAction: "none" },
 }));
