@@ -4,8 +4,9 @@ import { countryNames } from "./country-names.mjs";
 import { inProject, require, writeData } from "./files.mjs";
 import { namesakes, places, populationOf } from "./places/places.mjs";
 import { newerRules } from "./places/rules.mjs";
+import { groupBy } from "./places/sources.mjs";
 import { codeOfRegion, terms } from "./places/terms.mjs";
-import { groupBy, regionNames } from "./places/towns.mjs";
+import { regionNames } from "./places/towns.mjs";
 import { weekends } from "./places/weekends.mjs";
 import { namesByZone, offsetsOf, zones } from "./places/zones.mjs";
 
@@ -24,10 +25,16 @@ const countries = distinct(places.map(({ country }) => country)).sort();
 
 let text = "\n";
 const positions = new Map();
+// A city and a region that would read alike, as Minsk does, share a line.
+const positionsByReading = new Map();
 for (const place of places) {
   const { name, within, country, region, zone } = place;
-  positions.set(place, text.length);
-  text += `${[name, within, country, region && regions.indexOf(region), zonesBySize.indexOf(zone)].join("|")}\n`;
+  const reading = [searchKey(name), within, country, zone].join();
+  if (!positionsByReading.has(reading)) {
+    positionsByReading.set(reading, text.length);
+    text += `${[name, within, country, region && regions.indexOf(region), zonesBySize.indexOf(zone)].join("|")}\n`;
+  }
+  positions.set(place, positionsByReading.get(reading));
 }
 
 /** A text for each first letter, with a line for each term, the likeliest first. */
@@ -93,4 +100,4 @@ writeData(`${FOLDER}/placeIndex.json`, {
   hints: indexOf(terms.hints),
 });
 
-console.log(`${places.length} places in ${zones.length} zones`);
+console.log(`${positionsByReading.size} places in ${zones.length} zones`);

@@ -22,6 +22,7 @@ export const RENAMED = {
   "IN/Allahābād": "Prayagraj",
   "IN/Belgaum": "Belagavi",
   "IN/Bhubaneshwar": "Bhubaneswar",
+  "IN/Chānda": "Chandrapur",
   "IN/Cochin": "Kochi",
   "IN/Gurgaon": "Gurugram",
   "IN/Hubli": "Hubballi",
@@ -38,6 +39,7 @@ export const RENAMED = {
   "RU/Nizhniy Novgorod": "Nizhny Novgorod",
   "RU/Rostov-na-Donu": "Rostov-on-Don",
   "SE/Göteborg": "Gothenburg",
+  "TW/Jiayi Shi": "Chiayi",
   "UA/Odessa": "Odesa",
   "UA/Zaporizhia": "Zaporizhzhia",
   "US/Lexington-Fayette": "Lexington",
@@ -190,6 +192,7 @@ export const COUNTRY_OF_ZONE = { "Europe/Simferopol": "UA" };
 /** Towns whose point lies on the wrong side of a zone's border. */
 export const ZONE_OF_PLACE = {
   "CY/Nicosia": "Asia/Nicosia",
+  "PS/Battir": "Asia/Hebron",
   "RU/Kitovo": "Asia/Yekaterinburg",
 };
 

@@ -1,11 +1,10 @@
 // Chooses what the picker lists: cities, regions, zones and named times.
 import { countryNames, sizeOf } from "../country-names.mjs";
 import { require } from "../files.mjs";
+import { groupBy, LARGE } from "./sources.mjs";
 import {
   countryOfZone,
-  groupBy,
   isAtHome,
-  LARGE,
   regionNames,
   towns,
   zonesOfCountry,
@@ -68,7 +67,7 @@ const namesakeTowns = new Set(
 );
 
 const isListed = (town) =>
-  town.population >= LARGE ||
+  town.isCity ||
   town.isCapital ||
   town.isWellKnown ||
   (town.isRegionCapital && hasSeveralZones(town.country)) ||
@@ -80,7 +79,11 @@ export const cities = [
     towns.filter(isListed),
     ({ name, region, zone }) => `${searchKey(name)} ${region} ${zone}`,
   ).values(),
-].map(([town]) => ({ ...town, weight: weightOf(town) }));
+].map((twins) => ({
+  ...twins[0],
+  rarerNames: twins.flatMap(({ rarerNames = [] }) => rarerNames),
+  weight: weightOf(twins[0]),
+}));
 
 const citiesByRegion = groupBy(cities, ({ region }) => region);
 

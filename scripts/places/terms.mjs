@@ -10,7 +10,8 @@ import {
   times,
   weightOf,
 } from "./places.mjs";
-import { groupBy, regionNames } from "./towns.mjs";
+import { groupBy } from "./sources.mjs";
+import { regionNames } from "./towns.mjs";
 import {
   abbreviationsOf,
   foreignLabelsOf,
@@ -34,8 +35,11 @@ const PARTICLE = /(?<=\S) (de|del|da|do|das|dos|di|am|an der|upon|on) /gi;
 /** `codes` match only whole, `names` from their start, and `hints` after those. */
 export const terms = { codes: [], names: [], hints: [] };
 
+// Keys have no minus, so "UTC 8" would find UTC−8. The app reads an offset itself.
+const OFFSET = /(?<=^UTC|^GMT)[+−-]?\d+$/;
+
 const add = (list, name, place, weight = place.weight) => {
-  const key = searchKey(name);
+  const key = searchKey(name.replace(OFFSET, ""));
   if (key) terms[list].push({ key, place, weight });
 };
 
@@ -70,6 +74,8 @@ for (const place of places) {
       add("names", spelling, place, place.weight / 2);
     addLaterWords(name, place);
   }
+  for (const name of place.rarerNames ?? [])
+    add("names", name, place, place.weight / 20);
   // "Santander" is the city in Spain before it is Santander Department.
   if (place.shortName) add("names", place.shortName, place, place.weight / 4);
 }
