@@ -42,6 +42,12 @@ test("Enter adds the first match", async () => {
   expect(saved()).toEqual([["Pacific Time", "America/Los_Angeles"]]);
 });
 
+test("Enter adds a zone with the offset that was typed, not its opposite", async () => {
+  type("(GMT+8) time zone");
+  await enter();
+  expect(saved()).toEqual([["Shanghai", "Asia/Shanghai"]]);
+});
+
 test("a guess says that it is one, and Enter does not add it", async () => {
   type("Tuscon");
   expect(screen.getByText(/^No exact match/)).toBeOnTheScreen();
@@ -57,7 +63,7 @@ test("no match says what to try", () => {
 });
 
 test("Show more adds rows for as long as there are any, and a new query starts short", async () => {
-  type("Portugal");
+  type("Norway");
   const first = textsOf("zone-option");
   await tapButton("Show more");
   expect(textsOf("zone-option").length).toBeGreaterThan(first.length);

@@ -52,11 +52,16 @@ const termList = (texts) => {
 // Each list yields places, the likeliest first.
 
 /** Abbreviations, states' codes and zones' names, which count only when whole. */
-export const CODES = termList(index.codes);
+const CODES = termList(index.codes);
 /** The names of cities, regions, countries and named times. */
 export const NAMES = termList(index.names);
 /** Later words of names, names in other languages, and a country's other zones. */
 export const HINTS = termList(index.hints);
+
+export function* byWholeName(key) {
+  yield* CODES.exactly(key);
+  yield* NAMES.exactly(key);
+}
 
 export const isCountryCalled = (country, key) =>
   index.countries[country]?.includes(key, 2) ?? false;

@@ -1,24 +1,46 @@
 import { toAscii } from "../../../text/toAscii";
 
-const OFFSET =
-  /^(?:utc|gmt)?([+-])(?:(\d{1,2})(?::(\d{0,2})|(\d\d)|[.,](\d*))?)?$/i;
+// Its sign is reversed, so it is found as a name.
+const IANA_NAME = /etc\/gmt[+0-]/;
 
-/** A test of offsets in minutes, if the query is one, such as "GMT+5:30", "+0530" or "UTC+5.5". */
+// After UTC a sign is optional. Elsewhere a dash must start a word, or it is a hyphen.
+const SIGN = String.raw`(?:utc|gmt)\s*[+±-]?|\+|^-|[\s([]-(?=\d)`;
+const MINUTES = String.raw`(?::|h ?)(\d\d?)m?|([0-5]\d)|:? (30|45)|[.,](\d+)`;
+const OFFSET = new RegExp(
+  String.raw`(${SIGN})\s*(\d{1,2})(?:${MINUTES})?(?:h|hrs?|hours?)?(?![\da-z]|[:.]\d)`,
+);
+const SIGN_ALONE = /^[([]?(?:utc|gmt)?\s*([+-])$/;
+
+const twoDigits = (number) => String(number).padStart(2, "0");
+
+/** People write both 5.5 and 5.30 for five and a half hours. */
+const minutesAfterPoint = (digits) =>
+  /^(50?|75?)$/.test(digits) ? { 5: "30", 7: "45" }[digits[0]] : digits;
+
+/**
+ * If a query holds an offset, such as "GMT+5:30", "+0530" or "(UTC 8)": a test
+ * that an offset in minutes `fits` it, as far as it is typed, and the `rest` of the query.
+ */
 export const readOffset = (query) => {
-  const match = toAscii(query).replace(/\s/g, "").match(OFFSET);
-  if (!match) return undefined;
-  const [, sign, hours, afterColon, joined, fraction] = match;
-  const minutes = fraction
-    ? String(Number(`0.${fraction}`) * 60)
-    : (afterColon ?? joined ?? fraction ?? "00");
-  return (offset) => {
-    const size = sign === "-" ? -offset : offset;
+  const text = toAscii(query)
+    .toLowerCase()
+    .replace(/\s+/g, " ")
+    .replace(/(utc|gmt) ?(plus|minus)/, (_, name, word) =>
+      word === "plus" ? `${name}+` : `${name}-`,
+    );
+  const match = text.match(OFFSET) ?? text.match(SIGN_ALONE);
+  if (!match || IANA_NAME.test(text)) return undefined;
+  const [whole, sign, hours, afterColon, joined, afterSpace, afterPoint] =
+    match;
+  const minutes =
+    afterColon ?? joined ?? afterSpace ?? minutesAfterPoint(afterPoint ?? "00");
+  const fits = (offset) => {
+    const size = sign.endsWith("-") ? -offset : offset;
     if (size < 0 || hours === undefined) return size >= 0;
     return (
       Math.floor(size / 60) === Number(hours) &&
-      String(size % 60)
-        .padStart(2, "0")
-        .startsWith(minutes)
+      twoDigits(size % 60).startsWith(minutes)
     );
   };
+  return { fits, rest: text.replace(whole, " ") };
 };

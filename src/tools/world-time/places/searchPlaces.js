@@ -1,8 +1,8 @@
-import { nearSpelling } from "../../../text/nearSpelling";
 import { searchWords } from "../../../text/searchKey";
 import { timelineOf } from "../rules/zoneRules";
+import { byFirstWords, guessPlaces } from "./guessPlaces";
 import {
-  CODES,
+  byWholeName,
   HINTS,
   isCountryCalled,
   NAMES,
@@ -21,17 +21,16 @@ const AFTER_PLACE =
 // Beside an area, a shorter start of a name has too many places to look through.
 const SHORTEST_START = 4;
 
-function* byOffset(fits, now) {
-  for (const entry of ZONES) {
-    // The bundled offsets only spare asking the engine about every zone.
-    const timeline = entry.offsets.some(fits) && timelineOf(entry.zone);
+/** The place named beside an offset, if it has that offset in any season, then the zones that have it now. */
+function* byOffset({ fits, rest }, now) {
+  const entries = ZONES.filter(({ offsets }) => offsets.some(fits));
+  for (const place of byFirstWords(searchWords(rest)))
+    if (entries.some(({ zone }) => zone === place.zone)) yield place;
+  // The bundled offsets only spare asking the engine about every zone.
+  for (const entry of entries) {
+    const timeline = timelineOf(entry.zone);
     if (timeline && fits(timeline.offsetAt(now))) yield namesakeOf(entry);
   }
-}
-
-function* byWholeName(key) {
-  yield* CODES.exactly(key);
-  yield* NAMES.exactly(key);
 }
 
 /** Each way to read words as a name with its area after or before it, the longest name first. */
@@ -87,20 +86,6 @@ function* byWords(words, placeWords) {
   if (placeWords.length < words.length) yield* byName(placeWords);
 }
 
-/** The area named after an unknown town, names spelt nearly so, and a place with words left over. */
-function* guesses(words) {
-  for (let start = 1; start < words.length; start++)
-    yield* byWholeName(words.slice(start).join(""));
-  const key = words.join("");
-  const pattern = nearSpelling(key);
-  if (pattern) {
-    yield* NAMES.matching(key, `${pattern} `);
-    if (key.length > SHORTEST_START + 1) yield* NAMES.matching(key, pattern);
-  }
-  for (let end = words.length - 1; end > 0; end--)
-    yield* byWholeName(words.slice(0, end).join(""));
-}
-
 const firstOf = (places, limit) => {
   const found = new Set();
   for (const place of places) if (found.add(place).size === limit) break;
@@ -124,8 +109,8 @@ const SUGGESTED = [
  */
 export const searchPlaces = ({ query, now, limit }) => {
   if (query.trim() === "") return { matches: SUGGESTED.slice(0, limit) };
-  const fits = readOffset(query);
-  if (fits) return { matches: firstOf(byOffset(fits, now), limit) };
+  const offset = readOffset(query);
+  if (offset) return { matches: firstOf(byOffset(offset, now), limit) };
 
   const words = searchWords(query);
   if (words.length === 0) return { matches: [] };
@@ -137,5 +122,5 @@ export const searchPlaces = ({ query, now, limit }) => {
   const matches = firstOf(byWords(words, placeWords), limit);
   return matches.length > 0
     ? { matches }
-    : { matches: firstOf(guesses(placeWords), limit), areGuesses: true };
+    : { matches: firstOf(guessPlaces(placeWords), limit), areGuesses: true };
 };

@@ -3,6 +3,7 @@ import moment from "moment-timezone";
 import typed from "../../../../test/cases/place-queries.json";
 import cases from "../../../../test/cases/zone-search.json";
 import { holds } from "../../../../test/property";
+import { offsetIn } from "../../../../test/zoneTruth";
 import { searchKey } from "../../../text/searchKey";
 import index from "../data/placeIndex.json";
 import { currentName } from "../rules/zoneNames";
@@ -73,6 +74,24 @@ test.each([
   ["gmt+5:3", "Kolkata"],
   ["Etc/GMT+5", "UTC−5"],
   ["Etc/GMT-5", "UTC+5"],
+  ["(Etc/GMT+2)", "UTC−2"],
+  ["Etc/GMT+2 time zone", "UTC−2"],
+  ["(UTC+5:30)", "Kolkata"],
+  ["Osaka: Fri 15 Jan 2027, 03:00 (UTC+9)", "Osaka"],
+  ["(UTC+01:00) Amsterdam, Berlin, Bern, Rome", "Amsterdam"],
+  ["(UTC-07:00) Pacific Time (US & Canada)", "Pacific Time"],
+  ["Tokyo UTC+8", "Shanghai"],
+  ["UTC - time", "UTC"],
+  ["Marseille-13", "Marseille 13"],
+  ["Xuzhou", "Xuzhou"],
+  ["Liuzhou", "Liuzhou"],
+  ["Baoji", "Baoji"],
+  ["Lianyungang", "Lianyungang"],
+  ["Chiayi", "Chiayi"],
+  ["Chandrapur", "Chandrapur"],
+  ["El Alto", "El Alto"],
+  ["Sao Goncalo", "São Gonçalo"],
+  ["Bihar", "Bihar"],
   ["lord howe", "Lord Howe"],
   ["trinidad and tobago", "Port of Spain"],
 ])("%j is %s", (query, name) => expect(search(query)[0].name).toBe(name));
@@ -86,13 +105,30 @@ test.each([
   ["Instanbul", "Istanbul"],
   ["Philidel", "Philadelphia"],
   ["Stowe, Vermont", "Vermont"],
+  ["Rehoboth DE", "Delaware"],
   ["Salem MA", "Massachusetts"],
   ["London Heathrow", "London"],
   ["10am Pacific", "Pacific Time"],
+  ["9:30 pm Central", "Central Time"],
 ])("%j matches nothing, and %s is offered as a guess", (query, name) => {
   const { matches, areGuesses } = outcomeOf(query);
   expect([matches[0].name, areGuesses]).toEqual([name, true]);
 });
+
+test.each([
+  "Baker Island",
+  "Howland Island",
+  "Thousand Islands",
+  "Cape Cod",
+  "Coles Bay",
+  "Table Mountain",
+  "North Pole",
+  "Death Valley",
+  "La Jollita",
+  "New Narnia",
+])("%j is not guessed from a common word", (query) =>
+  expect(search(query)).toEqual([]),
+);
 
 test.each([
   ["Texas", ["America/Chicago", "America/Denver"]],
@@ -127,14 +163,13 @@ test("namesakes show their region", () => {
   ]);
 });
 
-test("no two places read alike while meaning different zones", () => {
-  const zones = new Map();
+test("no two places read alike", () => {
+  const seen = new Set();
   const alike = EVERY_PLACE.filter((place) => {
     const key = searchKey(textOf(place).replace("−", "minus"));
-    if (!zones.has(key)) zones.set(key, place.zone);
-    return zones.get(key) !== place.zone;
+    return seen.size === seen.add(key).size;
   });
-  expect(EVERY_PLACE.length).toBeGreaterThan(10000);
+  expect(EVERY_PLACE.length).toBeGreaterThan(15000);
   expect(alike).toEqual([]);
 });
 
@@ -159,6 +194,59 @@ test("an offset finds the zones that have it now", () => {
     ]),
   );
   expect(zones).not.toContain("America/Los_Angeles");
+});
+
+test("an offset means what it says, however it is written and whatever is around it", () => {
+  const offsets = new Set(ZONES.map(({ zone }) => offsetIn(zone, NOW)));
+  const padded = (number) => String(number).padStart(2, "0");
+  const sizes = [
+    (hours, minutes) => (minutes ? `${hours}:${minutes}` : hours),
+    (hours, minutes) => `${padded(hours)}:${padded(minutes)}`,
+    (hours, minutes) => `${padded(hours)}${padded(minutes)}`,
+    (hours, minutes) => `${hours}.${padded(minutes)}`,
+    (hours, minutes) => `${hours}h${minutes || ""}`,
+    (hours, minutes) => hours + minutes / 60,
+  ];
+  holds(
+    [
+      fc.constantFrom(...offsets),
+      fc.constantFrom("", "UTC", "gmt", "GMT ", "UTC/GMT "),
+      fc.constantFrom(
+        ["+", "-"],
+        ["+ ", "−"],
+        ["", "–"],
+        [" plus ", " minus "],
+      ),
+      fc.constantFrom(...sizes),
+      fc.constantFrom(
+        "#",
+        "(#)",
+        "[#]",
+        "# time zone",
+        "time in #?",
+        "we are #.",
+        "#, please",
+        "#: noon",
+        "at 10:00 (#).",
+        "# hours",
+      ),
+    ],
+    (offset, name, [plus, minus], sizeOf, frame) => {
+      fc.pre(name !== "" || plus.startsWith("+"));
+      const size = sizeOf(
+        Math.trunc(Math.abs(offset) / 60),
+        Math.abs(offset) % 60,
+      );
+      const query = frame.replace(
+        "#",
+        name + (offset < 0 ? minus : plus) + size,
+      );
+      const found = zonesOf(query).map((zone) => offsetIn(zone, NOW));
+      expect([query, ...new Set(found)]).toEqual([query, offset]);
+      expect(outcomeOf(query).areGuesses).toBeFalsy();
+    },
+    2000,
+  );
 });
 
 test("every IANA name, old or new, finds its zone", () => {
