@@ -36,6 +36,19 @@ test("a double tap on Show more adds rows and no city, and typing returns to the
   await expect(id("zone-option").first()).toBeInViewport({ ratio: 1 });
 });
 
+test("the rows end on the last letter, and Enter does not wait for them", async ({
+  page,
+  open,
+  id,
+}) => {
+  await open("world-time/add");
+  await id("zone-search").pressSequentially("Xuzhou");
+  await expect(id("zone-option").first()).toContainText("Xuzhou");
+  await id("zone-search").selectText();
+  await page.keyboard.type("(UTC+5:30)\n");
+  await expect(id("zone-label")).toHaveText(["Kolkata"]);
+});
+
 test("the places are fetched only when the picker opens", async ({
   page,
   open,

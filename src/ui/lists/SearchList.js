@@ -1,4 +1,4 @@
-import { Fragment, memo, useRef, useState } from "react";
+import { Fragment, memo, useDeferredValue, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { Button, Touchable } from "../Button";
 import { SCROLLING } from "../frame/scrolling";
@@ -7,7 +7,7 @@ import { Note, Text } from "../Text";
 import { GAP, themed } from "../theme";
 import { SearchBox } from "./SearchBox";
 
-// A keystroke draws only about as many rows as a keyboard leaves in sight.
+// A new query draws only about as many rows as a keyboard leaves in sight.
 const FIRST_ROWS = 8;
 const MORE_ROWS = 50;
 
@@ -52,29 +52,62 @@ export const Option = memo(function Option({
   );
 });
 
-/**
- * A search box over `search(query, limit)`, which gives `{ matches, areGuesses }`.
- * Enter chooses the first match, but never a guess.
- */
-export const SearchList = ({
-  testID,
-  label,
+const Matches = memo(function Matches({
+  query,
+  limit,
   search,
   renderOption,
-  onChoose,
   emptyMessage,
-}) => {
+  onLimit,
+}) {
   const style = useStyle();
+  const { matches, areGuesses } = search(query, limit + 1);
+  return (
+    <>
+      {(areGuesses || matches.length === 0) && (
+        <Text role="status" tone="quiet" style={style.status}>
+          {matches.length === 0
+            ? emptyMessage
+            : "No exact match. The closest are:"}
+        </Text>
+      )}
+      {/* Rows keep their place as the query changes, and only their text is replaced. */}
+      {matches.slice(0, limit).map((match, index) => (
+        <Fragment key={index}>{renderOption(match)}</Fragment>
+      ))}
+      {matches.length > limit && (
+        <Button
+          label="Show more"
+          style={style.more}
+          onPress={() => onLimit(limit + MORE_ROWS)}
+        />
+      )}
+    </>
+  );
+});
+
+/**
+ * A search box over `search(query, limit)`, which gives `{ matches, areGuesses }`.
+ * A letter is drawn at once, and the rows follow. Enter chooses the first match
+ * for what is typed, whatever the rows show, but never a guess.
+ */
+export const SearchList = ({ testID, label, search, onChoose, ...rows }) => {
   const { padding } = useColumn();
   const scroller = useRef(null);
-  const [query, setQuery] = useState("");
-  const [limit, setLimit] = useState(FIRST_ROWS);
-  const { matches, areGuesses } = search(query, limit + 1);
+  const [wanted, setWanted] = useState({ query: "", limit: FIRST_ROWS });
+  const shown = useDeferredValue(wanted);
 
-  const change = (text) => {
-    setQuery(text);
-    setLimit(FIRST_ROWS);
+  const change = (query) => {
+    setWanted({ query, limit: FIRST_ROWS });
     scroller.current.scrollTo({ y: 0, animated: false });
+  };
+
+  const setLimit = (limit) => setWanted(({ query }) => ({ query, limit }));
+
+  const chooseFirst = () => {
+    const { matches, areGuesses } = search(wanted.query, 1);
+    if (wanted.query.trim() && matches.length > 0 && !areGuesses)
+      onChoose(matches[0]);
   };
 
   return (
@@ -83,36 +116,14 @@ export const SearchList = ({
         <SearchBox
           testID={testID}
           label={label}
-          query={query}
+          query={wanted.query}
           onChange={change}
           autoFocus
-          onSubmitEditing={() =>
-            query.trim() &&
-            matches.length > 0 &&
-            !areGuesses &&
-            onChoose(matches[0])
-          }
+          onSubmitEditing={chooseFirst}
         />
       </View>
       <ScrollView {...SCROLLING} ref={scroller} contentContainerStyle={padding}>
-        {(areGuesses || matches.length === 0) && (
-          <Text role="status" tone="quiet" style={style.status}>
-            {matches.length === 0
-              ? emptyMessage
-              : "No exact match. The closest are:"}
-          </Text>
-        )}
-        {/* Rows keep their place as the query changes, and only their text is replaced. */}
-        {matches.slice(0, limit).map((match, index) => (
-          <Fragment key={index}>{renderOption(match)}</Fragment>
-        ))}
-        {matches.length > limit && (
-          <Button
-            label="Show more"
-            style={style.more}
-            onPress={() => setLimit(limit + MORE_ROWS)}
-          />
-        )}
+        <Matches {...rows} {...shown} search={search} onLimit={setLimit} />
       </ScrollView>
     </>
   );
