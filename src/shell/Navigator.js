@@ -4,6 +4,7 @@ import { markUsed } from "../home/toolOrder";
 import { useFollowRegion } from "../numbers/marks";
 import { readAgain } from "../state/storage";
 import { refreshRates } from "../tools/currency/rateCache";
+import { noteFirstZone } from "../tools/world-time/trip/lastZone";
 import { endUndos } from "../ui/feedback/undo";
 import { ErrorScreen } from "../ui/frame/ErrorScreen";
 import { onStorageChangedElsewhere } from "../ui/platform/host";
@@ -34,9 +35,12 @@ export const Navigator = () => {
   useFollowRegion();
   useEffect(() => onStorageChangedElsewhere(readAgain), []);
 
-  // Soon after launch, so that someone who is offline by the time they open Currency has fresh rates.
+  // Soon after launch, so that a traveller has rates and the zone of home before opening either tool.
   useEffect(() => {
-    const timer = setTimeout(() => refreshRates(), AFTER_LAUNCH);
+    const timer = setTimeout(() => {
+      refreshRates();
+      noteFirstZone();
+    }, AFTER_LAUNCH);
     return () => clearTimeout(timer);
   }, []);
 

@@ -60,7 +60,6 @@ export const clockFace = ({ timeline, instant, device, isComparing }) => {
     date: relation
       ? `${relation}, ${formatDayNumber(day)}`
       : formatDayNumber(day),
-    isDaytime: isDaytime(wall),
     utcOffset: formatUtcOffset(offset),
     difference: formatDifference(offset - deviceOffset),
     isDaylightTime: timeline.isDaylightAt(instant),

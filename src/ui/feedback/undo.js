@@ -9,6 +9,7 @@ const TIME_TO_MAKE_ROOM = 60_000;
 // In the order in which Undo takes them.
 let offers = [];
 let toastId;
+let refusalId;
 
 const setOffers = (next) => {
   offers = next;
@@ -33,13 +34,14 @@ const withdraw = (isEnded) => {
 const undoFirst = () => {
   const [first] = offers;
   if (!first) return;
+  hideToast(refusalId);
   const refusal = first.undo();
   const others = offers.filter((offer) => offer !== first);
   if (typeof refusal !== "string") return setOffers(others);
   const wasRefused = first.isRefused;
   first.isRefused = true;
   setOffers(wasRefused ? [...others, first] : [first, ...others]);
-  showToast(refusal);
+  refusalId = showToast(refusal);
 };
 
 /** Ends every offer, or those of one `kind`. */

@@ -13,7 +13,7 @@ import cases from "../../../../test/cases/world-time.json";
 import { device } from "../../../../test/device";
 import { deviceClock } from "../../../time/deviceClock";
 import { DAY, dayOf, HOUR, MINUTE } from "../../../time/wallTime";
-import { clockFace, formatNextChange } from "../clockFace";
+import { clockFace, formatNextChange, isDaytime } from "../clockFace";
 import { ZONES } from "../places/placeIndex";
 import { loadTimeline, timelineOf } from "./zoneRules";
 
@@ -90,14 +90,13 @@ test.each([
       difference: "+5h 30m",
       utcOffset: "UTC+5:30",
       date: "Wed 6 Jan",
-      isDaytime: true,
     },
   ],
   [
     "Asia/Kolkata",
     "2027-01-06T12:30Z",
     "Asia/Kathmandu",
-    { difference: "−15m", isDaytime: false },
+    { difference: "−15m" },
   ],
   [
     "America/New_York",
@@ -238,3 +237,10 @@ test.each([
     expect(Math.max(...counts)).toBeLessThanOrEqual(200);
   },
 );
+
+test("the sun shows from 06:00 to 17:59", () => {
+  const times = ["05:59", "06:00", "17:59", "18:00"];
+  expect(
+    times.map((time) => isDaytime(Date.parse(`2027-01-06T${time}Z`))),
+  ).toEqual([false, true, true, false]);
+});

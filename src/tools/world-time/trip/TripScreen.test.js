@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import {
   openApp,
   restartApp,
@@ -10,7 +10,6 @@ import {
 import { device } from "../../../../test/device";
 import { openWith, swipeAway } from "../../../../test/worldTime";
 import { ZONES } from "../places/placeIndex";
-import { noteFirstZone } from "./lastZone";
 
 const offers = () => textsOf("trip-offer");
 const LONDON = ["Your time zone has changed.Add London"];
@@ -36,7 +35,7 @@ test("it is offered once, after a restart and a stop on the way", async () => {
   for (const zone of ["Asia/Dubai", "Asia/Tokyo"]) {
     await flyTo(zone);
     await restartApp("/");
-    await noteFirstZone();
+    await wait(1500);
   }
   await tap(screen.getByTestId("tile-world-time"));
   await wait(60_000);
@@ -47,7 +46,7 @@ test("it is offered once, after a restart and a stop on the way", async () => {
 
 test("it is offered though World time was never opened there, and can be dismissed", async () => {
   await openApp("/");
-  await act(noteFirstZone);
+  await wait(1500);
   await flyTo("Asia/Tokyo");
   await tap(screen.getByTestId("tile-world-time"));
   expect(offers()).toEqual(LONDON);
