@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { ScaledInput } from "../platform/scaledText";
 import { useColors } from "../theme";
 import { Field } from "./Field";
@@ -26,10 +26,6 @@ const TextBox = ({
     own ?? style.words,
     error && style.invalid,
   ];
-  // Android takes a single centred line to scroll sideways, and keeps every drag from the form.
-  const wraps =
-    Platform.OS === "android" &&
-    StyleSheet.flatten(look).textAlign === "center";
 
   const change = (text) => {
     const fits = text.length <= 2 * limit && [...text].length <= limit;
@@ -51,7 +47,6 @@ const TextBox = ({
           cursorColor={colors.accent}
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
-          multiline={wraps}
           disableFullscreenUI
           {...props}
           style={look}

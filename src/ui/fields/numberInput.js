@@ -7,20 +7,19 @@ const LINE_HEIGHT = 1.21;
 export const SMALLEST_SIZE = 12;
 
 /**
- * An iPhone's one-line box joins pasted lines with spaces before the app sees
- * them, and 100 over 200 would read as 100 200. Its box for several lines keeps
- * them, but does not centre a text of this `size` by itself.
+ * A box for one line will not do. An iPhone's joins pasted lines with spaces, so
+ * that 100 over 200 reads as 100 200, and Android's keeps every drag from the
+ * form if its text is centred. Only Android centres a text of this `size` in height.
  */
-export const boxProps = (size) =>
-  Platform.OS === "ios"
-    ? {
-        multiline: true,
-        scrollEnabled: false,
-        style: {
-          paddingVertical: Math.max((INNER_HEIGHT - size * LINE_HEIGHT) / 2, 4),
-        },
-      }
-    : {};
+export const boxProps = (size) => ({
+  multiline: true,
+  ...(Platform.OS === "ios" && {
+    scrollEnabled: false,
+    style: {
+      paddingVertical: Math.max((INNER_HEIGHT - size * LINE_HEIGHT) / 2, 4),
+    },
+  }),
+});
 
 // selectTextOnFocus will not do: iOS heeds it only for focus(), not for a tap, and
 // Android selects again at the next layout, so that a digit overwrites the number.
