@@ -23,6 +23,9 @@ const phone = (platform) => {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each screen test leaves a copy of the app in its worker's heap. One that has
+  // grown to gigabytes takes longer to exit than Jest waits for it.
+  workerIdleMemoryLimit: "512MB",
   projects: [
     {
       displayName: "logic",
