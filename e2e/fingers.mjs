@@ -7,8 +7,17 @@ export const centreOf = async (locator) => {
   return { x: x + width / 2, y: y + height / 2 };
 };
 
+const sessions = new WeakMap();
+
+/** The page's one DevTools session. A second would undo the safe area that the first has set. */
+export const sessionOf = (page) => {
+  if (!sessions.has(page))
+    sessions.set(page, page.context().newCDPSession(page));
+  return sessions.get(page);
+};
+
 export const fingersOn = async (page) => {
-  const session = await page.context().newCDPSession(page);
+  const session = await sessionOf(page);
   const send = (type, touchPoints) =>
     session.send("Input.dispatchTouchEvent", { type, touchPoints });
   let at;

@@ -179,6 +179,27 @@ test("a row that is held and then slid opens its menu and stays, and can be swip
   await expect(id("history-row")).toHaveCount(rows - 1);
 });
 
+// A browser takes two fingers for a pinch, so one of these is a mouse.
+test("two swipes that overlap delete their own rows", async ({
+  page,
+  open,
+  id,
+  fingers,
+}) => {
+  await open("history", EVERYDAY);
+  const texts = await id("history-row").allTextContents();
+  const { x, y } = await centreOf(id("history-row").nth(2));
+  await fingers.down(await centreOf(id("history-row").first()));
+  await fingers.move(-110, 0);
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x - 110, y, { steps: 5 });
+  await fingers.up();
+  await expect(id("history-row")).toHaveCount(texts.length - 1);
+  await page.mouse.up();
+  await expect(id("history-row")).toHaveText([texts[1], ...texts.slice(3)]);
+});
+
 test("two fingers on one key press it twice", async ({ open, id, fingers }) => {
   await open("calculator");
   await id("key-1").tap();

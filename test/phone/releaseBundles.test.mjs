@@ -142,6 +142,20 @@ for (const platform of PLATFORMS) {
       });
     }
 
+    test("deletes the rows of two swipes that overlap", async () => {
+      await start(diskWith(EVERYDAY), "history");
+      const [, second, , ...rest] = textsOf("history-row");
+      const rows = phone.allById("history-row");
+      const fingers = [
+        await phone.startPan(rows[0]),
+        await phone.startPan(rows[2]),
+      ];
+      for (const finger of fingers) await finger.move(-130, 0);
+      for (const finger of fingers) await finger.lift();
+      await phone.wait(SETTLED);
+      assert.deepEqual(textsOf("history-row"), [second, ...rest]);
+    });
+
     test("renders nothing for a move short of a change of place, and a cancelled pan changes nothing", async () => {
       await start(diskWith(EVERYDAY), "world-time");
       const labels = textsOf("zone-label");
