@@ -30,6 +30,7 @@ export const installExpoModules = ({ link }) => {
     modules: registryOf({
       ...ABSENT,
       ExpoAsset: standIn({ downloadAsync: async (url) => url }),
+      ExpoClipboard: standIn({ setStringAsync: async () => true }),
       ExpoFetchModule: {
         NativeRequest: SilentEmitter,
         NativeResponse: SilentEmitter,
