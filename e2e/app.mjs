@@ -1,5 +1,5 @@
 import { test as base, expect } from "@playwright/test";
-import { fingersOn } from "./fingers.mjs";
+import { fingersOn, sessionOf } from "./fingers.mjs";
 import { NOW, seed } from "./stores.mjs";
 
 export { expect };
@@ -20,7 +20,7 @@ export const test = base.extend({
   /** The safe area: by default, a notch and a home bar. */
   insets: [{ top: 59, bottom: 34 }, { option: true }],
   page: async ({ page, insets }, provide) => {
-    const session = await page.context().newCDPSession(page);
+    const session = await sessionOf(page);
     await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
     await provide(page);
   },

@@ -1,6 +1,6 @@
 // World time's panel.
 import { expect, SIDEWAYS, test } from "./app.mjs";
-import { centreOf } from "./fingers.mjs";
+import { centreOf, sessionOf } from "./fingers.mjs";
 import { EVERYDAY, zonesOf } from "./stores.mjs";
 import { only } from "./zones.mjs";
 
@@ -134,7 +134,7 @@ test("after a cancelled touch on the slider, all 30 rows show, and the panel wor
   await open("world-time", { "world-zones": zonesOf(30) });
   await id("compare-slider").tap({ trial: true });
   const point = await centreOf(id("compare-slider"));
-  const session = await page.context().newCDPSession(page);
+  const session = await sessionOf(page);
   for (const [type, touchPoints] of [
     ["touchStart", [point]],
     ["touchMove", [{ ...point, x: point.x - 60 }]],

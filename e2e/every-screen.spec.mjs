@@ -2,6 +2,7 @@ import { cpSync, readFileSync, writeFileSync } from "node:fs";
 import { inProject, require } from "../scripts/files.mjs";
 import { serve } from "../scripts/serve.mjs";
 import { expect, test } from "./app.mjs";
+import { sessionOf } from "./fingers.mjs";
 import { EVERYDAY, ROUTES } from "./stores.mjs";
 
 const violations = async (page) => {
@@ -113,7 +114,7 @@ test.describe("installed", () => {
     const server = await serve(outputDir);
     await page.goto(server.url);
     await page.waitForFunction(() => navigator.serviceWorker.controller);
-    const session = await page.context().newCDPSession(page);
+    const session = await sessionOf(page);
     expect((await session.send("Page.getAppManifest")).errors).toEqual([]);
 
     const edit = (file, from, to) =>

@@ -1,9 +1,10 @@
 import { expect, test } from "./app.mjs";
+import { sessionOf } from "./fingers.mjs";
 import { EVERYDAY, ROUTES } from "./stores.mjs";
 
 /** Changes the font size in Chromium's settings. */
 const setFontSize = async (page, standard) => {
-  const session = await page.context().newCDPSession(page);
+  const session = await sessionOf(page);
   await session.send("Page.enable");
   await session.send("Page.setFontSizes", { fontSizes: { standard } });
 };

@@ -1,6 +1,6 @@
 import { require } from "../scripts/files.mjs";
 import { expect, SIDEWAYS, test } from "./app.mjs";
-import { centreOf, dragByMouse } from "./fingers.mjs";
+import { centreOf, dragByMouse, sessionOf } from "./fingers.mjs";
 import { EVERYDAY, zonesOf } from "./stores.mjs";
 import { only, search } from "./zones.mjs";
 
@@ -223,7 +223,7 @@ test.describe("on an American device", () => {
     id,
     button,
   }) => {
-    const session = await page.context().newCDPSession(page);
+    const session = await sessionOf(page);
     const flyTo = (timezoneId) =>
       session.send("Emulation.setTimezoneOverride", { timezoneId });
     await flyTo("America/Los_Angeles");
@@ -286,7 +286,7 @@ test("on a slow device, a city that was just added is shown whole", async ({
 }) => {
   await open("world-time", { "world-zones": zonesOf(29) });
   const option = await search(id, "reykjavik");
-  const session = await page.context().newCDPSession(page);
+  const session = await sessionOf(page);
   await session.send("Emulation.setCPUThrottlingRate", { rate: 10 });
   await option.tap();
   await expect(id("zone-row").nth(29)).toBeInViewport({
