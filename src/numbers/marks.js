@@ -46,11 +46,12 @@ export const useDeviceMarks = create(() => marksOf(getLocales()[0]));
 
 export const deviceMarks = useDeviceMarks.getState;
 
-/** Keeps the marks up to date. It is called once, as each `useLocales` asks the device anew. */
-export const useFollowRegion = () => {
+/** Keeps the marks up to date. A screen has one, since each `useLocales` asks the device anew. */
+export const RegionWatcher = () => {
   const [locale] = useLocales();
   useLayoutEffect(() => {
     const marks = marksOf(locale);
     if (!shallow(marks, deviceMarks())) useDeviceMarks.setState(marks);
   }, [locale]);
+  return null;
 };

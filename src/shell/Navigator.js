@@ -1,7 +1,7 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
 import { markUsed } from "../home/toolOrder";
-import { useFollowRegion } from "../numbers/marks";
+import { RegionWatcher } from "../numbers/marks";
 import { readAgain } from "../state/storage";
 import { refreshRates } from "../tools/currency/rateCache";
 import { noteFirstZone } from "../tools/world-time/trip/lastZone";
@@ -27,12 +27,17 @@ const visit = (routeName) => {
 const listeners = ({ route }) => ({ focus: () => visit(route.name) });
 
 // The stack itself must not wait: mounted late, it forgets a deep link.
-const screenLayout = ({ children }) => <OnceLaunched>{children}</OnceLaunched>;
+const screenLayout = ({ route, children }) => (
+  <OnceLaunched>
+    {/* Home shows no number, and a browser is slow to name its region. */}
+    {route.name !== "index" && <RegionWatcher />}
+    {children}
+  </OnceLaunched>
+);
 
 export const Navigator = () => {
   const colors = useColors();
 
-  useFollowRegion();
   useEffect(() => onStorageChangedElsewhere(readAgain), []);
 
   // Soon after launch, so that a traveller has rates and the zone of home before opening either tool.
