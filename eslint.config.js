@@ -19,11 +19,25 @@ const LAYERS = [
   "memo",
 ];
 
+const CALCULATOR = [
+  "history",
+  "display",
+  "keypad",
+  "paste",
+  "actions",
+  "entries",
+  "sum",
+];
+
+const downwards = (root, layers, files = "") =>
+  layers.slice(1).map((layer, index) => ({
+    target: `${root}/${layer}${files}`,
+    from: layers.slice(0, index + 1).map((above) => `${root}/${above}`),
+  }));
+
 const zones = [
-  ...LAYERS.slice(1).map((layer, index) => ({
-    target: `src/${layer}`,
-    from: LAYERS.slice(0, index + 1).map((above) => `src/${above}`),
-  })),
+  ...downwards("src", LAYERS),
+  ...downwards("src/tools/calculator", CALCULATOR, "/!(*.test).js"),
   ...readdirSync(`${__dirname}/src/tools`).map((tool) => ({
     target: `src/tools/${tool}`,
     from: "src/tools",

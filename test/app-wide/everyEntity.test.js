@@ -22,7 +22,7 @@ const ENTITIES = {
     (order) => ({ ...order, lastUsedToolId: "vat" }),
   ],
   history: [
-    "../../src/tools/calculator/history/history",
+    "../../src/tools/calculator/entries/history",
     "history",
     withRecord({ id: "new" }),
   ],

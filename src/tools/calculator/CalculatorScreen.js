@@ -3,9 +3,9 @@ import { ScrollView, View } from "react-native";
 import { IconButton } from "../../ui/Button";
 import { Screen } from "../../ui/frame/Screen";
 import { ClipboardPaste, History } from "../../ui/icons";
-import { Action } from "./Action";
 import { style } from "./CalculatorScreen.style";
 import { Display } from "./display/Display";
+import { HeaderAction } from "./HeaderAction";
 import { Keypad } from "./keypad/Keypad";
 import { TALL_PAD, WIDE_PAD } from "./keypad/keys";
 import { useHardwareKeys } from "./keypad/useHardwareKeys";
@@ -25,7 +25,7 @@ export const CalculatorScreen = () => {
       maxWidth={maxWidth}
       actions={
         <>
-          <Action
+          <HeaderAction
             label="Paste"
             icon={ClipboardPaste}
             onPress={pasteFromClipboard}

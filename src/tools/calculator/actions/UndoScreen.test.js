@@ -12,9 +12,9 @@ import { storedData } from "../../../../test/disk";
 import { SEED } from "../../../../test/property";
 import { HOUR, MINUTE } from "../../../time/wallTime";
 import { useToasts } from "../../../ui/feedback/toast";
-import { history } from "../history/history";
-import { deleteEntry } from "../history/historyActions";
+import { history } from "../entries/history";
 import { getSum } from "./currentSum";
+import { deleteEntry } from "./entryActions";
 import { loadEntry, press } from "./sumActions";
 
 const undo = () => tapButton("Undo");

@@ -4,9 +4,9 @@ import { shallow } from "zustand/shallow";
 import { drafts, editDraft, getDraft } from "../../../state/drafts";
 import { useStored } from "../../../state/storage";
 import { HOUR } from "../../../time/wallTime";
-import { fromStored, isExpression, isOperator, toStored } from "./cells";
-import { moveCaret, sumOf } from "./editing";
-import { evaluate } from "./evaluate";
+import { fromStored, isExpression, isOperator, toStored } from "../sum/cells";
+import { moveCaret, sumOf } from "../sum/editing";
+import { evaluate } from "../sum/evaluate";
 
 const stageOf = ({ failed, answered }) =>
   failed ? "failed" : answered ? "answered" : "typing";

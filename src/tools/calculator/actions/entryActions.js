@@ -1,18 +1,16 @@
-// What the user does to History, and what they are told about it.
-import { router } from "expo-router";
+// What the user does to an entry, and what they are told about it.
 import { newId, patched, without } from "../../../state/records";
 import { getNumberFormat } from "../../../state/settings";
-import { readClock } from "../../../time/deviceClock";
-import { copy } from "../../../ui/feedback/copy";
-import { showToast } from "../../../ui/feedback/toast";
-import { endUndos, offerUndo } from "../../../ui/feedback/undo";
+import { offerUndo } from "../../../ui/feedback/undo";
+import {
+  canRestore,
+  nextToGo,
+  withNewest,
+  withRestored,
+} from "../entries/entryList";
+import { history } from "../entries/history";
 import { fromStored, toStored } from "../sum/cells";
 import { formatBriefly } from "../sum/formatCells";
-import { dropBookmark, getQuery } from "./bookmark";
-import { canRestore, nextToGo, withNewest, withRestored } from "./entryList";
-import { formatTable } from "./formatTable";
-import { history } from "./history";
-import { searchHistory } from "./searchHistory";
 
 const ALL_NAMED = "History is full of named entries";
 
@@ -72,26 +70,3 @@ export const nameEntry = ({ id }, typed) => {
   const name = typed.trim().replace(/\s+/g, " ");
   history.update((entries) => patched(entries, id, { name }));
 };
-
-/** Copies the entries that the search finds, which with no search is all. */
-export const copyList = () => {
-  const [format, clock] = [getNumberFormat(), readClock()];
-  const found = searchHistory(history.get(), getQuery(), format, clock);
-  if (found.length === 0)
-    return showToast("Nothing matches, so nothing was copied.");
-  return copy(
-    formatTable(found, format, clock.device.timeline),
-    `Copied ${found.length} ${found.length === 1 ? "entry" : "entries"}`,
-  );
-};
-
-/** Only the entries that the user saw go: if this is saved late, another tab may have added more. */
-export const clearHistory = () => {
-  const seen = new Set(history.get().map(({ id }) => id));
-  endUndos();
-  dropBookmark();
-  history.update((entries) => entries.filter(({ id }) => !seen.has(id)));
-};
-
-/** Back to the calculator under History, or in place of History if there is none. */
-export const toCalculator = () => router.dismissTo("/calculator");

@@ -1,10 +1,10 @@
 // Undo for a sum that is cleared, erased or replaced before it was saved.
 import { getNumberFormat } from "../../../state/settings";
 import { offerUndo } from "../../../ui/feedback/undo";
-import { history } from "../history/history";
+import { history } from "../entries/history";
+import { cellsOf } from "../sum/editing";
+import { formatBriefly } from "../sum/formatCells";
 import { getSum, setSum } from "./currentSum";
-import { cellsOf } from "./editing";
-import { formatBriefly } from "./formatCells";
 
 // A shorter sum is typed again sooner than a toast is read.
 const WORTH_AN_UNDO = 8;

@@ -6,17 +6,15 @@ import { getNumberFormat } from "../../../state/settings";
 import { copy } from "../../../ui/feedback/copy";
 import { showToast } from "../../../ui/feedback/toast";
 import { endUndos } from "../../../ui/feedback/undo";
-import { entryById, namedSource } from "../history/entryList";
-import { history, resultOf } from "../history/history";
-import { rewriteEntry, saveEntry } from "../history/historyActions";
+import { entryById, namedSource } from "../entries/entryList";
+import { history, resultOf } from "../entries/history";
 import {
   fromStored,
   lengthOf,
   MAX_LENGTH,
   numberEndFrom,
   numberStart,
-} from "./cells";
-import { getSum, getSumNow, setSum } from "./currentSum";
+} from "../sum/cells";
 import {
   insertCells,
   insertResult,
@@ -25,8 +23,10 @@ import {
   resultCells,
   sumOf,
   TOO_LONG,
-} from "./editing";
-import { formatCells, formatForCopy } from "./formatCells";
+} from "../sum/editing";
+import { formatCells, formatForCopy } from "../sum/formatCells";
+import { getSum, getSumNow, setSum } from "./currentSum";
+import { rewriteEntry, saveEntry } from "./entryActions";
 import { CLEARED, offerCleared, offerErased, offerReplaced } from "./lostSums";
 
 const announce = (text) => AccessibilityInfo.announceForAccessibility(text);

@@ -4,10 +4,10 @@ import { formatNumber, KINDS } from "../../../numbers/formatNumber";
 import { useNumberFormat } from "../../../state/settings";
 import { Button, IconButton } from "../../../ui/Button";
 import { X } from "../../../ui/icons";
-import { useSum } from "../sum/currentSum";
+import { useSum } from "../actions/currentSum";
+import { copyResult, copySum } from "../actions/sumActions";
 import { cellsOf } from "../sum/editing";
 import { workOut } from "../sum/evaluate";
-import { copyResult, copySum } from "../sum/sumActions";
 import { useStyle } from "./Display.style";
 
 const hasMoreThanCents = (value, { decimals }) =>

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { ToastArea } from "../../../ui/feedback/ToastArea";
+import { getSum } from "../actions/currentSum";
 import { PasteQuestion } from "../paste/PasteQuestion";
-import { getSum } from "../sum/currentSum";
 import { CopyMenu } from "./CopyMenu";
 import { oneLineAt, useStyle } from "./Display.style";
 import { PercentOffer } from "./PercentOffer";

@@ -2,11 +2,11 @@ import { formatNumber, KINDS } from "../../../numbers/formatNumber";
 import { useNumberFormat } from "../../../state/settings";
 import { Touchable } from "../../../ui/Button";
 import { Text } from "../../../ui/Text";
+import { useSum } from "../actions/currentSum";
+import { rewriteSum } from "../actions/sumActions";
 import { Figure } from "../Figure";
-import { useSum } from "../sum/currentSum";
 import { cellsOf } from "../sum/editing";
 import { percentOffer } from "../sum/percentOffer";
-import { rewriteSum } from "../sum/sumActions";
 import { useStyle } from "./Display.style";
 
 const MOST_NAMED = 2;

@@ -4,11 +4,11 @@ import { useNumberFormat } from "../../../state/settings";
 import { Touchable } from "../../../ui/Button";
 import { Text } from "../../../ui/Text";
 import { fitSize, textWidth } from "../../../ui/textWidth";
+import { getSum, useSum } from "../actions/currentSum";
+import { copyResult } from "../actions/sumActions";
 import { onHeld } from "../onHeld";
-import { getSum, useSum } from "../sum/currentSum";
 import { cellsOf } from "../sum/editing";
 import { workOut } from "../sum/evaluate";
-import { copyResult } from "../sum/sumActions";
 import { sized, useStyle } from "./Display.style";
 import { Scroller } from "./Scroller";
 

@@ -1,10 +1,10 @@
 import { useStored } from "../../../state/storage";
 import { Touchable } from "../../../ui/Button";
 import { Text } from "../../../ui/Text";
-import { entryById, namedSource } from "../history/entryList";
-import { history } from "../history/history";
-import { replaceNamed } from "../history/historyActions";
-import { useSum } from "../sum/currentSum";
+import { useSum } from "../actions/currentSum";
+import { replaceNamed } from "../actions/entryActions";
+import { entryById, namedSource } from "../entries/entryList";
+import { history } from "../entries/history";
 import { sized, useStyle } from "./Display.style";
 
 /** The name of the entry that the sum comes from. Once "=" has saved another, it offers to replace it. */

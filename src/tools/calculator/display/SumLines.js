@@ -3,10 +3,10 @@ import { Platform, Pressable, View } from "react-native";
 import { useNumberFormat } from "../../../state/settings";
 import { Text } from "../../../ui/Text";
 import { fitSize, textWidth } from "../../../ui/textWidth";
+import { getSum, useSum } from "../actions/currentSum";
+import { placeCaret, stepCaret } from "../actions/sumActions";
 import { onHeld } from "../onHeld";
-import { getSum, useSum } from "../sum/currentSum";
 import { isReplacing } from "../sum/editing";
-import { placeCaret, stepCaret } from "../sum/sumActions";
 import {
   ARROW_SIZE,
   CARET_WIDTH,

@@ -6,10 +6,10 @@ import { Touchable } from "../../../ui/Button";
 import { Text } from "../../../ui/Text";
 import { fitSize, textWidth } from "../../../ui/textWidth";
 import { TOUCH } from "../../../ui/theme";
-import { formatEntry } from "../history/formatEntry";
-import { history } from "../history/history";
+import { insertResultOf } from "../actions/sumActions";
+import { formatEntry } from "../entries/formatEntry";
+import { history } from "../entries/history";
 import { formatStart } from "../sum/formatCells";
-import { insertResultOf } from "../sum/sumActions";
 import { useStyle } from "./Display.style";
 
 const MOST_ROWS = 4;

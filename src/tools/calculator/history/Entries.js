@@ -8,13 +8,13 @@ import { List } from "../../../ui/lists/List";
 import { SearchBox } from "../../../ui/lists/SearchBox";
 import { Note, Text } from "../../../ui/Text";
 import { useClock } from "../../../ui/useClock";
+import { MAX_ENTRIES } from "../entries/entryList";
+import { savedAt } from "../entries/history";
+import { searchHistory } from "../entries/searchHistory";
 import { setQuery, useQuery } from "./bookmark";
-import { MAX_ENTRIES } from "./entryList";
 import { EntryRow } from "./EntryRow";
 import { formatDayHeading } from "./formatDayHeading";
-import { savedAt } from "./history";
 import { useStyle } from "./HistoryScreen.style";
-import { searchHistory } from "./searchHistory";
 import { useKeptPlace } from "./useKeptPlace";
 
 const Found = ({ entries, query, onMenu }) => {

@@ -4,12 +4,12 @@ import { useNumberFormat } from "../../../state/settings";
 import { Button } from "../../../ui/Button";
 import { Dialog } from "../../../ui/feedback/Dialog";
 import { TextField } from "../../../ui/fields/TextField";
+import { deleteEntry, nameEntry } from "../actions/entryActions";
+import { copyResult, copySum } from "../actions/sumActions";
+import { formatEntry } from "../entries/formatEntry";
+import { MAX_NAME, resultOf } from "../entries/history";
 import { Figure } from "../Figure";
 import { fromStored } from "../sum/cells";
-import { copyResult, copySum } from "../sum/sumActions";
-import { formatEntry } from "./formatEntry";
-import { MAX_NAME, resultOf } from "./history";
-import { deleteEntry, nameEntry } from "./historyActions";
 import { useStyle } from "./HistoryScreen.style";
 
 // The room inside a dialog on a screen 320 wide.

@@ -3,12 +3,13 @@ import { View } from "react-native";
 import { Touchable } from "../../../ui/Button";
 import { SwipeRow } from "../../../ui/gestures";
 import { Heading, Note, Text } from "../../../ui/Text";
+import { deleteEntry } from "../actions/entryActions";
+import { insertResultOf, loadEntry } from "../actions/sumActions";
+import { formatEntry } from "../entries/formatEntry";
 import { Figure } from "../Figure";
 import { onHeld } from "../onHeld";
-import { insertResultOf, loadEntry } from "../sum/sumActions";
-import { formatEntry } from "./formatEntry";
-import { deleteEntry, toCalculator } from "./historyActions";
 import { BESIDE_TEXT, useStyle } from "./HistoryScreen.style";
+import { toCalculator } from "./listActions";
 import { measureRow } from "./rowOffsets";
 
 const SUM_SIZE = 16;

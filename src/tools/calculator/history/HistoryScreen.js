@@ -6,11 +6,11 @@ import { EmptyState } from "../../../ui/feedback/EmptyState";
 import { StorageAdvice } from "../../../ui/feedback/StorageAdvice";
 import { Screen } from "../../../ui/frame/Screen";
 import { Copy, History, Trash } from "../../../ui/icons";
-import { Action } from "../Action";
+import { history } from "../entries/history";
+import { HeaderAction } from "../HeaderAction";
 import { Entries } from "./Entries";
 import { EntryMenu } from "./EntryMenu";
-import { history } from "./history";
-import { clearHistory, copyList, toCalculator } from "./historyActions";
+import { clearHistory, copyList, toCalculator } from "./listActions";
 
 export const HistoryScreen = () => {
   const entries = useStored(history);
@@ -26,13 +26,13 @@ export const HistoryScreen = () => {
       actions={
         hasEntries && (
           <>
-            <Action
+            <HeaderAction
               testID="history-copy"
               icon={Copy}
               label="Copy"
               onPress={copyList}
             />
-            <Action
+            <HeaderAction
               icon={Trash}
               label="Clear all"
               onPress={() => setIsAsking(true)}

@@ -4,7 +4,7 @@ import { Dimensions, Platform, StyleSheet } from "react-native";
 import { openApp, wait } from "../../../../test/app";
 import { expression, finger, type } from "../../../../test/calculator";
 import { TOUCH } from "../../../ui/theme";
-import { insert } from "../sum/sumActions";
+import { insert } from "../actions/sumActions";
 
 const [DOWN, UP] = ["onTouchesDown", "onTouchesUp"];
 const [MIDDLE, LEFT] = [200, 25];

@@ -1,7 +1,7 @@
 // What a finger on a key does, on a phone and in a browser alike.
 import { Dimensions } from "react-native";
-import { getSum } from "../sum/currentSum";
-import { press } from "../sum/sumActions";
+import { getSum } from "../actions/currentSum";
+import { press } from "../actions/sumActions";
 import { keyFeedback } from "./keyFeedback";
 import { KEYS } from "./keys";
 

@@ -2,11 +2,11 @@ import { useFocusEffect } from "expo-router";
 import { deviceMarks } from "../../../numbers/marks";
 import { showToast } from "../../../ui/feedback/toast";
 import { listen } from "../../../ui/platform/listen";
+import { getSum } from "../actions/currentSum";
+import { copyResult, copySum, press } from "../actions/sumActions";
 import { paste, usePasteQuestion } from "../paste/pasteActions";
-import { getSum } from "../sum/currentSum";
 import { cellsOf } from "../sum/editing";
 import { evaluate } from "../sum/evaluate";
-import { copyResult, copySum, press } from "../sum/sumActions";
 import { KEYS } from "./keys";
 
 const TYPED_AS = {

@@ -5,7 +5,7 @@ import { create } from "zustand";
 import { deviceMarks } from "../../../numbers/marks";
 import { showToast } from "../../../ui/feedback/toast";
 import { formatQuestion } from "../../../ui/fields/Readings";
-import { insert } from "../sum/sumActions";
+import { insert } from "../actions/sumActions";
 import { readPaste } from "./readPaste";
 
 /** The question that a paste has raised, until it is answered or closed. */
