@@ -3,7 +3,7 @@ import { Heading } from "../ui/Text";
 
 const CREDITS = {
   "Cities and regions":
-    "GeoNames (geonames.org) and SimpleMaps (simplemaps.com), CC BY 4.0. Selected, and some renamed.",
+    "GeoNames at geonames.org and SimpleMaps at simplemaps.com. CC BY 4.0. Selected, and some renamed.",
   "The zones of cities":
     "© OpenStreetMap contributors, through timezone-boundary-builder and geo-tz. ODbL.",
   "Time zone rules":
