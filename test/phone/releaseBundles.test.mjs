@@ -81,6 +81,16 @@ for (const platform of PLATFORMS) {
       }
     });
 
+    test("opens on the calculator if it is set to, unless a link names a tool", async () => {
+      const disk = diskWith({ settings: { opensOnCalculator: true } });
+      await start(disk);
+      assert.equal(title(), "Calculator");
+      await back();
+      assert.equal(title(), "Calculators");
+      await start(disk, "tip");
+      assert.equal(title(), "Tip");
+    });
+
     test("opens every route from a link, each as a screen of its own", async () => {
       const titles = new Set();
       for (const route of ["no-such-route", ...ROUTES]) {
