@@ -15,6 +15,9 @@ export const tapKeys = async (id, keys) => {
   for (const key of keys.split(" ")) await id(`key-${key}`).tap();
 };
 
+export const clipboard = (page) =>
+  page.evaluate(() => navigator.clipboard.readText());
+
 /** `open(route, stored, now)` starts the app on a running clock. Any error in the page fails the test. */
 export const test = base.extend({
   /** The safe area: by default, a notch and a home bar. */

@@ -1,4 +1,4 @@
-import { test as base, expect, SIDEWAYS, tapKeys } from "./app.mjs";
+import { clipboard, test as base, expect, SIDEWAYS, tapKeys } from "./app.mjs";
 import { centreOf } from "./fingers.mjs";
 import { hold } from "./hold.mjs";
 import { EVERYDAY } from "./stores.mjs";
@@ -16,8 +16,6 @@ const paste = async (page, text) => {
   await page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
   await page.keyboard.press("ControlOrMeta+V");
 };
-
-const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 
 const PRICES =
   "12.50+8.99+104.20+1250.00+3.75+18.40+22.10+7.05+64.30+1999.99+5.60+41.25";

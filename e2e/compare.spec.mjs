@@ -1,5 +1,5 @@
 // World time's panel.
-import { expect, SIDEWAYS, test } from "./app.mjs";
+import { clipboard, expect, SIDEWAYS, test } from "./app.mjs";
 import { centreOf, sessionOf } from "./fingers.mjs";
 import { EVERYDAY, zonesOf } from "./stores.mjs";
 import { only } from "./zones.mjs";
@@ -26,7 +26,7 @@ test.describe("in Sydney", () => {
 
     await id("zone-copy").tap();
     await expect(page.getByText("Copied")).toBeVisible();
-    expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    expect(await clipboard(page)).toBe(
       "Sydney: Fri 15 Jan 2027, 05:00 (UTC+11)\nAmerica/Los_Angeles: Thu 14 Jan 2027, 10:00 (UTC−8)",
     );
 
@@ -220,7 +220,7 @@ test("a copy has the last step, though 30 rows have yet to follow", async ({
   });
   expect(drawn).toEqual(["2027-03-18", "Tomorrow, Thu 11 Mar"]);
   await expect(id("zone-date").last()).toHaveText("Thu 18 Mar");
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
+  expect(await clipboard(page)).toContain(
     "London: Thu 18 Mar 2027, 17:30 (UTC)",
   );
 });

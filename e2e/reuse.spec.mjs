@@ -1,9 +1,7 @@
-import { expect, tapKeys, test } from "./app.mjs";
+import { clipboard, expect, tapKeys, test } from "./app.mjs";
 import { centreOf } from "./fingers.mjs";
 import { hold } from "./hold.mjs";
 import { EVERYDAY } from "./stores.mjs";
-
-const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
 
 const history = JSON.stringify({
   version: 2,

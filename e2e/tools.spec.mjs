@@ -1,5 +1,5 @@
 import { require } from "../scripts/files.mjs";
-import { expect, test } from "./app.mjs";
+import { clipboard, expect, test } from "./app.mjs";
 import { EVERYDAY, FULL } from "./stores.mjs";
 
 const cases = require("../test/cases/tools.json");
@@ -71,9 +71,7 @@ for (const [locale, point] of Object.entries({
         "Cheapest",
       );
       await id("result-per-piece").last().tap();
-      await expect
-        .poll(() => page.evaluate(() => navigator.clipboard.readText()))
-        .toBe(`1200${point}50`);
+      await expect.poll(() => clipboard(page)).toBe(`1200${point}50`);
     });
 
     test("the schedule's decimals line up", async ({

@@ -2,7 +2,8 @@
 import { act, screen } from "@testing-library/react-native";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { KEYS } from "../src/tools/calculator/keypad/keys";
-import { textOf, wait } from "./app";
+import { openApp, textOf, wait } from "./app";
+import { disk } from "./disk";
 
 /** Calls one of Gesture Handler's callbacks on a key, for the finger `id` so far from the window's left. */
 export const finger = (symbol, phase, absoluteX = 200, id = 0) =>
@@ -34,3 +35,9 @@ export const entry = (number) => ({
   result: `${number + 1}`,
   createdAt: "2027-03-09T08:00:00.000Z",
 });
+
+/** Starts the app with entries of History's second format. */
+export const openWithEntries = (route, data) => {
+  disk.set("calculators/history", JSON.stringify({ version: 2, data }));
+  return openApp(route);
+};

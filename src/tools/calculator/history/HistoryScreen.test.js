@@ -10,18 +10,18 @@ import {
   textsOf,
   wait,
 } from "../../../../test/app";
-import { entry, expression, type } from "../../../../test/calculator";
+import {
+  entry,
+  expression,
+  openWithEntries,
+  type,
+} from "../../../../test/calculator";
 import { device } from "../../../../test/device";
 import { disk, storedData } from "../../../../test/disk";
 import v1 from "../../../../test/fixtures/store-v1.json";
 import v2 from "../../../../test/fixtures/store-v2.json";
 
 const KEY = "calculators/history";
-
-const openWith = (route, data) => {
-  disk.set(KEY, JSON.stringify({ version: 2, data }));
-  return openApp(route);
-};
 
 const full = (isNamed = () => false) =>
   Array.from({ length: 200 }, (_, index) => ({
@@ -74,7 +74,7 @@ test("entries of the first format open whole, and are written in the second once
 });
 
 test("a hold opens the row's menu, which copies the result and the exact sum", async () => {
-  await openWith("/history", v2[KEY].data);
+  await openWithEntries("/history", v2[KEY].data);
   fireEvent(screen.getAllByTestId("history-row")[1], "longPress");
   await tapButton("Copy result");
   expect(device.clipboard).toBe("15000");
@@ -83,7 +83,7 @@ test("a hold opens the row's menu, which copies the result and the exact sum", a
 });
 
 test("search finds by name or number, says when nothing matches, and outlasts a visit to the calculator", async () => {
-  await openWith("/history", v2[KEY].data);
+  await openWithEntries("/history", v2[KEY].data);
   await search("zebra");
   expect(screen.getByText("No calculation matches “zebra”.")).toBeOnTheScreen();
   for (const query of ["1250", "cafe"]) {
@@ -105,7 +105,7 @@ test("search finds by name or number, says when nothing matches, and outlasts a 
 });
 
 test("History opens again at the row that it was left on, though a sum was saved meanwhile", async () => {
-  await openWith("/calculator", full());
+  await openWithEntries("/calculator", full());
   await tapButton("History");
   const list = () => screen.getByTestId("history-list");
   fireEvent.scroll(list(), {
@@ -129,7 +129,7 @@ test("History opens again at the row that it was left on, though a sum was saved
 });
 
 test("a full History drops its oldest unnamed entry, also for an undone delete", async () => {
-  await openWith(
+  await openWithEntries(
     "/calculator",
     full((index) => index >= 198),
   );
@@ -152,7 +152,7 @@ test("a full History drops its oldest unnamed entry, also for an undone delete",
 
 test("when every entry is named, the one that goes is named in a toast, and can be had back", async () => {
   const entries = full(() => true);
-  await openWith("/calculator", entries);
+  await openWithEntries("/calculator", entries);
   await type("7=");
   expect(storedData("history")[0].expression).toBe("7");
   expect(screen.getByText(/“Bill 199”/)).toBeOnTheScreen();
@@ -161,7 +161,7 @@ test("when every entry is named, the one that goes is named in a toast, and can 
 });
 
 test("Clear all ends the Undo of a delete, and the search", async () => {
-  await openWith("/history", v2[KEY].data);
+  await openWithEntries("/history", v2[KEY].data);
   await search("3");
   await choose(0, "Delete");
   await tapButton("Clear all");

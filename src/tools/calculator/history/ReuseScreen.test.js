@@ -9,9 +9,15 @@ import {
   textsOf,
   wait,
 } from "../../../../test/app";
-import { entry, expression, result, type } from "../../../../test/calculator";
+import {
+  entry,
+  expression,
+  openWithEntries,
+  result,
+  type,
+} from "../../../../test/calculator";
 import { device, setLocale } from "../../../../test/device";
-import { disk, storedData } from "../../../../test/disk";
+import { storedData } from "../../../../test/disk";
 
 const INVOICE = {
   id: "invoice",
@@ -22,17 +28,12 @@ const INVOICE = {
   name: "Invoice 14",
 };
 
-const openWith = (route, data) => {
-  disk.set("calculators/history", JSON.stringify({ version: 2, data }));
-  return openApp(route);
-};
-
 const saved = () =>
   storedData("history").map(({ name, result }) => `${name}=${result}`);
 
 test("the list is copied as it is shown: all of it, or a month's", async () => {
   setLocale("de-DE");
-  await openWith("/history", [entry(1), INVOICE]);
+  await openWithEntries("/history", [entry(1), INVOICE]);
   await tap(screen.getByTestId("history-copy"));
   expect(screen.getByText("Copied 2 entries")).toBeOnTheScreen();
   expect(device.clipboard).toBe(
@@ -53,7 +54,7 @@ test("the list is copied as it is shown: all of it, or a month's", async () => {
 });
 
 test("a correction replaces the named entry in one tap, which can be undone", async () => {
-  await openWith("/history", [INVOICE]);
+  await openWithEntries("/history", [INVOICE]);
   await tap(screen.getByTestId("history-row"));
   await type("⌫1");
   await restartApp("/calculator");
@@ -77,7 +78,7 @@ test("a correction replaces the named entry in one tap, which can be undone", as
 test.each(["C", "=7"])(
   "after %s a sum no longer has the name",
   async (keys) => {
-    await openWith("/history", [INVOICE]);
+    await openWithEntries("/history", [INVOICE]);
     await tap(screen.getByTestId("history-row"));
     await type(`${keys}2=`);
     expect(screen.queryByText(/Invoice 14/)).toBeNull();
@@ -94,7 +95,7 @@ test("an Undo that finds History full waits while the user makes room", async ()
     await tap(screen.getAllByTestId("history-menu")[row]);
     await tapButton("Delete");
   };
-  await openWith("/history", named);
+  await openWithEntries("/history", named);
   await deleteRow(0);
   await tapButton("Back");
   await tap(screen.getByTestId("tile-history"));
