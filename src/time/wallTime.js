@@ -13,7 +13,7 @@ export const MONTH_NAMES =
     " ",
   );
 
-const twoDigits = (number) => (number < 10 ? `0${number}` : `${number}`);
+export const twoDigits = (number) => (number < 10 ? `0${number}` : `${number}`);
 
 export const dayNumber = (wall) => Math.floor(wall / DAY);
 

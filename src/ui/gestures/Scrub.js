@@ -1,4 +1,5 @@
 import { useRef } from "react";
+import { clamp } from "./geometry";
 import { Pan } from "./Pan";
 
 /** Reports where a finger is along its width, from 0 to 1, during a sideways drag. A SwipeRow around it stays still. */
@@ -7,7 +8,7 @@ export const Scrub = ({ onScrub, ...props }) => {
   const startX = useRef(0);
 
   const report = (x) => {
-    if (width.current > 0) onScrub(Math.min(Math.max(x / width.current, 0), 1));
+    if (width.current > 0) onScrub(clamp(x / width.current, 0, 1));
   };
 
   return (

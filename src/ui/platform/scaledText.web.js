@@ -14,6 +14,9 @@ export const useFontScale = create(measure);
 
 new ResizeObserver(() => useFontScale.setState(measure())).observe(ruler);
 
+export const scaledWidth = (width, widest = 1000) =>
+  `min(${width / USUAL_REM}rem, ${widest}px)`;
+
 export const scaledStyle = (style, scale) => {
   if (scale === 1) return style;
   const { fontSize, lineHeight } = StyleSheet.flatten(style);

@@ -16,6 +16,7 @@ import {
   numberStart,
 } from "../sum/cells";
 import {
+  cellsOf,
   insertCells,
   insertResult,
   moveCaret,
@@ -24,6 +25,7 @@ import {
   sumOf,
   TOO_LONG,
 } from "../sum/editing";
+import { workOut } from "../sum/evaluate";
 import { formatCells, formatForCopy } from "../sum/formatCells";
 import { getSum, getSumNow, setSum } from "./currentSum";
 import { rewriteEntry, saveEntry } from "./entryActions";
@@ -123,5 +125,10 @@ export const insert = (cells, options) =>
 
 export const copyResult = (value, kind = KINDS.sum) =>
   copy(formatNumber(value, kind, forCopying(getNumberFormat())));
+
+export const copyCurrentResult = () => {
+  const { value } = workOut(cellsOf(getSum()));
+  if (value) copyResult(value);
+};
 
 export const copySum = (cells) => copy(formatForCopy(cells, deviceMarks()));

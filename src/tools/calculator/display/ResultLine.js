@@ -4,8 +4,8 @@ import { useNumberFormat } from "../../../state/settings";
 import { Touchable } from "../../../ui/Button";
 import { Text } from "../../../ui/Text";
 import { fitSize, textWidth } from "../../../ui/textWidth";
-import { getSum, useSum } from "../actions/currentSum";
-import { copyResult } from "../actions/sumActions";
+import { useSum } from "../actions/currentSum";
+import { copyCurrentResult } from "../actions/sumActions";
 import { onHeld } from "../onHeld";
 import { cellsOf } from "../sum/editing";
 import { workOut } from "../sum/evaluate";
@@ -65,11 +65,6 @@ const Figures = ({ width, largest, format }) => {
       {shown}
     </Text>
   );
-};
-
-const copyCurrentResult = () => {
-  const { value } = workOut(cellsOf(getSum()));
-  if (value) copyResult(value);
 };
 
 /** The live result, the answer, or why "=" was refused. A half-typed sum shows no error. */

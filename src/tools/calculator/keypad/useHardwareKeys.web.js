@@ -3,10 +3,9 @@ import { deviceMarks } from "../../../numbers/marks";
 import { showToast } from "../../../ui/feedback/toast";
 import { listen } from "../../../ui/platform/listen";
 import { getSum } from "../actions/currentSum";
-import { copyResult, copySum, press } from "../actions/sumActions";
+import { copyCurrentResult, copySum, press } from "../actions/sumActions";
 import { paste, usePasteQuestion } from "../paste/pasteActions";
 import { cellsOf } from "../sum/editing";
-import { evaluate } from "../sum/evaluate";
 import { KEYS } from "./keys";
 
 const TYPED_AS = {
@@ -62,7 +61,7 @@ const listenToKeys = () => {
       copy: () => {
         const sum = getSum();
         if (!getSelection().isCollapsed || sum.cells.length === 0) return;
-        if (sum.answered) copyResult(evaluate(sum).value);
+        if (sum.answered) copyCurrentResult();
         else copySum(cellsOf(sum));
       },
     },

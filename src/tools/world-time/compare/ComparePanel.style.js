@@ -1,5 +1,5 @@
+import { scaledWidth } from "../../../ui/platform/scaledText";
 import { RADIUS, themed, TOUCH } from "../../../ui/theme";
-import { scaled } from "../scaled";
 
 const SPACE = 6;
 
@@ -22,7 +22,7 @@ export const useStyle = themed((colors) => ({
   zone: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: scaled(120),
+    flexBasis: scaledWidth(120),
     overflow: "hidden",
   },
   buttons: { flexDirection: "row", marginLeft: "auto" },

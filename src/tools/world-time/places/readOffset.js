@@ -1,4 +1,5 @@
 import { toAscii } from "../../../text/toAscii";
+import { twoDigits } from "../../../time/wallTime";
 
 // Its sign is reversed, so it is found as a name.
 const IANA_NAME = /etc\/gmt[+0-]/;
@@ -10,8 +11,6 @@ const OFFSET = new RegExp(
   String.raw`(${SIGN})\s*(\d{1,2})(?:${MINUTES})?(?:h|hrs?|hours?)?(?![\da-z]|[:.]\d)`,
 );
 const SIGN_ALONE = /^[([]?(?:utc|gmt)?\s*([+-])$/;
-
-const twoDigits = (number) => String(number).padStart(2, "0");
 
 /** People write both 5.5 and 5.30 for five and a half hours. */
 const minutesAfterPoint = (digits) =>

@@ -1,5 +1,5 @@
+import { scaledWidth } from "../../../ui/platform/scaledText";
 import { RADIUS, themed, TOUCH } from "../../../ui/theme";
-import { scaled } from "../scaled";
 
 /** How far a row reaches past the column, so that what it draws lines up with it. */
 export const BLEED = { left: 12, right: 8 };
@@ -40,7 +40,7 @@ export const useStyle = themed((colors) => ({
     flexGrow: 1,
     flexShrink: 1,
     // With less room than this, the time moves to a line of its own.
-    flexBasis: scaled(80),
+    flexBasis: scaledWidth(80),
     // Else a browser would not break a long word.
     minWidth: 0,
     fontSize: 20,
@@ -87,7 +87,7 @@ export const useStyle = themed((colors) => ({
 
   // Room for "10:00 AM", "Previous day, Wed 28 May" and "Next day, Wed 28 May",
   // so that no row changes its height as the slider moves.
-  roomForTime: { minWidth: scaled(128, 244) },
-  roomBehind: { flexBasis: scaled(167) },
-  roomAhead: { flexBasis: scaled(143) },
+  roomForTime: { minWidth: scaledWidth(128, 244) },
+  roomBehind: { flexBasis: scaledWidth(167) },
+  roomAhead: { flexBasis: scaledWidth(143) },
 }));

@@ -19,8 +19,6 @@ export const allNames = (name) => {
   ];
 };
 
-export { cityIn };
-
 /** What follows "Here": " (Kolkata)". A name such as Etc/GMT+5 gives nothing: it has no city, and its sign is reversed. */
 export const placeOfHere = (deviceZone) => {
   const zone = currentName(deviceZone);
